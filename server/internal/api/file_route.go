@@ -1,0 +1,126 @@
+package api
+
+import (
+	"context"
+	"mime"
+	"net/http"
+	"net/url"
+	"path"
+	"reflect"
+	"regexp"
+	"time"
+
+	"github.com/danielgtaylor/huma/v2"
+	"github.com/gofiber/fiber/v3"
+	"github.com/valyala/fasthttp"
+
+	"anbu/server/internal/media"
+	"anbu/server/internal/model"
+)
+
+const (
+	// uploadMarginBytes lets a file somewhat over its limit arrive whole. Beyond the margin the
+	// connection closes mid-upload, and a client may see a network error in place of the 413.
+	uploadMarginBytes = 4 * media.Megabyte
+	uploadTimeout     = 2 * time.Hour
+)
+
+var pathParameterPattern = regexp.MustCompile(`\{(\w+)\}`)
+
+type uploadRoute struct {
+	method      string
+	pathPattern string
+	maxBytes    int
+}
+
+// configureRequest raises the body limit for an upload that has a valid token and a
+// Content-Length. fasthttp would hold a chunked body in memory.
+func (r *router) configureRequest(header *fasthttp.RequestHeader) fasthttp.RequestConfig {
+	ordinary := fasthttp.RequestConfig{MaxRequestBodySize: maxJSONBytes}
+	if header.ContentLength() <= maxJSONBytes || len(header.MultipartFormBoundary()) == 0 {
+		return ordinary
+	}
+	requestURL, err := url.ParseRequestURI(string(header.RequestURI()))
+	if err != nil {
+		return ordinary
+	}
+	for _, route := range r.uploadRoutes {
+		if isMatch, _ := path.Match(route.pathPattern, requestURL.Path); !isMatch || route.method != string(header.Method()) {
+			continue
+		}
+		if _, err := r.authenticateHeader(context.Background(), string(header.Peek(fiber.HeaderAuthorization))); err == nil {
+			return fasthttp.RequestConfig{MaxRequestBodySize: route.maxBytes + uploadMarginBytes, ReadTimeout: uploadTimeout}
+		}
+	}
+	return ordinary
+}
+
+// handleUpload registers a route that takes the multipart part "file", of at most maxBytes, and
+// responds with JSON.
+func handleUpload[Result any](
+	r *router, operation huma.Operation, maxBytes int, run func(fiber.Ctx, model.User, media.Upload) (Result, error),
+) {
+	r.uploadRoutes = append(r.uploadRoutes, uploadRoute{
+		method: operation.Method, pathPattern: pathParameterPattern.ReplaceAllString(operation.Path, "*"), maxBytes: maxBytes,
+	})
+	if operation.Extensions == nil {
+		operation.Extensions = map[string]any{}
+	}
+	operation.Extensions["x-max-bytes"] = maxBytes
+	operation.RequestBody = &huma.RequestBody{Required: true, Content: map[string]*huma.MediaType{
+		fiber.MIMEMultipartForm: {Schema: &huma.Schema{
+			Type:       huma.TypeObject,
+			Properties: map[string]*huma.Schema{"file": {Type: huma.TypeString, Format: "binary"}},
+			Required:   []string{"file"},
+		}},
+	}}
+	r.addFiberRoute(operation, fiber.MIMEApplicationJSON, getSchema[Result](r), func(c fiber.Ctx) error {
+		header, err := c.FormFile("file")
+		if err != nil {
+			return model.NewValidationError("the request must be multipart/form-data with a part named file")
+		}
+		if header.Size > int64(maxBytes) {
+			return media.NewTooLargeError(header.Size, int64(maxBytes))
+		}
+		file, err := header.Open()
+		if err != nil {
+			return err
+		}
+		defer file.Close()
+		result, err := run(c, getIdentity(c.Context()).User, media.Upload{Content: file, ByteCount: header.Size, FileName: header.Filename})
+		if err != nil {
+			return err
+		}
+		return c.JSON(result)
+	})
+}
+
+// handleDownload registers a route whose handler writes a file.
+func (r *router) handleDownload(operation huma.Operation, run func(fiber.Ctx, model.User) error) {
+	r.addFiberRoute(operation, fiber.MIMEOctetStream, &huma.Schema{Type: huma.TypeString, Format: "binary"}, func(c fiber.Ctx) error {
+		return run(c, getIdentity(c.Context()).User)
+	})
+}
+
+// setDownloadName sets Content-Disposition, with the name encoded so that Korean survives.
+func setDownloadName(c fiber.Ctx, fileName string) {
+	c.Set(fiber.HeaderContentDisposition, mime.FormatMediaType("attachment", map[string]string{"filename": fileName}))
+}
+
+// addFiberRoute adds a plain Fiber handler to the application and to the OpenAPI document.
+func (r *router) addFiberRoute(operation huma.Operation, contentType string, schema *huma.Schema, handler fiber.Handler) {
+	for _, match := range pathParameterPattern.FindAllStringSubmatch(operation.Path, -1) {
+		operation.Parameters = append(operation.Parameters,
+			&huma.Param{Name: match[1], In: "path", Required: true, Schema: &huma.Schema{Type: huma.TypeString}})
+	}
+	operation.Responses = map[string]*huma.Response{
+		"200":     {Description: http.StatusText(http.StatusOK), Content: map[string]*huma.MediaType{contentType: {Schema: schema}}},
+		"default": {Description: "Error", Content: map[string]*huma.MediaType{problemContentType: {Schema: getSchema[Problem](r)}}},
+	}
+	r.huma.OpenAPI().AddOperation(&operation)
+	r.app.Add([]string{operation.Method}, pathParameterPattern.ReplaceAllString(operation.Path, ":$1"), handler)
+}
+
+func getSchema[T any](r *router) *huma.Schema {
+	return r.huma.OpenAPI().Components.Schemas.Schema(reflect.TypeFor[T](), true, "")
+}

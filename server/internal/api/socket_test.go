@@ -1,0 +1,69 @@
+package api_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"anbu/server/internal/model"
+	"anbu/server/internal/portal"
+	. "anbu/server/internal/servertest"
+)
+
+func TestSocketReceivesTheNewAlert(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	socket := camp.Parent.ConnectSocket()
+
+	camp.PostUpdate("Swam today")
+
+	assert.Equal(t, camp.Parent.ListAlerts()[0], WaitForEvent[model.Alert](socket, "alert:new"))
+}
+
+func TestSocketReceivesTheNewComment(t *testing.T) {
+	t.Parallel()
+	camp, target := startUpdateDiscussion(t)
+	socket := camp.KoreanTeacher.ConnectSocket()
+
+	comment := Decode[portal.CommentView](camp.Parent.PostComment(target, "감사합니다"))
+
+	assert.Equal(t, comment, WaitForEvent[portal.CommentView](socket, "comment:new"))
+}
+
+func TestSocketCannotJoinAnotherUsersRoom(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	socket := camp.OtherParent.ConnectSocket()
+	socket.Emit("join", camp.Parent.ID)
+
+	camp.Parent.PostComment(model.TargetUpdate.WithID(camp.PostUpdate("Swam today").ID), "감사합니다").RequireSuccess()
+
+	assert.Empty(t, camp.OtherParent.DrainEvents(socket))
+}
+
+func TestSocketHandshakeRefusesAnInvalidToken(t *testing.T) {
+	t.Parallel()
+	_, reply := StartCamp(t).NewClient("invalid").AttemptSocket()
+
+	assert.Contains(t, reply, "unauthenticated")
+}
+
+func TestSignOutClosesTheSocket(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	socket := camp.Parent.ConnectSocket()
+
+	camp.Parent.Post("/auth/sign-out", nil).RequireSuccess()
+
+	socket.RequireClosed()
+}
+
+func TestShutdownClosesOpenSockets(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	socket := camp.Parent.ConnectSocket()
+
+	camp.Restart()
+
+	socket.RequireClosed()
+}

@@ -1,0 +1,116 @@
+// Package database opens the SQLite file and applies the embedded SQL migrations.
+package database
+
+import (
+	"context"
+	"embed"
+	"errors"
+	"fmt"
+	"io/fs"
+	"net/url"
+	"path/filepath"
+	"runtime"
+
+	"github.com/mattn/go-sqlite3"
+	"github.com/pressly/goose/v3"
+	"gorm.io/driver/sqlite"
+	"gorm.io/gorm"
+	"gorm.io/gorm/logger"
+)
+
+// FileName is the name of the SQLite file in the data directory.
+const FileName = "anbu.db"
+
+const (
+	writerOptions = "_journal_mode=WAL&_synchronous=FULL&_foreign_keys=on&_busy_timeout=10000" +
+		"&_txlock=immediate&_secure_delete=on"
+	readerOptions = "_query_only=on&_busy_timeout=10000"
+)
+
+//go:embed migrations/*.sql
+var migrationFiles embed.FS
+
+// Database holds a single writer connection, which serializes transactions, and a read-only pool.
+type Database struct {
+	Writer *gorm.DB
+	Reader *gorm.DB
+}
+
+// Open opens or creates the database in dataDirectory and migrates it to the current schema.
+func Open(ctx context.Context, dataDirectory string) (*Database, error) {
+	path, err := filepath.Abs(filepath.Join(dataDirectory, FileName))
+	if err != nil {
+		return nil, err
+	}
+	writer, err := openPool(path, writerOptions, 1, false)
+	if err != nil {
+		return nil, err
+	}
+	if err := applyMigrations(ctx, writer); err != nil {
+		return nil, errors.Join(fmt.Errorf("migrate %s: %w", path, err), closePool(writer))
+	}
+	reader, err := openPool(path, readerOptions, 2*runtime.NumCPU(), true)
+	if err != nil {
+		return nil, errors.Join(err, closePool(writer))
+	}
+	return &Database{Writer: writer, Reader: reader}, nil
+}
+
+// Close closes both pools.
+func (d *Database) Close() error {
+	return errors.Join(closePool(d.Reader), closePool(d.Writer))
+}
+
+func openPool(path, options string, connectionCount int, cacheStatements bool) (*gorm.DB, error) {
+	source := url.URL{Scheme: "file", Path: path, RawQuery: options}
+	db, err := gorm.Open(sqlite.Open(source.String()), &gorm.Config{
+		// GORM's logger prints bound values, which include message bodies.
+		Logger:                 logger.Discard,
+		PrepareStmt:            cacheStatements,
+		PrepareStmtMaxSize:     512,
+		SkipDefaultTransaction: true,
+		TranslateError:         true,
+		CreateBatchSize:        500,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("open %s: %w", path, err)
+	}
+	pool, err := db.DB()
+	if err != nil {
+		return nil, err
+	}
+	pool.SetMaxOpenConns(connectionCount)
+	pool.SetMaxIdleConns(connectionCount)
+	return db, nil
+}
+
+func closePool(db *gorm.DB) error {
+	pool, err := db.DB()
+	if err != nil {
+		return err
+	}
+	return pool.Close()
+}
+
+func applyMigrations(ctx context.Context, writer *gorm.DB) error {
+	pool, err := writer.DB()
+	if err != nil {
+		return err
+	}
+	files, err := fs.Sub(migrationFiles, "migrations")
+	if err != nil {
+		return err
+	}
+	provider, err := goose.NewProvider(goose.DialectSQLite3, pool, files)
+	if err != nil {
+		return err
+	}
+	_, err = provider.Up(ctx)
+	return err
+}
+
+// IsDiskFull reports whether err is SQLite's SQLITE_FULL.
+func IsDiskFull(err error) bool {
+	failure, ok := errors.AsType[sqlite3.Error](err)
+	return ok && failure.Code == sqlite3.ErrFull
+}

@@ -1,0 +1,18 @@
+-- +goose Up
+CREATE TABLE notices (
+  id         TEXT PRIMARY KEY,
+  session_id TEXT REFERENCES sessions ON DELETE CASCADE,
+  title      TEXT NOT NULL,
+  body       TEXT NOT NULL,
+  pinned     INTEGER NOT NULL,
+  urgent     INTEGER NOT NULL,
+  created_by TEXT NOT NULL REFERENCES users,
+  created_at INTEGER NOT NULL,
+  edited_at  INTEGER
+) STRICT;
+CREATE INDEX notices_by_session ON notices (session_id, created_at, id);
+CREATE INDEX notices_pinned_first ON notices (pinned, created_at, id);
+
+-- +goose StatementBegin
+CREATE TRIGGER notices_deleted AFTER DELETE ON notices BEGIN INSERT INTO deleted_targets VALUES (old.id); END;
+-- +goose StatementEnd

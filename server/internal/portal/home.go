@@ -1,0 +1,62 @@
+package portal
+
+import (
+	"context"
+
+	"gorm.io/gorm"
+
+	"anbu/server/internal/model"
+)
+
+const homePhotoCount = 6
+
+// Home is everything that the Home screen shows for one child.
+type Home struct {
+	Student      StudentView           `json:"student"`
+	UnreadCounts map[model.Section]int `json:"unreadCounts" doc:"A section without unread alerts is absent."`
+	LatestNotice *model.Notice         `json:"latestNotice,omitempty"`
+	LatestUpdate *UpdateView           `json:"latestUpdate,omitempty"`
+	TodayPhotos  []model.Photo         `json:"todayPhotos" doc:"Today's photos in which the child is tagged."`
+}
+
+// GetHome returns the Home screen of one child.
+func (p *Portal) GetHome(ctx context.Context, user model.User, studentID string) (Home, error) {
+	s := p.openReader(ctx, user)
+	student, err := s.findStudentView(studentID)
+	if err != nil {
+		return Home{}, err
+	}
+	home := Home{Student: student, TodayPhotos: []model.Photo{}}
+	if home.UnreadCounts, err = countBySection(filterAlertsByStudent(s.queryAlerts(), student.Student).Where("alerts.read = 0")); err != nil {
+		return Home{}, err
+	}
+	home.LatestNotice, err = findFirst[model.Notice](s.queryReadable(model.TargetNotice).
+		Where("(notices.session_id IS NULL OR notices.session_id = ?)", student.SessionID).
+		Order("notices.created_at DESC"))
+	if err != nil {
+		return Home{}, err
+	}
+	home.LatestUpdate, err = findFirst[UpdateView](s.queryUpdateViews().
+		Where("updates.id = (SELECT id FROM updates WHERE student_id = ? ORDER BY created_at DESC, id DESC LIMIT 1)", student.ID))
+	if err != nil {
+		return Home{}, err
+	}
+	err = s.queryReadable(model.TargetPhoto).
+		Where("photos.session_id = ? AND photos.taken_at = ?", student.SessionID, student.Session.Today).
+		Where("photos.id IN (SELECT photo_id FROM photo_tags WHERE student_id = ?)", student.ID).
+		Order("photos.id DESC").Limit(homePhotoCount).Find(&home.TodayPhotos).Error
+	return home, err
+}
+
+func countBySection(alerts *gorm.DB) (map[model.Section]int, error) {
+	var rows []struct {
+		Section    model.Section
+		AlertCount int
+	}
+	err := alerts.Select("section, count(*) AS alert_count").Group("section").Find(&rows).Error
+	counts := map[model.Section]int{}
+	for _, row := range rows {
+		counts[row.Section] = row.AlertCount
+	}
+	return counts, err
+}

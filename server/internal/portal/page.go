@@ -1,0 +1,95 @@
+package portal
+
+import (
+	"encoding/base64"
+	"encoding/json"
+	"fmt"
+	"strings"
+
+	"gorm.io/gorm"
+
+	"anbu/server/internal/model"
+)
+
+const defaultPageSize = 20
+
+var errInvalidCursor = model.NewError(model.KindInvalid, "invalid_cursor", "cursor is not a nextCursor of this list")
+
+// PageRequest holds the query parameters of a paged list.
+type PageRequest struct {
+	Cursor string `query:"cursor" maxLength:"1024" doc:"The nextCursor of the previous page."`
+	Limit  int    `query:"limit" minimum:"1" maximum:"200" default:"20"`
+}
+
+// Page is one page of a list. NextCursor is absent on the last page.
+type Page[T any] struct {
+	Items      []T    `json:"items"`
+	NextCursor string `json:"nextCursor,omitempty"`
+}
+
+// ordering is the sort order of a paged list. The last column must be unique.
+type ordering[T any] struct {
+	columns    []string
+	descending bool
+	// getSortKey returns an item's value for each column, as a string or an integer.
+	getSortKey func(item T) []any
+}
+
+// findPage returns the rows of query that follow the request's cursor.
+func findPage[T any](query *gorm.DB, request PageRequest, order ordering[T]) (Page[T], error) {
+	direction, comparison := " ASC", ">"
+	if order.descending {
+		direction, comparison = " DESC", "<"
+	}
+	if request.Cursor != "" {
+		sortKey, err := parseCursor(request.Cursor, len(order.columns))
+		if err != nil {
+			return Page[T]{}, err
+		}
+		query = query.Where("("+strings.Join(order.columns, ", ")+") "+comparison+" ?", sortKey)
+	}
+	pageSize := request.Limit
+	if pageSize == 0 {
+		pageSize = defaultPageSize
+	}
+	page := Page[T]{Items: make([]T, 0, pageSize+1)}
+	err := query.Order(strings.Join(order.columns, direction+", ") + direction).Limit(pageSize + 1).Find(&page.Items).Error
+	if err != nil || len(page.Items) <= pageSize {
+		return page, err
+	}
+	page.Items = page.Items[:pageSize]
+	page.NextCursor, err = formatCursor(order.getSortKey(page.Items[pageSize-1]))
+	return page, err
+}
+
+// formatCursor writes every value as text. SQLite converts it back by the column's affinity.
+func formatCursor(sortKey []any) (string, error) {
+	values := make([]string, len(sortKey))
+	for index, value := range sortKey {
+		values[index] = fmt.Sprint(value)
+	}
+	encoded, err := json.Marshal(values)
+	return base64.RawURLEncoding.EncodeToString(encoded), err
+}
+
+func parseCursor(cursor string, columnCount int) ([]string, error) {
+	encoded, err := base64.RawURLEncoding.DecodeString(cursor)
+	var sortKey []string
+	if err != nil || json.Unmarshal(encoded, &sortKey) != nil || len(sortKey) != columnCount {
+		return nil, errInvalidCursor
+	}
+	return sortKey, nil
+}
+
+var likeEscaper = strings.NewReplacer(`\`, `\\`, "%", `\%`, "_", `\_`)
+
+// whereContains keeps the rows in which any of columns contains text, ignoring ASCII case.
+func whereContains(query *gorm.DB, text string, columns ...string) *gorm.DB {
+	pattern := "%" + likeEscaper.Replace(model.NormalizeText(text)) + "%"
+	conditions := make([]string, len(columns))
+	patterns := make([]any, len(columns))
+	for index, column := range columns {
+		conditions[index], patterns[index] = column+` LIKE ? ESCAPE '\'`, pattern
+	}
+	return query.Where("("+strings.Join(conditions, " OR ")+")", patterns...)
+}

@@ -1,0 +1,51 @@
+package portal
+
+import (
+	"context"
+
+	"anbu/server/internal/model"
+)
+
+// SessionView is a Session with its state at the time of the request.
+type SessionView struct {
+	model.Session
+	Phase model.Phase `json:"phase" enum:"camp,home_school,ended" gorm:"-"`
+	Today model.Date  `json:"today" doc:"The current date in the session's time zone." gorm:"-"`
+}
+
+func newSessionView(session model.Session, now model.Instant) SessionView {
+	return SessionView{Session: session, Phase: session.PhaseAt(now), Today: session.DateAt(now)}
+}
+
+var sessionsNewestFirst = ordering[SessionView]{
+	columns:    []string{"sessions.camp_start", "sessions.id"},
+	descending: true,
+	getSortKey: func(session SessionView) []any { return []any{session.CampStart, session.ID} },
+}
+
+// SessionFilter holds the query parameters of ListSessions.
+type SessionFilter struct {
+	PageRequest
+	Search string `query:"search" maxLength:"100" doc:"Part of the name."`
+}
+
+// ListSessions returns the sessions that user may see, latest first.
+func (p *Portal) ListSessions(ctx context.Context, user model.User, filter SessionFilter) (Page[SessionView], error) {
+	s := p.openReader(ctx, user)
+	query := whereContains(s.queryReadable(model.TargetSession), filter.Search, "sessions.name")
+	page, err := findPage(query, filter.PageRequest, sessionsNewestFirst)
+	for index, session := range page.Items {
+		page.Items[index] = newSessionView(session.Session, s.viewer.Now)
+	}
+	return page, err
+}
+
+// findWritableSession loads a readable session, and returns ErrSessionEnded if it is read-only
+// for the viewer.
+func (s scope) findWritableSession(id string) (model.Session, error) {
+	session, err := findReadable[model.Session](s, model.TargetSession.WithID(id))
+	if err != nil {
+		return model.Session{}, err
+	}
+	return session, s.viewer.RequireWritable(session)
+}

@@ -1,0 +1,107 @@
+package portal
+
+import (
+	"context"
+	"maps"
+	"slices"
+
+	"gorm.io/gorm"
+
+	"anbu/server/internal/model"
+)
+
+// StudentView is a Student with its session and teachers.
+type StudentView struct {
+	model.Student
+	AssignedTeacherIDs []string    `json:"assignedTeacherIds" gorm:"serializer:json"`
+	Session            SessionView `json:"session" gorm:"-"`
+}
+
+// StudentFilter holds the query parameters of ListStudents.
+type StudentFilter struct {
+	PageRequest
+	SessionID string `query:"sessionId" maxLength:"64"`
+	Search    string `query:"search" maxLength:"100" doc:"Part of the name, English name or external id."`
+}
+
+var studentsByName = ordering[StudentView]{
+	columns:    []string{"students.name", "students.id"},
+	getSortKey: func(student StudentView) []any { return []any{student.Name, student.ID} },
+}
+
+// ListStudents returns the students that user may see, by name.
+func (p *Portal) ListStudents(ctx context.Context, user model.User, filter StudentFilter) (Page[StudentView], error) {
+	s := p.openReader(ctx, user)
+	query := s.queryStudentViews()
+	if filter.SessionID != "" {
+		query = query.Where("students.session_id = ?", filter.SessionID)
+	}
+	if filter.Search != "" {
+		query = whereContains(query, filter.Search, "students.name", "students.english_name", "students.external_id")
+	}
+	page, err := findPage(query, filter.PageRequest, studentsByName)
+	if err != nil {
+		return page, err
+	}
+	return page, s.loadSessions(page.Items)
+}
+
+// GetStudent returns one student.
+func (p *Portal) GetStudent(ctx context.Context, user model.User, id string) (StudentView, error) {
+	return p.openReader(ctx, user).findStudentView(id)
+}
+
+func (s scope) queryStudentViews() *gorm.DB {
+	return s.queryReadable(model.TargetStudent).Select(`students.*, (
+		SELECT json_group_array(link.user_id) FROM active_links link JOIN users ON users.id = link.user_id
+		WHERE link.student_id = students.id AND users.role != 'parent'
+	) AS assigned_teacher_ids`)
+}
+
+func (s scope) findStudentView(id string) (StudentView, error) {
+	student, err := takeOne[StudentView](s.queryStudentViews().Where("students.id = ?", id))
+	if err != nil {
+		return StudentView{}, err
+	}
+	students := []StudentView{student}
+	err = s.loadSessions(students)
+	return students[0], err
+}
+
+// loadSessions sets the Session of each student, with one query.
+func (s scope) loadSessions(students []StudentView) error {
+	sessionsByID := map[string]SessionView{}
+	for _, student := range students {
+		sessionsByID[student.SessionID] = SessionView{}
+	}
+	var sessions []model.Session
+	if err := s.db.Find(&sessions, "id IN ?", slices.Collect(maps.Keys(sessionsByID))).Error; err != nil {
+		return err
+	}
+	for _, session := range sessions {
+		sessionsByID[session.ID] = newSessionView(session, s.viewer.Now)
+	}
+	for index := range students {
+		students[index].Session = sessionsByID[students[index].SessionID]
+	}
+	return nil
+}
+
+// findWritableStudent loads a readable student, and returns ErrSessionEnded if the student's
+// records are read-only for the viewer.
+func (s scope) findWritableStudent(id string) (StudentView, error) {
+	student, err := s.findStudentView(id)
+	if err != nil {
+		return StudentView{}, err
+	}
+	return student, s.viewer.RequireWritable(student.Session.Session)
+}
+
+// filterByStudent limits query to the rows whose column is studentID, unless studentID is empty.
+// A hidden student gives ErrNotFound and not an empty list.
+func (s scope) filterByStudent(query *gorm.DB, column, studentID string) (*gorm.DB, error) {
+	if studentID == "" {
+		return query, nil
+	}
+	return query.Where(column+" = ?", studentID), s.requireReadable(model.TargetStudent.WithID(studentID))
+}

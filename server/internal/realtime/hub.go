@@ -1,0 +1,123 @@
+// Package realtime serves Socket.IO. A socket's only room is the id of its token's owner.
+package realtime
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"net/http"
+	"time"
+
+	"github.com/zishang520/socket.io/servers/socket/v3"
+	"github.com/zishang520/socket.io/v3/pkg/types"
+
+	"anbu/server/internal/auth"
+	"anbu/server/internal/model"
+)
+
+const (
+	maxMessageBytes = 64 << 10
+	pingInterval    = 15 * time.Second
+	pingTimeout     = 15 * time.Second
+	connectTimeout  = 15 * time.Second
+
+	eventAccessChanged = "access:changed"
+)
+
+// Hub authenticates sockets and emits events to users.
+type Hub struct {
+	server  *socket.Server
+	handler http.Handler
+	auth    *auth.Service
+	logger  *slog.Logger
+}
+
+// credentials is the data of an authenticated socket.
+type credentials struct {
+	token  string
+	userID string
+}
+
+// NewHub returns a Hub that accepts the WebSocket transport only.
+func NewHub(authService *auth.Service, logger *slog.Logger) *Hub {
+	options := socket.DefaultServerOptions()
+	options.SetTransports(types.NewSet(socket.WebSocket))
+	options.SetServeClient(false)
+	options.SetMaxHttpBufferSize(maxMessageBytes)
+	options.SetPingInterval(pingInterval)
+	options.SetPingTimeout(pingTimeout)
+	options.SetConnectTimeout(connectTimeout)
+	// The token authorizes a socket and no cookie does, so any Origin is safe.
+	options.SetCors(&types.Cors{Origin: "*"})
+
+	server := socket.NewServer(nil, options)
+	hub := &Hub{server: server, handler: server.ServeHandler(options), auth: authService, logger: logger}
+	server.Use(hub.authenticateSocket)
+	return hub
+}
+
+// ServeHTTP upgrades a request. It replaces fasthttp's request context, with which each connection
+// leaks a goroutine and shutdown panics.
+func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
+	ctx, cancel := context.WithCancel(context.Background())
+	defer cancel()
+	h.handler.ServeHTTP(writer, request.WithContext(ctx))
+}
+
+// Close disconnects every socket. Call it before the HTTP server shuts down.
+func (h *Hub) Close() { h.server.Close(nil) }
+
+func (h *Hub) authenticateSocket(client *socket.Socket, next func(*socket.ExtendedError)) {
+	token, _ := client.Handshake().Auth["token"].(string)
+	identity, err := h.auth.Authenticate(context.Background(), token)
+	if errors.Is(err, model.ErrUnauthenticated) {
+		next(socket.NewExtendedError(model.ErrUnauthenticated.Code, nil))
+		return
+	}
+	if err != nil {
+		h.logger.Error("socket authentication failed", "error", err)
+		next(socket.NewExtendedError("internal_error", nil))
+		return
+	}
+	client.SetData(credentials{token: token, userID: identity.ID})
+	client.Join(socket.Room(identity.ID))
+	next(nil)
+}
+
+// Emit implements portal.Sockets.
+func (h *Hub) Emit(userIDs []string, event string, payload any) {
+	// A broadcast to no room would reach every socket.
+	if len(userIDs) == 0 {
+		return
+	}
+	if err := h.selectUsers(userIDs).Emit(event, payload); err != nil {
+		h.logger.Error("socket emit failed", "event", event, "error", err)
+	}
+}
+
+// Revalidate implements portal.Sockets. It closes the users' sockets whose token is no longer
+// valid, and tells the others to discard what they have cached.
+func (h *Hub) Revalidate(userIDs []string) {
+	if len(userIDs) == 0 {
+		return
+	}
+	h.selectUsers(userIDs).FetchSockets()(func(clients []*socket.RemoteSocket, err error) {
+		if err != nil {
+			h.logger.Error("socket lookup failed", "error", err)
+		}
+		for _, client := range clients {
+			if _, err := h.auth.Authenticate(context.Background(), client.Data().(credentials).token); err != nil {
+				client.Disconnect(true)
+			}
+		}
+	})
+	h.Emit(userIDs, eventAccessChanged, struct{}{})
+}
+
+func (h *Hub) selectUsers(userIDs []string) *socket.BroadcastOperator {
+	rooms := make([]socket.Room, len(userIDs))
+	for index, userID := range userIDs {
+		rooms[index] = socket.Room(userID)
+	}
+	return h.server.To(rooms...)
+}

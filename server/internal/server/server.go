@@ -1,0 +1,111 @@
+// Package server assembles the packages into one process.
+package server
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"sync"
+	"time"
+
+	"github.com/gofiber/fiber/v3"
+
+	"anbu/server/internal/alert"
+	"anbu/server/internal/api"
+	"anbu/server/internal/auth"
+	"anbu/server/internal/config"
+	"anbu/server/internal/database"
+	"anbu/server/internal/jobs"
+	"anbu/server/internal/mail"
+	"anbu/server/internal/media"
+	"anbu/server/internal/model"
+	"anbu/server/internal/portal"
+	"anbu/server/internal/realtime"
+)
+
+const shutdownTimeout = 15 * time.Second
+
+// Options holds the settings and the parts that an entry point chooses.
+type Options struct {
+	Config      config.Config
+	Clock       model.Clock
+	PushGateway alert.PushGateway
+	Logger      *slog.Logger
+	// Mount, if set, adds middleware and routes in front of authentication.
+	Mount func(app *fiber.App)
+}
+
+// Server is an assembled application with an open database.
+type Server struct {
+	Portal    *portal.Portal
+	Auth      *auth.Service
+	Scheduler *jobs.Scheduler
+
+	app *fiber.App
+	hub *realtime.Hub
+}
+
+// New opens the data directory, migrates the database and builds the application.
+func New(ctx context.Context, options Options) (*Server, error) {
+	settings, clock, logger := options.Config, options.Clock, options.Logger
+	sender, err := mail.NewSender(settings.SMTPURL, settings.MailFrom)
+	if err != nil {
+		return nil, err
+	}
+	files, err := media.NewStore(settings.DataDirectory)
+	if err != nil {
+		return nil, fmt.Errorf("ANBU_DATA_DIR is not usable: %w", err)
+	}
+	db, err := database.Open(ctx, settings.DataDirectory)
+	if err != nil {
+		return nil, err
+	}
+	authService := &auth.Service{Database: db, Mail: sender, Clock: clock, Logger: logger, Secret: []byte(settings.JWTSecret)}
+	hub := realtime.NewHub(authService, logger)
+	operations := &portal.Portal{
+		Database:    db,
+		Files:       files,
+		Mail:        sender,
+		Sockets:     hub,
+		PushGateway: options.PushGateway,
+		PushQueue:   alert.NewPushQueue(db, options.PushGateway, clock, logger),
+		Clock:       clock,
+		Logger:      logger,
+	}
+	scheduler, err := jobs.NewScheduler(operations, authService, logger)
+	if err != nil {
+		return nil, errors.Join(err, db.Close())
+	}
+	application := api.New(api.Options{
+		Config: settings, Portal: operations, Auth: authService, Sockets: hub, Logger: logger, Mount: options.Mount,
+	})
+	return &Server{Portal: operations, Auth: authService, Scheduler: scheduler, app: application.App, hub: hub}, nil
+}
+
+// Serve handles requests on listener until ctx is cancelled, then lets running requests finish.
+func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
+	ctx, cancel := context.WithCancel(ctx)
+	var workers sync.WaitGroup
+	defer workers.Wait()
+	defer cancel()
+	workers.Go(func() { s.Portal.PushQueue.Run(ctx) })
+	workers.Go(func() { s.Scheduler.Run(ctx) })
+
+	listenResult := make(chan error, 1)
+	go func() { listenResult <- s.app.Listener(listener, fiber.ListenConfig{DisableStartupMessage: true}) }()
+	select {
+	case err := <-listenResult:
+		return err
+	case <-ctx.Done():
+	}
+	s.hub.Close()
+	shutdownErr := s.app.ShutdownWithTimeout(shutdownTimeout)
+	// Shutdown closes the listener only if serving had begun.
+	_ = listener.Close()
+	return errors.Join(shutdownErr, <-listenResult)
+}
+
+// Close closes the database. Call it after Serve has returned.
+func (s *Server) Close() error { return s.Portal.Database.Close() }
