@@ -1,51 +1,56 @@
 package portal
 
 import (
+	"slices"
+
 	"anbu/server/internal/alert"
 	"anbu/server/internal/model"
 )
 
 const eventThreadReply = "thread:reply"
 
-// openThreadDiscussion prepares a reply. A parent's reply opens the thread from any status; a
-// staff reply turns an open thread into an answered one.
+// openThreadDiscussion prepares a reply, which may change the status of the thread.
 func (tx *transaction) openThreadDiscussion(id string) (discussion, error) {
-	thread, err := findReadable[model.Thread](tx.scope, model.TargetThread.WithID(id))
+	thread, student, err := tx.findWritableThread(id)
 	if err != nil {
 		return discussion{}, err
 	}
-	student, err := tx.findWritableStudent(thread.StudentID)
-	if err != nil {
+	var replierIDs []string
+	if err := tx.db.Model(&model.Comment{}).Where("target_id = ?", id).Distinct().Pluck("author_id", &replierIDs).Error; err != nil {
 		return discussion{}, err
+	}
+	title := student.FormatText("%s에 대한 문의에 답글이 달렸어요", "New reply to a question about %s")
+	if thread.Category == model.ThreadRequest {
+		title = student.FormatText("%s에 대한 요청에 답글이 달렸어요", "New reply to a request about %s")
 	}
 	return discussion{
 		writers:     model.Roles,
 		socketEvent: eventThreadReply,
-		alertEvent: alert.Event{
-			Type:             model.AlertThread,
-			Section:          model.SectionQuestions,
-			StudentID:        &student.ID,
-			Title:            student.FormatText("%s의 문의에 답글이 달렸어요", "New reply about %s"),
-			Detail:           model.NewVerbatimText(thread.Title),
-			SelectRecipients: selectThreadRecipients,
-		},
+		alertEvent:  buildThreadEvent(thread, title, replierIDs),
 		afterComment: func() error {
-			isParent, isOpen := tx.viewer.Role == model.RoleParent, thread.Status == model.ThreadOpen
-			if isParent && !isOpen {
-				thread.Status, thread.OpenedAt = model.ThreadOpen, tx.viewer.Now
-			} else if !isParent && isOpen {
-				thread.Status = model.ThreadAnswered
-			}
-			thread.LastActivityAt = tx.viewer.Now
-			return tx.db.Save(&thread).Error
+			thread.RecordReply(tx.viewer.Role, tx.viewer.Now)
+			return tx.saveThread(thread)
 		},
 	}, nil
 }
 
-// selectThreadRecipients selects the parents and the teachers, or the admins if there is no teacher.
-func selectThreadRecipients(readers []model.User) []model.User {
-	if len(alert.ToRoles(model.RoleKoreanTeacher, model.RoleForeignTeacher)(readers)) == 0 {
-		return readers
+// buildThreadEvent returns the event that alerts the child's parents and teachers. An admin is
+// alerted if the child has no teacher, or if the admin created thread or is among replierIDs.
+func buildThreadEvent(thread model.Thread, title model.LocalizedText, replierIDs []string) alert.Event {
+	selectRecipients := func(readers []model.User) []model.User {
+		hasTeacher := len(alert.ToRoles(model.RoleKoreanTeacher, model.RoleForeignTeacher)(readers)) > 0
+		return alert.ToMatching(func(reader model.User) bool {
+			isParticipant := reader.ID == thread.CreatedBy || slices.Contains(replierIDs, reader.ID)
+			return reader.Role != model.RoleAdmin || isParticipant || !hasTeacher
+		})(readers)
 	}
-	return alert.ToRoles(model.RoleParent, model.RoleKoreanTeacher, model.RoleForeignTeacher)(readers)
+	return alert.Event{
+		Type:             model.AlertThread,
+		Section:          model.SectionQuestions,
+		Target:           model.TargetThread.WithID(thread.ID),
+		StudentID:        &thread.StudentID,
+		Title:            title,
+		Detail:           model.NewVerbatimText(thread.Title),
+		SelectRecipients: selectRecipients,
+	}
 }
