@@ -1,3 +1,5 @@
 package api
 
-func (r *router) registerTodayRoutes() {}
+func (r *router) registerTodayRoutes() {
+	handle(r, newOperation("getToday", "GET /today"), withoutInput(r.portal.GetToday))
+}
