@@ -24,7 +24,10 @@ type Event struct {
 	Title model.LocalizedText
 	// Detail is the second line in the alert list. It is not pushed.
 	Detail model.LocalizedText
+	// Urgent pushes skip quiet hours.
 	Urgent bool
+	// PushExpiresAt, if set, is the instant from which a delayed push is discarded. The alert stays.
+	PushExpiresAt *model.Instant
 	// SelectRecipients narrows the readers of Target to the users to alert.
 	SelectRecipients RecipientSelector
 }
@@ -53,7 +56,7 @@ func FanOut(tx *gorm.DB, actor access.Viewer, event Event) ([]model.Alert, error
 		return nil, err
 	}
 	var alerts []model.Alert
-	var pushes []model.QueuedPush
+	var pushes []pendingPush
 	for _, recipient := range event.SelectRecipients(readers) {
 		if recipient.ID == actor.ID {
 			continue
@@ -61,7 +64,10 @@ func FanOut(tx *gorm.DB, actor access.Viewer, event Event) ([]model.Alert, error
 		alert := buildAlert(event, actor, recipient)
 		alerts = append(alerts, alert)
 		if recipient.IsPushEnabled(event.Section) {
-			pushes = append(pushes, model.QueuedPush{AlertID: alert.ID, DueAt: actor.Now})
+			pushes = append(pushes, pendingPush{
+				QueuedPush: model.QueuedPush{AlertID: alert.ID, DueAt: actor.Now},
+				ExpiresAt:  event.PushExpiresAt,
+			})
 		}
 	}
 	// CreateInBatches, unlike Create, accepts an empty slice.

@@ -23,9 +23,19 @@ type PushGateway interface {
 	// Register is called before a device token is stored. An error refuses the token.
 	Register(ctx context.Context, token model.DeviceToken) error
 	// Send returns the device tokens that the platform no longer accepts. After an error, the
-	// queue calls it again with the same push.
+	// queue calls it again with the same push, less the devices that a PartialDeliveryError names.
 	Send(ctx context.Context, push Push) (rejectedTokens []string, err error)
 }
+
+// PartialDeliveryError is a failure of Send that spared some of the user's devices.
+type PartialDeliveryError struct {
+	DeliveredDeviceIDs []string
+	Cause              error
+}
+
+func (e *PartialDeliveryError) Error() string { return e.Cause.Error() }
+
+func (e *PartialDeliveryError) Unwrap() error { return e.Cause }
 
 // DisabledGateway discards pushes. It serves a deployment that has no relay.
 type DisabledGateway struct{}

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"log/slog"
+	"slices"
 	"time"
 
 	"golang.org/x/sync/errgroup"
@@ -20,9 +21,21 @@ const (
 	sendConcurrency   = 8
 	initialRetryDelay = 2 * time.Second
 	maxRetryDelay     = 15 * time.Minute
+	// maxAttemptCount attempts span about three days.
+	maxAttemptCount = 300
 )
 
 var pushBody = model.LocalizedText{Korean: "눌러서 확인해 보세요", English: "Tap to open"}
+
+// pendingPush is a row of queued_pushes with the columns that only the queue uses.
+type pendingPush struct {
+	model.QueuedPush
+	ExpiresAt          *model.Instant
+	DeliveredDeviceIDs []string `gorm:"serializer:json"`
+}
+
+// TableName implements GORM's Tabler.
+func (pendingPush) TableName() string { return "queued_pushes" }
 
 // PushQueue sends the rows of queued_pushes through a PushGateway, at least once each.
 type PushQueue struct {
@@ -60,16 +73,29 @@ func (q *PushQueue) Run(ctx context.Context) {
 	}
 }
 
-// sendResult is the outcome of one attempt. A nil retryAt removes the push from the queue.
+// RescheduleUserPushes makes the waiting pushes of a user due, so that the queue applies the
+// user's changed quiet hours to them.
+func RescheduleUserPushes(tx *gorm.DB, user access.Viewer) error {
+	return tx.Model(&pendingPush{}).
+		Where("due_at > ?", user.Now).
+		Where("EXISTS (SELECT 1 FROM alerts WHERE alerts.id = alert_id AND alerts.user_id = ?)", user.ID).
+		Update("due_at", user.Now).Error
+}
+
+// sendResult is the outcome of one attempt. Without retry and quietUserID, the push leaves the queue.
 type sendResult struct {
-	retryAt        *model.Instant
+	// retry is the row to store after a failure.
+	retry *pendingPush
+	// quietUserID is the recipient, if the push must wait for the end of the recipient's quiet hours.
+	quietUserID    string
 	rejectedTokens []string
 }
 
+func (q *PushQueue) getNow() model.Instant { return model.NewInstant(q.clock.Now()) }
+
 func (q *PushQueue) sendBatch(ctx context.Context) error {
-	now := model.NewInstant(q.clock.Now())
-	var pushes []model.QueuedPush
-	err := q.database.Reader.Where("due_at <= ?", now).Order("due_at").Limit(pushBatchSize).Find(&pushes).Error
+	var pushes []pendingPush
+	err := q.database.Reader.Where("due_at <= ?", q.getNow()).Order("due_at").Limit(pushBatchSize).Find(&pushes).Error
 	if err != nil || len(pushes) == 0 {
 		return err
 	}
@@ -78,7 +104,7 @@ func (q *PushQueue) sendBatch(ctx context.Context) error {
 	group.SetLimit(sendConcurrency)
 	for index, push := range pushes {
 		group.Go(func() error {
-			results[index] = q.attemptSend(ctx, push, now)
+			results[index] = q.attemptSend(ctx, push)
 			return nil
 		})
 	}
@@ -91,18 +117,32 @@ func (q *PushQueue) sendBatch(ctx context.Context) error {
 	return nil
 }
 
-func (q *PushQueue) attemptSend(ctx context.Context, queued model.QueuedPush, now model.Instant) sendResult {
+func (q *PushQueue) attemptSend(ctx context.Context, queued pendingPush) sendResult {
+	now := q.getNow()
 	result, err := q.sendPush(ctx, queued, now)
-	if err != nil {
-		q.logger.Warn("push will be retried", "alert_id", queued.AlertID, "attempt_count", queued.AttemptCount+1, "error", err)
-		delay := min(initialRetryDelay<<min(queued.AttemptCount, 10), maxRetryDelay)
-		result.retryAt = new(now.Add(delay))
+	if err == nil {
+		return result
 	}
+	queued.DueAt = now.Add(min(initialRetryDelay<<min(queued.AttemptCount, 10), maxRetryDelay))
+	queued.AttemptCount++
+	if queued.AttemptCount >= maxAttemptCount {
+		q.logger.Error("push was discarded", "alert_id", queued.AlertID, "attempt_count", queued.AttemptCount, "error", err)
+		return result
+	}
+	q.logger.Warn("push will be retried", "alert_id", queued.AlertID, "attempt_count", queued.AttemptCount, "error", err)
+	if partial, ok := errors.AsType[*PartialDeliveryError](err); ok {
+		queued.DeliveredDeviceIDs = append(queued.DeliveredDeviceIDs, partial.DeliveredDeviceIDs...)
+	}
+	result.retry = &queued
 	return result
 }
 
-// sendPush checks the recipient again, because access and toggles can change while a push waits.
-func (q *PushQueue) sendPush(ctx context.Context, queued model.QueuedPush, now model.Instant) (sendResult, error) {
+// sendPush checks the recipient again, because access, toggles and quiet hours can change while a
+// push waits.
+func (q *PushQueue) sendPush(ctx context.Context, queued pendingPush, now model.Instant) (sendResult, error) {
+	if queued.ExpiresAt != nil && now >= *queued.ExpiresAt {
+		return sendResult{}, nil
+	}
 	db := q.database.Reader
 	var alert model.Alert
 	if err := db.Take(&alert, "id = ?", queued.AlertID).Error; err != nil {
@@ -115,6 +155,9 @@ func (q *PushQueue) sendPush(ctx context.Context, queued model.QueuedPush, now m
 	if alert.Read || recipient.DeactivatedAt != nil || !recipient.IsPushEnabled(alert.Section) {
 		return sendResult{}, nil
 	}
+	if !alert.Urgent && recipient.FindNextPushTime(now) > now {
+		return sendResult{quietUserID: recipient.ID}, nil
+	}
 	if isReadable, err := recipient.CanRead(db, alert.TargetType.WithID(alert.TargetID)); err != nil || !isReadable {
 		return sendResult{}, err
 	}
@@ -122,6 +165,9 @@ func (q *PushQueue) sendPush(ctx context.Context, queued model.QueuedPush, now m
 	if err != nil {
 		return sendResult{}, err
 	}
+	push.Devices = slices.DeleteFunc(push.Devices, func(device model.DeviceToken) bool {
+		return slices.Contains(queued.DeliveredDeviceIDs, device.ID)
+	})
 	rejectedTokens, err := q.gateway.Send(ctx, push)
 	return sendResult{rejectedTokens: rejectedTokens}, err
 }
@@ -143,24 +189,37 @@ func buildPush(db *gorm.DB, recipient access.Viewer, alert model.Alert) (Push, e
 	return push, err
 }
 
-func (q *PushQueue) storeResults(pushes []model.QueuedPush, results []sendResult) error {
+func (q *PushQueue) storeResults(pushes []pendingPush, results []sendResult) error {
 	return q.database.Writer.Transaction(func(tx *gorm.DB) error {
 		var finishedAlertIDs, rejectedTokens []string
 		for index, result := range results {
 			rejectedTokens = append(rejectedTokens, result.rejectedTokens...)
-			push := pushes[index]
-			if result.retryAt == nil {
-				finishedAlertIDs = append(finishedAlertIDs, push.AlertID)
-				continue
+			var err error
+			switch {
+			case result.retry != nil:
+				err = tx.Updates(result.retry).Error
+			case result.quietUserID != "":
+				err = q.delayForQuietHours(tx, pushes[index], result.quietUserID)
+			default:
+				finishedAlertIDs = append(finishedAlertIDs, pushes[index].AlertID)
 			}
-			retry := model.QueuedPush{DueAt: *result.retryAt, AttemptCount: push.AttemptCount + 1}
-			if err := tx.Model(&push).Updates(retry).Error; err != nil {
+			if err != nil {
 				return err
 			}
 		}
 		if err := tx.Delete(&model.DeviceToken{}, "token IN ?", rejectedTokens).Error; err != nil {
 			return err
 		}
-		return tx.Delete(&model.QueuedPush{}, "alert_id IN ?", finishedAlertIDs).Error
+		return tx.Delete(&pendingPush{}, "alert_id IN ?", finishedAlertIDs).Error
 	})
+}
+
+// delayForQuietHours reads the hours again under the write lock, so that it cannot overwrite the
+// effect of a concurrent RescheduleUserPushes.
+func (q *PushQueue) delayForQuietHours(tx *gorm.DB, push pendingPush, userID string) error {
+	var recipient model.User
+	if err := tx.Find(&recipient, "id = ?", userID).Error; err != nil {
+		return err
+	}
+	return tx.Model(&push).Update("due_at", recipient.FindNextPushTime(q.getNow())).Error
 }
