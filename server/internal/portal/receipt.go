@@ -1,0 +1,187 @@
+package portal
+
+import (
+	"context"
+	"errors"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"anbu/server/internal/access"
+	"anbu/server/internal/alert"
+	"anbu/server/internal/model"
+)
+
+// ParentReceipt is one parent's state for an update or a notice.
+type ParentReceipt struct {
+	ParentID       string              `json:"parentId"`
+	DisplayName    string              `json:"displayName"`
+	AvatarURL      *string             `json:"avatarUrl,omitempty"`
+	Children       []model.StudentName `json:"children" gorm:"serializer:json" doc:"The children whom the item concerns and the viewer may see."`
+	OpenedAt       *model.Instant      `json:"openedAt,omitempty"`
+	AcknowledgedAt *model.Instant      `json:"acknowledgedAt,omitempty"`
+	RemindedAt     *model.Instant      `json:"remindedAt,omitempty"`
+	Completed      bool                `json:"completed" doc:"Acknowledged if the item is urgent, otherwise opened."`
+	Remindable     bool                `json:"remindable" doc:"Whether a reminder sent now would reach this parent."`
+}
+
+// ReceiptCounts summarizes every page of a ReceiptList.
+type ReceiptCounts struct {
+	ParentCount       int `json:"parentCount"`
+	OpenedCount       int `json:"openedCount"`
+	AcknowledgedCount int `json:"acknowledgedCount"`
+	RemindableCount   int `json:"remindableCount"`
+}
+
+// ReceiptList is one page of the parents of an update or a notice.
+type ReceiptList struct {
+	Page[ParentReceipt]
+	Counts ReceiptCounts `json:"counts"`
+	Urgent bool          `json:"urgent"`
+}
+
+// ReceiptFilter holds the query parameters of ListReceipts.
+type ReceiptFilter struct {
+	PageRequest
+	ReceiptTarget
+}
+
+// ReceiptReminderInput selects the parents to remind.
+type ReceiptReminderInput struct {
+	ReceiptTarget
+	ParentID *string `json:"parentId,omitempty" minLength:"1" maxLength:"64" doc:"Without it, every remindable parent is reminded."`
+}
+
+// ReceiptReminderResult counts the parents who were reminded.
+type ReceiptReminderResult struct {
+	RemindedCount int `json:"remindedCount"`
+}
+
+var receiptsIncompleteFirst = ordering[ParentReceipt]{
+	columns: []string{"completed", "display_name", "parent_id"},
+	getSortKey: func(receipt ParentReceipt) []any {
+		if receipt.Completed {
+			return []any{1, receipt.DisplayName, receipt.ParentID}
+		}
+		return []any{0, receipt.DisplayName, receipt.ParentID}
+	},
+}
+
+// ListReceipts returns the parents of an item, first those who have not completed it, each by name.
+func (p *Portal) ListReceipts(ctx context.Context, user model.User, filter ReceiptFilter) (ReceiptList, error) {
+	s := p.openReader(ctx, user)
+	subject, err := s.findStaffReceiptSubject(filter.toTarget())
+	if err != nil {
+		return ReceiptList{}, err
+	}
+	refusal := s.requireRemindable(subject)
+	if refusal != nil && !errors.Is(refusal, model.ErrSessionEnded) {
+		return ReceiptList{}, refusal
+	}
+	mayRemind := refusal == nil
+	list := ReceiptList{Urgent: subject.urgent}
+	err = s.queryParentReceipts(subject, mayRemind).Select(`count(*) AS parent_count, count(opened_at) AS opened_count,
+		count(acknowledged_at) AS acknowledged_count, count(*) FILTER (WHERE remindable) AS remindable_count`).
+		Take(&list.Counts).Error
+	if err != nil {
+		return ReceiptList{}, err
+	}
+	list.Page, err = findPage(s.queryParentReceipts(subject, mayRemind), filter.PageRequest, receiptsIncompleteFirst)
+	return list, err
+}
+
+// RemindParents alerts the parents who have not completed an item. It skips those who were reminded
+// of it within ReceiptReminderInterval.
+func (p *Portal) RemindParents(
+	ctx context.Context, user model.User, request Idempotent[ReceiptReminderInput],
+) (ReceiptReminderResult, error) {
+	input := request.Body
+	return runOnce(ctx, p, user, request, func(tx *transaction) (ReceiptReminderResult, error) {
+		subject, err := tx.findStaffReceiptSubject(input.toTarget())
+		if err != nil {
+			return ReceiptReminderResult{}, err
+		}
+		if err := tx.requireRemindable(subject); err != nil {
+			return ReceiptReminderResult{}, err
+		}
+		parentIDs, err := tx.findRemindableParentIDs(subject, input.ParentID)
+		if err != nil || len(parentIDs) == 0 {
+			return ReceiptReminderResult{}, err
+		}
+		return ReceiptReminderResult{RemindedCount: len(parentIDs)}, tx.sendReceiptReminders(subject, parentIDs)
+	})
+}
+
+// findRemindableParentIDs returns ErrNotFound if onlyParentID is set and not in the viewer's list.
+func (s scope) findRemindableParentIDs(subject receiptSubject, onlyParentID *string) ([]string, error) {
+	query := s.queryParentReceipts(subject, true)
+	if onlyParentID == nil {
+		var parentIDs []string
+		err := query.Where("remindable").Pluck("parent_id", &parentIDs).Error
+		return parentIDs, err
+	}
+	receipt, err := takeOne[ParentReceipt](query.Where("parent_id = ?", *onlyParentID))
+	if err != nil || !receipt.Remindable {
+		return nil, err
+	}
+	return []string{receipt.ParentID}, nil
+}
+
+func (tx *transaction) sendReceiptReminders(subject receiptSubject, parentIDs []string) error {
+	reminders := make([]model.ReceiptReminder, len(parentIDs))
+	isSelected := make(map[string]bool, len(parentIDs))
+	for index, parentID := range parentIDs {
+		reminders[index] = model.ReceiptReminder{TargetID: subject.target.ID, UserID: parentID, RemindedAt: tx.viewer.Now}
+		isSelected[parentID] = true
+	}
+	upsert := clause.OnConflict{DoUpdates: clause.AssignmentColumns([]string{"reminded_at"})}
+	if err := tx.db.Clauses(upsert).Create(&reminders).Error; err != nil {
+		return err
+	}
+	event := subject.reminder
+	event.SelectRecipients = alert.ToMatching(func(reader model.User) bool { return isSelected[reader.ID] })
+	if err := tx.sendAlerts(event); err != nil {
+		return err
+	}
+	return tx.publishReceiptChange(subject, parentIDs...)
+}
+
+func (s scope) findStaffReceiptSubject(target model.Target) (receiptSubject, error) {
+	subject, err := s.findReceiptSubject(target)
+	if err != nil {
+		return receiptSubject{}, err
+	}
+	return subject, s.viewer.Require(access.ViewReceipts)
+}
+
+// requireRemindable returns ErrSessionEnded if subject is read-only for the viewer.
+func (s scope) requireRemindable(subject receiptSubject) error {
+	if subject.sessionID == nil {
+		return nil
+	}
+	_, err := s.findWritableSession(*subject.sessionID)
+	return err
+}
+
+// queryParentReceipts selects one ParentReceipt for each active parent of the subject's students
+// whom the viewer may see.
+func (s scope) queryParentReceipts(subject receiptSubject, mayRemind bool) *gorm.DB {
+	isCompleted := "receipts.opened_at IS NOT NULL"
+	if subject.urgent {
+		isCompleted = "receipts.acknowledged_at IS NOT NULL"
+	}
+	// The CAST gives completed the affinity that the comparison with a cursor needs.
+	columns := `parent.id AS parent_id, parent.display_name, parent.avatar_url,
+		json_group_array(json_object('name', students.name, 'englishName', students.english_name) ORDER BY students.name) AS children,
+		receipts.opened_at, receipts.acknowledged_at, reminder.reminded_at,
+		CAST(` + isCompleted + ` AS INTEGER) AS completed,
+		(? AND NOT (` + isCompleted + `) AND (reminder.reminded_at IS NULL OR reminder.reminded_at <= ?)) AS remindable`
+	rows := s.queryAudienceLinks(subject).
+		Select(columns, mayRemind, s.viewer.Now.Add(-model.ReceiptReminderInterval)).
+		Joins("JOIN users parent ON parent.id = link.user_id").
+		Joins("LEFT JOIN receipts ON receipts.target_id = ? AND receipts.user_id = parent.id", subject.target.ID).
+		Joins("LEFT JOIN receipt_reminders reminder ON reminder.target_id = ? AND reminder.user_id = parent.id", subject.target.ID).
+		Where("parent.role = ? AND parent.deactivated_at IS NULL", model.RoleParent).
+		Group("parent.id")
+	return s.db.Table("(?) AS parent_receipts", rows)
+}
