@@ -74,12 +74,17 @@ func runServer(ctx context.Context) error {
 
 func loadSettings(dataDirectory, smtpURL string) (config.Config, error) {
 	environment := map[string]string{
-		"ANBU_ADDR":          "127.0.0.1:8080",
-		"ANBU_MAIL_FROM":     "Anbu <office@example.com>",
-		"ANBU_PRIVACY_URL":   "https://example.com/privacy",
-		"ANBU_CONTACT_EMAIL": "office@example.com",
+		"ANBU_ADDR":           "127.0.0.1:8080",
+		"ANBU_MAIL_FROM":      "Anbu <office@example.com>",
+		"ANBU_PRIVACY_URL":    "https://example.com/privacy",
+		"ANBU_CONTACT_EMAIL":  "office@example.com",
+		"ANBU_TURN_PUBLIC_IP": "127.0.0.1",
 	}
 	maps.Copy(environment, env.ToMap(os.Environ()))
+	if environment["ANBU_TURN_ADDR"] == "" {
+		// A free port lets several development servers run side by side.
+		environment["ANBU_TURN_ADDR"] = net.JoinHostPort(environment["ANBU_TURN_PUBLIC_IP"], "0")
+	}
 	// These are never taken from the environment: demo data and test logins must not reach real data.
 	environment["ANBU_DATA_DIR"] = dataDirectory
 	environment["ANBU_SMTP_URL"] = smtpURL

@@ -1,3 +1,53 @@
 package api
 
-func (r *router) registerLessonRoutes() {}
+import (
+	"github.com/danielgtaylor/huma/v2"
+	"github.com/gofiber/fiber/v3"
+
+	"anbu/server/internal/media"
+	"anbu/server/internal/model"
+	"anbu/server/internal/portal"
+)
+
+func (r *router) registerLessonRoutes() {
+	handle(r, newOperation("listLessons", "GET /lessons"), r.portal.ListLessons)
+	handle(r, newOperation("scheduleLessons", "POST /lessons"), r.portal.ScheduleLessons)
+	handle(r, newOperation("getLesson", "GET /lessons/{id}"), withID(r.portal.GetLesson))
+	handle(r, newOperation("moveLesson", "PUT /lessons/{id}/time"), withIDAndBody(r.portal.MoveLesson))
+	handle(r, newOperation("cancelLesson", "POST /lessons/{id}/cancel"), withID(r.portal.CancelLesson))
+	handleCommand(r, newOperation("removeLesson", "DELETE /lessons/{id}"), commandWithID(r.portal.RemoveLesson))
+	handle(r, newOperation("listLessonTeachers", "GET /students/{id}/lesson-teachers"), withID(r.portal.ListLessonTeachers))
+
+	handleUpload(r, newOperation("attachLessonRecording", "POST /lessons/{id}/recording"), media.MaxVideoBytes,
+		func(c fiber.Ctx, user model.User, file media.Upload) (portal.LessonView, error) {
+			return r.portal.AttachLessonRecording(c.Context(), user, c.Params("id"), file)
+		})
+	handle(r, newOperation("removeLessonRecording", "DELETE /lessons/{id}/recording"), withID(r.portal.RemoveLessonRecording))
+	r.describeLessonEvents()
+}
+
+// describeLessonEvents adds the socket payloads to the OpenAPI document, so that the app's types
+// are generated for them. huma omits a schema to which nothing refers.
+func (r *router) describeLessonEvents() {
+	document := r.huma.OpenAPI()
+	if document.Extensions == nil {
+		document.Extensions = map[string]any{}
+	}
+	document.Extensions["x-lesson-events"] = map[string]any{
+		"acknowledgement": getSchema[model.CallAck](r),
+		"client": map[string]*huma.Schema{
+			model.EventCallJoin:   getSchema[model.CallJoinInput](r),
+			model.EventCallLeave:  getSchema[model.CallLeaveInput](r),
+			model.EventCallSignal: getSchema[model.CallSignal](r),
+			model.EventCallMedia:  getSchema[model.CallMediaState](r),
+		},
+		"server": map[string]*huma.Schema{
+			model.EventLessonStatus:   getSchema[model.LessonStatusEvent](r),
+			model.EventCallSignal:     getSchema[model.CallSignal](r),
+			model.EventCallMedia:      getSchema[model.CallMediaState](r),
+			model.EventCallPeerJoined: getSchema[model.CallPeer](r),
+			model.EventCallPeerLeft:   getSchema[model.CallPeerLeftEvent](r),
+			model.EventCallEnded:      getSchema[model.CallEndedEvent](r),
+		},
+	}
+}

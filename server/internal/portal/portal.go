@@ -25,6 +25,8 @@ type Sockets interface {
 	Emit(userIDs []string, event string, payload any)
 	// Revalidate re-checks the sockets and calls of users whose access has changed.
 	Revalidate(userIDs []string)
+	// RevalidateCalls ends the calls whose lesson was moved, cancelled, removed or is over.
+	RevalidateCalls()
 }
 
 // Portal holds the dependencies of the operations.

@@ -6,6 +6,7 @@ import (
 	"errors"
 	"log/slog"
 	"net/http"
+	"slices"
 	"time"
 
 	"github.com/zishang520/socket.io/servers/socket/v3"
@@ -13,6 +14,8 @@ import (
 
 	"anbu/server/internal/auth"
 	"anbu/server/internal/model"
+	"anbu/server/internal/portal"
+	"anbu/server/internal/relay"
 )
 
 const (
@@ -29,6 +32,7 @@ type Hub struct {
 	server  *socket.Server
 	handler http.Handler
 	auth    *auth.Service
+	calls   *callRegistry
 	logger  *slog.Logger
 }
 
@@ -39,7 +43,7 @@ type credentials struct {
 }
 
 // NewHub returns a Hub that accepts the WebSocket transport only.
-func NewHub(authService *auth.Service, logger *slog.Logger) *Hub {
+func NewHub(authService *auth.Service, operations *portal.Portal, callRelay *relay.Relay, logger *slog.Logger) *Hub {
 	options := socket.DefaultServerOptions()
 	options.SetTransports(types.NewSet(socket.WebSocket))
 	options.SetServeClient(false)
@@ -52,6 +56,9 @@ func NewHub(authService *auth.Service, logger *slog.Logger) *Hub {
 
 	server := socket.NewServer(nil, options)
 	hub := &Hub{server: server, handler: server.ServeHandler(options), auth: authService, logger: logger}
+	hub.calls = &callRegistry{
+		auth: authService, portal: operations, relay: callRelay, logger: logger, participants: map[socket.SocketId]*participant{},
+	}
 	server.Use(hub.authenticateSocket)
 	return hub
 }
@@ -81,6 +88,7 @@ func (h *Hub) authenticateSocket(client *socket.Socket, next func(*socket.Extend
 	}
 	client.SetData(credentials{token: token, userID: identity.ID})
 	client.Join(socket.Room(identity.ID))
+	h.calls.addListeners(client)
 	next(nil)
 }
 
@@ -95,12 +103,13 @@ func (h *Hub) Emit(userIDs []string, event string, payload any) {
 	}
 }
 
-// Revalidate implements portal.Sockets. It closes the users' sockets whose token is no longer
-// valid, and tells the others to discard what they have cached.
+// Revalidate implements portal.Sockets. It ends the calls that the users may no longer be in, closes
+// their sockets whose token is no longer valid, and tells the others to discard what they have cached.
 func (h *Hub) Revalidate(userIDs []string) {
 	if len(userIDs) == 0 {
 		return
 	}
+	h.calls.revalidate(func(member *participant) bool { return slices.Contains(userIDs, member.user.ID) })
 	h.selectUsers(userIDs).FetchSockets()(func(clients []*socket.RemoteSocket, err error) {
 		if err != nil {
 			h.logger.Error("socket lookup failed", "error", err)
@@ -113,6 +122,9 @@ func (h *Hub) Revalidate(userIDs []string) {
 	})
 	h.Emit(userIDs, eventAccessChanged, struct{}{})
 }
+
+// RevalidateCalls implements portal.Sockets.
+func (h *Hub) RevalidateCalls() { h.calls.revalidate(func(*participant) bool { return true }) }
 
 func (h *Hub) selectUsers(userIDs []string) *socket.BroadcastOperator {
 	rooms := make([]socket.Room, len(userIDs))

@@ -23,6 +23,7 @@ import (
 	"anbu/server/internal/model"
 	"anbu/server/internal/portal"
 	"anbu/server/internal/realtime"
+	"anbu/server/internal/relay"
 )
 
 const shutdownTimeout = 15 * time.Second
@@ -42,6 +43,7 @@ type Server struct {
 	Portal    *portal.Portal
 	Auth      *auth.Service
 	Scheduler *jobs.Scheduler
+	Relay     *relay.Relay
 
 	app *fiber.App
 	hub *realtime.Hub
@@ -63,17 +65,18 @@ func New(ctx context.Context, options Options) (*Server, error) {
 		return nil, err
 	}
 	authService := &auth.Service{Database: db, Mail: sender, Clock: clock, Logger: logger, Secret: []byte(settings.JWTSecret)}
-	hub := realtime.NewHub(authService, logger)
 	operations := &portal.Portal{
 		Database:    db,
 		Files:       files,
 		Mail:        sender,
-		Sockets:     hub,
 		PushGateway: options.PushGateway,
 		PushQueue:   alert.NewPushQueue(db, options.PushGateway, clock, logger),
 		Clock:       clock,
 		Logger:      logger,
 	}
+	callRelay := relay.New(settings.Relay, logger)
+	hub := realtime.NewHub(authService, operations, callRelay, logger)
+	operations.Sockets = hub
 	scheduler, err := jobs.NewScheduler(operations, authService, logger)
 	if err != nil {
 		return nil, errors.Join(err, db.Close())
@@ -81,11 +84,15 @@ func New(ctx context.Context, options Options) (*Server, error) {
 	application := api.New(api.Options{
 		Config: settings, Portal: operations, Auth: authService, Sockets: hub, Logger: logger, Mount: options.Mount,
 	})
-	return &Server{Portal: operations, Auth: authService, Scheduler: scheduler, app: application.App, hub: hub}, nil
+	return &Server{Portal: operations, Auth: authService, Scheduler: scheduler, Relay: callRelay, app: application.App, hub: hub}, nil
 }
 
 // Serve handles requests on listener until ctx is cancelled, then lets running requests finish.
 func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
+	if err := s.Relay.Start(); err != nil {
+		return errors.Join(err, listener.Close())
+	}
+	defer s.Relay.Close()
 	ctx, cancel := context.WithCancel(ctx)
 	var workers sync.WaitGroup
 	defer workers.Wait()

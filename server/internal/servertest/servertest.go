@@ -47,6 +47,9 @@ func Start(t testing.TB, configure ...func(*server.Options)) *Server {
 		"ANBU_JWT_SECRET": "kq3Zr8Xw1Lm5Tv9Bn2Yc6Hd0Pf4Sj7Ga",
 		"ANBU_MAIL_FROM":  "Anbu <office@example.com>",
 		"ANBU_SMTP_URL":   mailbox.URL,
+
+		"ANBU_TURN_PUBLIC_IP": "127.0.0.1",
+		"ANBU_TURN_ADDR":      "127.0.0.1:0",
 	})
 	require.NoError(t, err)
 	s := &Server{Config: settings, Clock: &fake.FrozenClock{}, Pushes: &fake.PushGateway{}, Mailbox: mailbox, t: t, logs: &logBuffer{}}

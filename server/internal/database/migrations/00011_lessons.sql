@@ -8,10 +8,13 @@ CREATE TABLE lessons (
   room_name     TEXT NOT NULL UNIQUE,
   status        TEXT NOT NULL CHECK (status IN ('scheduled', 'live', 'done', 'cancelled')),
   recording_key TEXT,
+  reminded_at   INTEGER,
   created_at    INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX lessons_by_student ON lessons (student_id, start_at, id);
 CREATE INDEX lessons_by_teacher ON lessons (teacher_id, start_at, id);
+CREATE INDEX lessons_by_start ON lessons (start_at, id);
+CREATE INDEX lessons_pending ON lessons (start_at) WHERE status IN ('scheduled', 'live');
 
 -- +goose StatementBegin
 CREATE TRIGGER lessons_deleted AFTER DELETE ON lessons BEGIN INSERT INTO deleted_targets VALUES (old.id); END;
