@@ -75,6 +75,19 @@ func TestLessonReminderIsSentAgainAfterAMove(t *testing.T) {
 	assert.Equal(t, 2, runLessonJobsAt(camp, lesson.JoinOpensAt.Add(time.Hour)))
 }
 
+func TestLessonReminderIsPushedDuringQuietHours(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	lesson := scheduleLesson(camp, time.Hour)
+	camp.WaitForEmptyPushQueue()
+	setQuietHoursUntil(camp, "18:00")
+
+	runLessonJobsAt(camp, lesson.JoinOpensAt)
+
+	camp.WaitForEmptyPushQueue()
+	assert.Len(t, camp.Pushes.ListPushes(camp.Parent.ID), 2)
+}
+
 func TestLessonThatIsOverOrCancelledGetsNoReminder(t *testing.T) {
 	t.Parallel()
 	camp := StartCamp(t)

@@ -46,6 +46,6 @@ func (tx *transaction) advanceLesson(lesson model.Lesson) error {
 	}
 	reminder := buildLessonEvent(lesson, student, "%s의 화상 수업에 입장할 수 있어요", "Video lesson for %s is ready to join")
 	// A reminder that waits for the end of quiet hours arrives after the lesson.
-	reminder.Urgent = true
+	reminder.Urgent, reminder.PushExpiresAt = true, new(lesson.GetEndAt())
 	return tx.sendAlerts(reminder)
 }
