@@ -53,7 +53,7 @@ var readRules = map[model.TargetType]readRule{
 
 	model.TargetPhoto: newSessionRule("photos", "session_id").restrictParents(photoPermitted),
 	model.TargetPhotoBatch: newSessionRule("photo_batches", "session_id").
-		restrictParents("EXISTS (SELECT 1 FROM photos WHERE photos.batch_id = photo_batches.id AND "+photoPermitted+")"),
+		restrictParents("EXISTS (SELECT 1 FROM photos WHERE photos.batch_id = photo_batches.id AND " + photoPermitted + ")"),
 
 	model.TargetNotice: {
 		table:      "notices",

@@ -1,0 +1,126 @@
+package portal
+
+import (
+	"context"
+	"reflect"
+	"slices"
+
+	"anbu/server/internal/access"
+	"anbu/server/internal/model"
+)
+
+// PhotoEditInput changes the fields that it holds.
+type PhotoEditInput struct {
+	Caption    *string   `json:"caption,omitempty" maxLength:"200" doc:"Empty to remove the caption."`
+	StudentIDs *[]string `json:"studentIds,omitempty" maxItems:"40" uniqueItems:"true" doc:"Replaces the tags of the children that the user may see."`
+}
+
+// EditPhoto changes a photo's caption and tags. The caption follows the edit window. Tags decide
+// who sees the photo, so each Korean teacher of the session may correct her children's at any time.
+func (p *Portal) EditPhoto(ctx context.Context, user model.User, id string, input PhotoEditInput) (PhotoView, error) {
+	var edited []PhotoView
+	err := p.runTransaction(ctx, user, func(tx *transaction) error {
+		photo, err := tx.findWritablePhoto(id)
+		if err != nil {
+			return err
+		}
+		if err := tx.viewer.Require(access.TagPhoto); err != nil {
+			return err
+		}
+		err = tx.publishPhotoEdit(id, func() error { return tx.applyPhotoEdit(photo, input) })
+		if err != nil {
+			return err
+		}
+		if edited, err = tx.findPhotoViews("photos.id", id); err != nil {
+			return err
+		}
+		return tx.refreshPhotoAlerts(photo.BatchID)
+	})
+	if err != nil {
+		return PhotoView{}, err
+	}
+	return edited[0], nil
+}
+
+func (tx *transaction) applyPhotoEdit(photo model.Photo, input PhotoEditInput) error {
+	if input.Caption != nil && !reflect.DeepEqual(convertEmptyToNil(*input.Caption), photo.Caption) {
+		if err := tx.viewer.RequireRemovable(photo.UploadedBy, photo.CreatedAt); err != nil {
+			return err
+		}
+		if err := tx.db.Model(&photo).Update("caption", convertEmptyToNil(*input.Caption)).Error; err != nil {
+			return err
+		}
+	}
+	if input.StudentIDs == nil {
+		return nil
+	}
+	readableStudentIDs := tx.queryReadable(model.TargetStudent).Select("students.id")
+	if err := tx.db.Delete(&model.PhotoTag{}, "photo_id = ? AND student_id IN (?)", photo.ID, readableStudentIDs).Error; err != nil {
+		return err
+	}
+	return tx.insertPhotoTags(photo, *input.StudentIDs)
+}
+
+// publishPhotoEdit runs edit, and tells everyone who may read the photo before or after it to reload.
+func (tx *transaction) publishPhotoEdit(id string, edit func() error) error {
+	target := model.TargetPhoto.WithID(id)
+	previousReaders, err := access.FindReaders(tx.db, target, tx.viewer.Now)
+	if err != nil {
+		return err
+	}
+	if err := edit(); err != nil {
+		return err
+	}
+	currentReaders, err := access.FindReaders(tx.db, target, tx.viewer.Now)
+	var readerIDs []string
+	for _, reader := range slices.Concat(previousReaders, currentReaders) {
+		readerIDs = append(readerIDs, reader.ID)
+	}
+	slices.Sort(readerIDs)
+	tx.emit(slices.Compact(readerIDs), eventRecordChanged, target)
+	return err
+}
+
+// RemovePhoto deletes a photo with its image, and its batch if no photo remains in it.
+func (p *Portal) RemovePhoto(ctx context.Context, user model.User, id string) error {
+	return p.runTransaction(ctx, user, func(tx *transaction) error {
+		photo, err := tx.findWritablePhoto(id)
+		if err != nil {
+			return err
+		}
+		if err := tx.viewer.RequireRemovable(photo.UploadedBy, photo.CreatedAt); err != nil {
+			return err
+		}
+		if err := tx.removeTarget(model.TargetPhoto.WithID(id)); err != nil {
+			return err
+		}
+		err = tx.db.Delete(&model.PhotoBatch{ID: photo.BatchID}, "NOT EXISTS (SELECT 1 FROM photos WHERE batch_id = photo_batches.id)").Error
+		if err != nil {
+			return err
+		}
+		return tx.refreshPhotoAlerts(photo.BatchID)
+	})
+}
+
+// RemovePhotoBatch deletes a batch with its photos, images and alerts.
+func (p *Portal) RemovePhotoBatch(ctx context.Context, user model.User, id string) error {
+	return p.runTransaction(ctx, user, func(tx *transaction) error {
+		batch, _, err := tx.findWritablePhotoBatch(id)
+		if err != nil {
+			return err
+		}
+		if err := tx.viewer.RequireRemovable(batch.UploadedBy, batch.CreatedAt); err != nil {
+			return err
+		}
+		return tx.removeTarget(model.TargetPhotoBatch.WithID(id))
+	})
+}
+
+func (s scope) findWritablePhoto(id string) (model.Photo, error) {
+	photo, err := findReadable[model.Photo](s, model.TargetPhoto.WithID(id))
+	if err != nil {
+		return model.Photo{}, err
+	}
+	_, err = s.findWritableSession(photo.SessionID)
+	return photo, err
+}
