@@ -1,30 +1,35 @@
 package portal
 
 import (
+	"slices"
+
 	"anbu/server/internal/alert"
 	"anbu/server/internal/model"
 )
 
-// openSubmissionDiscussion prepares a comment under a child's answer to a mission.
+// openSubmissionDiscussion prepares a comment under a child's mission. It alerts the parents, the
+// child's foreign teachers and earlier commenters.
 func (tx *transaction) openSubmissionDiscussion(id string) (discussion, error) {
-	submission, err := findReadable[model.Submission](tx.scope, model.TargetSubmission.WithID(id))
+	write, err := tx.openSubmissionWrite(id)
 	if err != nil {
 		return discussion{}, err
 	}
-	student, err := tx.findWritableStudent(submission.StudentID)
-	if err != nil {
+	var commenterIDs []string
+	if err := tx.db.Model(&model.Comment{}).Where("target_id = ?", id).Distinct().Pluck("author_id", &commenterIDs).Error; err != nil {
 		return discussion{}, err
 	}
 	return discussion{
 		writers:     model.Roles,
 		socketEvent: eventCommentNew,
 		alertEvent: alert.Event{
-			Type:             model.AlertComment,
-			Section:          model.SectionHomeSchool,
-			StudentID:        &student.ID,
-			Title:            student.FormatText("%s의 미션에 댓글이 달렸어요", "New comment on %s's mission"),
-			Detail:           tx.viewer.Byline(),
-			SelectRecipients: alert.ToRoles(model.RoleParent, model.RoleForeignTeacher),
+			Type:      model.AlertComment,
+			Section:   model.SectionHomeSchool,
+			StudentID: &write.student.ID,
+			Title:     write.student.FormatText("%s의 미션에 댓글이 달렸어요", "New comment on %s's mission"),
+			Detail:    tx.viewer.Byline(),
+			SelectRecipients: alert.ToMatching(func(reader model.User) bool {
+				return reader.Role == model.RoleParent || reader.Role == model.RoleForeignTeacher || slices.Contains(commenterIDs, reader.ID)
+			}),
 		},
 	}, nil
 }
