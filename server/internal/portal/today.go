@@ -3,7 +3,6 @@ package portal
 import (
 	"context"
 	"slices"
-	"time"
 
 	"gorm.io/gorm"
 
@@ -17,7 +16,7 @@ type Today struct {
 	ThreadsToAnswer   TodayBacklog            `json:"threadsToAnswer"`
 	SubmissionsToMark *TodayBacklog           `json:"submissionsToMark,omitempty" doc:"Present for a foreign teacher."`
 	MissingAllowance  []TodayMissingAllowance `json:"missingAllowance" doc:"Empty for a foreign teacher."`
-	NextLesson        *TodayLesson            `json:"nextLesson,omitempty" doc:"The teacher's own current or next lesson."`
+	NextLesson        *LessonView             `json:"nextLesson,omitempty" doc:"The teacher's own current or next lesson."`
 }
 
 // TodayChild is a child at camp.
@@ -40,12 +39,6 @@ type TodayMissingAllowance struct {
 	SessionID  string            `json:"sessionId"`
 	Student    model.StudentName `json:"student"`
 	WeekStarts []model.Date      `json:"weekStarts" doc:"Mondays, oldest first."`
-}
-
-// TodayLesson is a Lesson with its child's name.
-type TodayLesson struct {
-	model.Lesson
-	Student model.StudentName `json:"student" gorm:"embedded;embeddedPrefix:student_"`
 }
 
 // GetToday returns a teacher's Home screen. Its statement count does not depend on the number of children.
@@ -147,11 +140,13 @@ func (s scope) findTodayMissingAllowance(children []TodayChild, sessions ongoing
 	return missing, err
 }
 
-func (s scope) findTodayLesson() (*TodayLesson, error) {
-	return findFirst[TodayLesson](s.queryReadable(model.TargetLesson).
-		Select("lessons.*, "+studentNameColumns).
-		Joins("JOIN students student ON student.id = lessons.student_id").
+func (s scope) findTodayLesson() (*LessonView, error) {
+	lesson, err := findFirst[LessonView](s.queryLessonViews().
 		Where("lessons.teacher_id = ? AND lessons.status IN ?", s.viewer.ID, []model.LessonStatus{model.LessonScheduled, model.LessonLive}).
-		Where("lessons.start_at + lessons.duration_min * ? > ?", time.Minute.Milliseconds(), s.viewer.Now).
+		Where(lessonEndAt+" > ?", s.viewer.Now).
 		Order("lessons.start_at, lessons.id"))
+	if lesson != nil {
+		lesson.deriveFields(s.viewer)
+	}
+	return lesson, err
 }
