@@ -75,7 +75,8 @@ func (s *seeder) buildMissionContent(session model.Session, weekNo int) portal.M
 	text := missionTexts[weekNo-1]
 	content := portal.MissionContent{MissionSchedule: session.DefaultMissionSchedule(weekNo), WeekNo: weekNo, Title: text.title, Body: text.body}
 	if weekNo == 5 {
-		content.AttachmentKeys = s.uploadScenes(s.foreignTeacher, 4)
+		worksheet := buildPDF(text.title, "My favorite place is ...", "There is ...", "There are ...", "I can hear ...", "It smells like ...")
+		content.AttachmentKeys = append(s.uploadScenes(s.foreignTeacher, 4), s.uploadFile(s.foreignTeacher, "Week 5 worksheet.pdf", worksheet))
 	}
 	return content
 }
