@@ -7,11 +7,21 @@ import (
 	"net"
 	"net/mail"
 	"net/url"
+	"regexp"
+	"slices"
+	"strings"
 
 	"github.com/caarlos0/env/v11"
 )
 
-const minSecretLength = 32
+const (
+	minSecretLength             = 32
+	minDistinctSecretCharacters = 8
+	// minProxyPrefixLength admits the widest private range, fc00::/7.
+	minProxyPrefixLength = 7
+)
+
+var placeholderPattern = regexp.MustCompile(`(?i)(change|replace).?(me|this)|your.?(jwt.?)?secret|placeholder|example`)
 
 // Config holds every setting.
 type Config struct {
@@ -41,42 +51,124 @@ func Load(environment map[string]string) (Config, error) {
 	options := env.Options{Environment: environment}
 	config, configErr := env.ParseAsWithOptions[Config](options)
 	urls, urlsErr := env.ParseAsWithOptions[urlSettings](options)
-	if err := errors.Join(configErr, urlsErr); err != nil {
-		return config, err
+	for index, proxy := range config.TrustedProxies {
+		config.TrustedProxies[index] = strings.TrimSpace(proxy)
 	}
-	urlsErr = config.parseURLs(urls)
-	return config, errors.Join(urlsErr, config.validate(), config.Relay.validate())
+	urlsErr = errors.Join(urlsErr, config.parseURLs(urls))
+	return config, errors.Join(configErr, urlsErr, config.validate(), config.Relay.validate())
+}
+
+// LoadDataDirectory reads ANBU_DATA_DIR alone, for the commands that need no other setting.
+func LoadDataDirectory(environment map[string]string) (string, error) {
+	if environment["ANBU_DATA_DIR"] == "" {
+		return "", errors.New("ANBU_DATA_DIR is not set")
+	}
+	return environment["ANBU_DATA_DIR"], nil
 }
 
 func (c *Config) parseURLs(urls urlSettings) error {
-	var problems []error
-	smtpURL, err := url.Parse(urls.SMTP)
-	if err != nil || (smtpURL.Scheme != "smtp" && smtpURL.Scheme != "smtps") || smtpURL.Port() == "" {
-		problems = append(problems, errors.New("ANBU_SMTP_URL must be smtp://host:port or smtps://host:port"))
-	} else {
-		c.SMTPURL = *smtpURL
+	return errors.Join(
+		checkSetting("ANBU_SMTP_URL", urls.SMTP, c.parseSMTPURL),
+		checkSetting("ANBU_PUSH_RELAY_URL", urls.PushRelay, func(value string) (err error) {
+			c.PushRelayURL, err = parseSecureURL(value)
+			return err
+		}),
+	)
+}
+
+func (c *Config) parseSMTPURL(value string) error {
+	parsed, err := url.Parse(value)
+	if err != nil || (parsed.Scheme != "smtp" && parsed.Scheme != "smtps") || parsed.Hostname() == "" || parsed.Port() == "" {
+		return errors.New("must be smtp://host:port or smtps://host:port")
 	}
-	if urls.PushRelay != "" {
-		c.PushRelayURL, err = url.Parse(urls.PushRelay)
-		if err != nil || !isSecureURL(c.PushRelayURL) {
-			problems = append(problems, errors.New("ANBU_PUSH_RELAY_URL must be an https URL, or http on loopback"))
-		}
-	}
-	return errors.Join(problems...)
+	c.SMTPURL = *parsed
+	return nil
 }
 
 func (c *Config) validate() error {
-	var problems []error
-	if _, _, err := net.SplitHostPort(c.Addr); err != nil {
-		problems = append(problems, fmt.Errorf("ANBU_ADDR must be host:port: %w", err))
+	return errors.Join(
+		checkSetting("ANBU_ADDR", c.Addr, checkListenAddress),
+		checkSetting("ANBU_JWT_SECRET", c.JWTSecret, checkSigningSecret),
+		checkSetting("ANBU_MAIL_FROM", c.MailFrom, checkSenderAddress),
+		checkSetting("ANBU_CONTACT_EMAIL", c.ContactEmail, checkBareEmail),
+		checkSetting("ANBU_PRIVACY_URL", c.PrivacyURL, func(value string) error {
+			_, err := parseSecureURL(value)
+			return err
+		}),
+		checkTrustedProxies(c.TrustedProxies),
+	)
+}
+
+// checkSetting puts name before the error of check. It skips an empty value, which the parser has
+// already reported if the setting is required.
+func checkSetting(name, value string, check func(string) error) error {
+	if value == "" {
+		return nil
 	}
-	if len(c.JWTSecret) < minSecretLength {
-		problems = append(problems, fmt.Errorf("ANBU_JWT_SECRET must have at least %d characters", minSecretLength))
+	if err := check(value); err != nil {
+		return fmt.Errorf("%s %w", name, err)
 	}
-	if _, err := mail.ParseAddress(c.MailFrom); err != nil {
-		problems = append(problems, fmt.Errorf("ANBU_MAIL_FROM must be an email address: %w", err))
+	return nil
+}
+
+func checkListenAddress(value string) error {
+	if _, _, err := net.SplitHostPort(value); err != nil {
+		return fmt.Errorf("must be host:port: %w", err)
 	}
-	return errors.Join(problems...)
+	return nil
+}
+
+func checkSigningSecret(secret string) error {
+	if len(secret) < minSecretLength {
+		return fmt.Errorf("must have at least %d characters", minSecretLength)
+	}
+	characters := []rune(secret)
+	slices.Sort(characters)
+	hasFewCharacters := len(slices.Compact(characters)) < minDistinctSecretCharacters
+	// A string occurs inside its own doubling only if it is a shorter string repeated.
+	isRepetition := strings.Contains((secret + secret)[1:2*len(secret)-1], secret)
+	if hasFewCharacters || isRepetition || placeholderPattern.MatchString(secret) {
+		return errors.New("is a placeholder or a simple pattern; generate one with: openssl rand -hex 32")
+	}
+	return nil
+}
+
+func checkSenderAddress(value string) error {
+	if _, err := mail.ParseAddress(value); err != nil {
+		return fmt.Errorf("must be an email address: %w", err)
+	}
+	return nil
+}
+
+func checkBareEmail(value string) error {
+	if parsed, err := mail.ParseAddress(value); err != nil || parsed.Address != value {
+		return errors.New("must be an email address without a display name")
+	}
+	return nil
+}
+
+func checkTrustedProxies(proxies []string) error {
+	for _, proxy := range proxies {
+		if net.ParseIP(proxy) != nil {
+			continue
+		}
+		_, network, err := net.ParseCIDR(proxy)
+		if err != nil {
+			return fmt.Errorf("ANBU_TRUSTED_PROXIES entry %q must be an IP address or a CIDR range", proxy)
+		}
+		if prefixLength, _ := network.Mask.Size(); prefixLength < minProxyPrefixLength {
+			return fmt.Errorf("ANBU_TRUSTED_PROXIES entry %q is so wide that clients could forge their address", proxy)
+		}
+	}
+	return nil
+}
+
+func parseSecureURL(value string) (*url.URL, error) {
+	parsed, err := url.Parse(value)
+	if err != nil || !isSecureURL(parsed) {
+		return nil, errors.New("must be an https URL, or http on loopback")
+	}
+	return parsed, nil
 }
 
 func isSecureURL(address *url.URL) bool {

@@ -1,6 +1,7 @@
 package config
 
 import (
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -28,12 +29,37 @@ func TestErrorNamesEveryMissingSetting(t *testing.T) {
 }
 
 func TestErrorNamesAnUnsafeSetting(t *testing.T) {
-	for name, value := range map[string]string{
-		"ANBU_JWT_SECRET": "secret", "ANBU_SMTP_URL": "mail.example.com", "ANBU_PUSH_RELAY_URL": "http://relay.example.com",
+	for name, values := range map[string][]string{
+		"ANBU_ADDR": {"8080"},
+		"ANBU_JWT_SECRET": {
+			"secret", strings.Repeat("a", 40) + "b", strings.Repeat("0123456789", 4), "please-CHANGE-ME-before-going-to-production",
+		},
+		"ANBU_MAIL_FROM":       {"office"},
+		"ANBU_SMTP_URL":        {"mail.example.com", "smtp://:25"},
+		"ANBU_PUSH_RELAY_URL":  {"http://relay.example.com"},
+		"ANBU_TRUSTED_PROXIES": {"proxy.example.com", "127.0.0.1,10.0.0.0/33", "0.0.0.0/0", "::/0"},
+		"ANBU_PRIVACY_URL":     {"http://example.com/privacy", "javascript:alert(1)"},
+		"ANBU_CONTACT_EMAIL":   {"office", "Office <office@example.com>"},
 	} {
-		_, err := Load(buildEnvironment(name, value))
-		assert.ErrorContains(t, err, name)
+		for _, value := range values {
+			_, err := Load(buildEnvironment(name, value))
+			assert.ErrorContains(t, err, name, value)
+		}
 	}
+}
+
+func TestErrorNamesMissingAndUnsafeSettingsTogether(t *testing.T) {
+	_, err := Load(map[string]string{"ANBU_JWT_SECRET": "secret"})
+
+	assert.ErrorContains(t, err, "ANBU_ADDR")
+	assert.ErrorContains(t, err, "ANBU_JWT_SECRET")
+}
+
+func TestTrustedProxiesAreAddressesOrRanges(t *testing.T) {
+	settings, err := Load(buildEnvironment("ANBU_TRUSTED_PROXIES", "127.0.0.1, ::1, 10.0.0.0/8"))
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"127.0.0.1", "::1", "10.0.0.0/8"}, settings.TrustedProxies)
 }
 
 func TestErrorDoesNotRepeatSMTPCredentials(t *testing.T) {
