@@ -8,8 +8,10 @@ import (
 	"fmt"
 	"io/fs"
 	"net/url"
+	"os"
 	"path/filepath"
 	"runtime"
+	"syscall"
 
 	"github.com/mattn/go-sqlite3"
 	"github.com/pressly/goose/v3"
@@ -42,6 +44,9 @@ func Open(ctx context.Context, dataDirectory string) (*Database, error) {
 	if err != nil {
 		return nil, err
 	}
+	if err := createPrivateFile(path); err != nil {
+		return nil, err
+	}
 	writer, err := openPool(path, writerOptions, 1, false)
 	if err != nil {
 		return nil, err
@@ -54,6 +59,32 @@ func Open(ctx context.Context, dataDirectory string) (*Database, error) {
 		return nil, errors.Join(err, closePool(writer))
 	}
 	return &Database{Writer: writer, Reader: reader}, nil
+}
+
+// createPrivateFile makes path exist with access for its owner alone. SQLite gives the same mode
+// to the write-ahead log.
+func createPrivateFile(path string) error {
+	// An existing file is not opened: closing it would drop this process's SQLite locks on it.
+	file, err := os.OpenFile(path, os.O_WRONLY|os.O_CREATE|os.O_EXCL, 0o600)
+	if errors.Is(err, fs.ErrExist) {
+		return os.Chmod(path, 0o600)
+	}
+	if err != nil {
+		return err
+	}
+	return file.Close()
+}
+
+// TruncateLog checkpoints and empties the write-ahead log, which holds old copies of deleted rows.
+func (d *Database) TruncateLog(ctx context.Context) error {
+	var result struct{ Busy bool }
+	if err := d.Writer.WithContext(ctx).Raw("PRAGMA wal_checkpoint(TRUNCATE)").Scan(&result).Error; err != nil {
+		return err
+	}
+	if result.Busy {
+		return errors.New("wal_checkpoint timed out waiting for a reader")
+	}
+	return nil
 }
 
 // Close closes both pools.
@@ -109,8 +140,8 @@ func applyMigrations(ctx context.Context, writer *gorm.DB) error {
 	return err
 }
 
-// IsDiskFull reports whether err is SQLite's SQLITE_FULL.
+// IsDiskFull reports whether err is SQLITE_FULL, or an I/O error of SQLite caused by ENOSPC.
 func IsDiskFull(err error) bool {
 	failure, ok := errors.AsType[sqlite3.Error](err)
-	return ok && failure.Code == sqlite3.ErrFull
+	return ok && (failure.Code == sqlite3.ErrFull || failure.SystemErrno == syscall.ENOSPC)
 }

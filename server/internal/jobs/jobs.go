@@ -34,6 +34,8 @@ func NewScheduler(operations *portal.Portal, authService *auth.Service, logger *
 		jobs: []job{
 			{"remove expired codes and logins", "@hourly", authService.RemoveExpired},
 			{"remove unattached uploads", "@hourly", operations.RemoveUnattachedMedia},
+			{"remove orphaned files", "@hourly", operations.RemoveOrphanedFiles},
+			{"truncate the write-ahead log", "@hourly", operations.Database.TruncateLog},
 			{"send mission alerts", "* * * * *", operations.SendMissionAlerts},
 			{"advance lessons", "* * * * *", operations.AdvanceLessons},
 		},

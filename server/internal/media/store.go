@@ -35,6 +35,7 @@ const (
 const (
 	sniffByteCount    = 512
 	maxBaseNameLength = 100
+	thumbnailSuffix   = ".thumbnail"
 )
 
 var errUnsupportedType = model.NewError(model.KindUnsupportedType, "unsupported_file_type", "file must be a valid JPEG, PNG, HEIC or PDF")
@@ -80,7 +81,10 @@ func NewStore(dataDirectory string) (*Store, error) {
 func (s *Store) GetPath(key string) string { return filepath.Join(s.directory, key) }
 
 // GetThumbnailPath returns the path of the thumbnail of the image that has key.
-func (s *Store) GetThumbnailPath(key string) string { return s.GetPath(key) + ".thumbnail" }
+func (s *Store) GetThumbnailPath(key string) string { return s.GetPath(GetThumbnailName(key)) }
+
+// GetThumbnailName returns the file name of the thumbnail of the image that has key.
+func GetThumbnailName(key string) string { return key + thumbnailSuffix }
 
 // Save stores an image or a PDF. The content, not the file name, determines the type.
 func (s *Store) Save(ctx context.Context, upload Upload) (model.Media, error) {
@@ -137,10 +141,15 @@ func writeDurably(filePath string, content io.Reader) error {
 		return err
 	}
 	_, err = io.Copy(file, content)
-	if err := errors.Join(err, file.Sync(), file.Close()); err != nil {
+	if err := errors.Join(err, file.Sync(), file.Close(), SyncDirectory(filepath.Dir(filePath))); err != nil {
 		return errors.Join(err, os.Remove(filePath))
 	}
-	directory, err := os.Open(filepath.Dir(filePath))
+	return nil
+}
+
+// SyncDirectory flushes the entries of the directory at directoryPath to disk.
+func SyncDirectory(directoryPath string) error {
+	directory, err := os.Open(directoryPath)
 	if err != nil {
 		return err
 	}
