@@ -1,0 +1,99 @@
+package portal
+
+import (
+	"context"
+
+	"anbu/server/internal/access"
+	"anbu/server/internal/model"
+)
+
+var errSessionNotEnded = model.NewError(model.KindConflict, "session_not_ended", "a session can be erased only after homeSchoolEnd")
+
+// EraseStudent deletes a student with all records and files, and every photo that is tagged with
+// the student: without its tag, the photo of a child without consent would be open to all families.
+func (p *Portal) EraseStudent(ctx context.Context, user model.User, id string) error {
+	return p.runErasure(ctx, user, func(tx *transaction) error {
+		student, err := findErasable[model.Student](tx.scope, model.TargetStudent.WithID(id))
+		if err != nil {
+			return err
+		}
+		// Other families of the session may have cached the student's photos.
+		if err := tx.revalidateSessionReaders(student.SessionID); err != nil {
+			return err
+		}
+		if err := tx.eraseTaggedPhotos(id); err != nil {
+			return err
+		}
+		if err := tx.logAudit("erase_student", model.TargetStudent.WithID(id), &student.SessionID); err != nil {
+			return err
+		}
+		return tx.db.Delete(&student).Error
+	})
+}
+
+// EraseSession deletes an ended session with its students and all their records and files.
+func (p *Portal) EraseSession(ctx context.Context, user model.User, id string) error {
+	return p.runErasure(ctx, user, func(tx *transaction) error {
+		session, err := findErasable[model.Session](tx.scope, model.TargetSession.WithID(id))
+		if err != nil {
+			return err
+		}
+		if session.PhaseAt(tx.viewer.Now) != model.PhaseEnded {
+			return errSessionNotEnded
+		}
+		if err := tx.revalidateSessionReaders(id); err != nil {
+			return err
+		}
+		if err := tx.logAudit("erase_session", model.TargetSession.WithID(id), nil); err != nil {
+			return err
+		}
+		return tx.db.Delete(&session).Error
+	})
+}
+
+// runErasure is runTransaction for a deletion of which no copy may stay in the write-ahead log.
+func (p *Portal) runErasure(ctx context.Context, user model.User, erase func(tx *transaction) error) error {
+	if err := p.runTransaction(ctx, user, erase); err != nil {
+		return err
+	}
+	if err := p.Database.TruncateLog(ctx); err != nil {
+		p.Logger.Error("erased rows stay in the write-ahead log until the hourly checkpoint", "error", err)
+	}
+	return nil
+}
+
+func findErasable[T any](s scope, target model.Target) (T, error) {
+	record, err := findReadable[T](s, target)
+	if err != nil {
+		return record, err
+	}
+	return record, s.viewer.Require(access.Administer)
+}
+
+func (tx *transaction) revalidateSessionReaders(sessionID string) error {
+	readers, err := access.FindReaders(tx.db, model.TargetSession.WithID(sessionID), tx.viewer.Now)
+	readerIDs := make([]string, len(readers))
+	for index, reader := range readers {
+		readerIDs[index] = reader.ID
+	}
+	tx.revalidateUsers(readerIDs...)
+	return err
+}
+
+func (tx *transaction) eraseTaggedPhotos(studentID string) error {
+	const isTagged = "id IN (SELECT photo_id FROM photo_tags WHERE student_id = ?)"
+	var batchIDs []string
+	if err := tx.db.Model(&model.Photo{}).Where(isTagged, studentID).Distinct().Pluck("batch_id", &batchIDs).Error; err != nil {
+		return err
+	}
+	if err := tx.db.Delete(&model.Photo{}, isTagged, studentID).Error; err != nil {
+		return err
+	}
+	// The alerts of a batch that stays may count a deleted photo or quote its caption.
+	for _, batchID := range batchIDs {
+		if err := tx.refreshPhotoAlerts(batchID); err != nil {
+			return err
+		}
+	}
+	return tx.db.Delete(&model.PhotoBatch{}, "id IN ? AND NOT EXISTS (SELECT 1 FROM photos WHERE batch_id = photo_batches.id)", batchIDs).Error
+}
