@@ -68,6 +68,7 @@ func New(options Options) API {
 		EnableIPValidation: true,
 	})
 	r.app.Server().HeaderReceived = r.configureRequest
+	r.app.Server().ErrorHandler = r.wrapReadErrorHandler(r.app.Server().ErrorHandler)
 	r.app.Get("/socket.io/", adaptor.HTTPHandler(options.Sockets))
 	r.app.Use(r.logRequest, recover.New(recover.Config{EnableStackTrace: true}), setPrivacyHeaders)
 	if options.Mount != nil {

@@ -19,8 +19,8 @@ import (
 )
 
 const (
-	// uploadMarginBytes lets a file somewhat over its limit arrive whole. Beyond the margin the
-	// connection closes mid-upload, and a client may see a network error in place of the 413.
+	// uploadMarginBytes lets a file somewhat over its limit arrive whole. Beyond the margin it
+	// is refused mid-upload, and a client that sends for longer than lingerTimeout sees a network error.
 	uploadMarginBytes = 4 * media.Megabyte
 	uploadTimeout     = 2 * time.Hour
 )

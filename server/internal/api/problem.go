@@ -91,10 +91,14 @@ func (r *router) convertError(err error) *Problem {
 		return newProblem(raised.Code, http.StatusText(raised.Code))
 	}
 	r.logger.Error("request failed", "error", err)
-	if errors.Is(err, syscall.ENOSPC) || database.IsDiskFull(err) {
+	if isStorageFull(err) {
 		return newProblem(http.StatusInsufficientStorage, "the server's disk is full; nothing was stored")
 	}
 	return newProblem(http.StatusInternalServerError, "the server could not complete the request")
+}
+
+func isStorageFull(err error) bool {
+	return errors.Is(err, syscall.ENOSPC) || errors.Is(err, syscall.EDQUOT) || database.IsDiskFull(err)
 }
 
 func (r *router) writeError(c fiber.Ctx, err error) error {

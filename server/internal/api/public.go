@@ -2,6 +2,7 @@ package api
 
 import (
 	"context"
+	"net/netip"
 	"time"
 
 	"github.com/danielgtaylor/huma/v2"
@@ -17,6 +18,7 @@ import (
 const (
 	maxFailuresPerAddress = 60
 	failurePeriod         = 15 * time.Minute
+	ipv6NetworkBits       = 64
 )
 
 // CodeRequestInput names the account that asks for a sign-in code.
@@ -40,6 +42,7 @@ func (r *router) registerPublicRoutes() {
 		r.app.Use(path, limiter.New(limiter.Config{
 			Max:                    maxFailuresPerAddress,
 			Expiration:             failurePeriod,
+			KeyGenerator:           getClientNetwork,
 			SkipSuccessfulRequests: true,
 			LimitReached:           func(fiber.Ctx) error { return fiber.ErrTooManyRequests },
 		}))
@@ -55,6 +58,20 @@ func (r *router) registerPublicRoutes() {
 		withBody(func(ctx context.Context, _ model.User, input VerifyInput) (auth.SignInResult, error) {
 			return r.auth.SignIn(ctx, input.Email, input.Code)
 		}))
+}
+
+// getClientNetwork returns the client's IPv4 address, or its IPv6 network, all of whose addresses
+// one client can use. Behind a trusted proxy, Fiber takes the rightmost X-Forwarded-For entry that
+// is not a trusted proxy, so the entries that a client adds have no effect.
+func getClientNetwork(c fiber.Ctx) string {
+	address, err := netip.ParseAddr(c.IP())
+	if err != nil {
+		return c.IP()
+	}
+	if address = address.Unmap(); address.Is4() {
+		return address.String()
+	}
+	return netip.PrefixFrom(address, ipv6NetworkBits).Masked().String()
 }
 
 func newPublicOperation(operationID, route string) huma.Operation {
