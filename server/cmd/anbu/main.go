@@ -10,6 +10,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"slices"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
@@ -21,8 +22,19 @@ import (
 )
 
 const usage = `usage:
-  anbu serve
-  anbu create-admin --email EMAIL --name NAME`
+  anbu serve                                   run the server until SIGINT or SIGTERM
+  anbu create-admin --email EMAIL --name NAME  add an admin account
+  anbu backup FILE                             copy the database and media to a new archive
+  anbu restore FILE                            verify an archive and unpack it into ANBU_DATA_DIR
+
+Required environment variables (backup and restore need only ANBU_DATA_DIR):
+  ANBU_ADDR        host:port to listen on
+  ANBU_DATA_DIR    directory of the database and media
+  ANBU_JWT_SECRET  32 or more random characters
+  ANBU_MAIL_FROM   sender address of emails
+  ANBU_SMTP_URL    smtp://[user:password@]host:port, or smtps://
+
+docs/deployment.md lists the optional ones.`
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
@@ -38,15 +50,26 @@ func runCommand(ctx context.Context, arguments []string) error {
 	if len(arguments) == 0 {
 		return errors.New(usage)
 	}
+	if arguments[0] == "help" || slices.Contains(arguments, "--help") || slices.Contains(arguments, "-h") {
+		fmt.Println(usage)
+		return nil
+	}
 	switch arguments[0] {
 	case "serve":
+		if len(arguments) > 1 {
+			return fmt.Errorf("serve takes no arguments\n\n%s", usage)
+		}
 		return withServer(ctx, func(instance *server.Server, options server.Options) error {
 			return serveRequests(ctx, instance, options)
 		})
 	case "create-admin":
 		return createAdmin(ctx, arguments[1:])
+	case "backup":
+		return createBackup(ctx, arguments[1:])
+	case "restore":
+		return restoreBackup(ctx, arguments[1:])
 	default:
-		return fmt.Errorf("unknown command %q\n%s", arguments[0], usage)
+		return fmt.Errorf("unknown command %q\n\n%s", arguments[0], usage)
 	}
 }
 
@@ -54,6 +77,9 @@ func runCommand(ctx context.Context, arguments []string) error {
 func withServer(ctx context.Context, run func(*server.Server, server.Options) error) error {
 	settings, err := config.Load(env.ToMap(os.Environ()))
 	if err != nil {
+		return err
+	}
+	if err := requireDatabaseForMedia(settings.DataDirectory); err != nil {
 		return err
 	}
 	options := server.Options{
@@ -81,6 +107,9 @@ func serveRequests(ctx context.Context, instance *server.Server, options server.
 	if options.Config.PushRelayURL == nil {
 		options.Logger.Warn("ANBU_PUSH_RELAY_URL is not set; phones get no push while the app is closed")
 	}
+	if len(options.Config.TrustedProxies) == 0 {
+		options.Logger.Warn("ANBU_TRUSTED_PROXIES is not set; behind a proxy, all clients share one sign-in limit")
+	}
 	return instance.Serve(ctx, listener)
 }
 
@@ -90,6 +119,9 @@ func createAdmin(ctx context.Context, arguments []string) error {
 	name := flags.String("name", "", "the admin's display name")
 	if err := flags.Parse(arguments); err != nil {
 		return err
+	}
+	if flags.NArg() > 0 {
+		return fmt.Errorf("unexpected argument %q; quote a name that has spaces", flags.Arg(0))
 	}
 	return withServer(ctx, func(instance *server.Server, _ server.Options) error {
 		admin, err := instance.Portal.CreateAdmin(ctx, *email, *name)
