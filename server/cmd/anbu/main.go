@@ -48,7 +48,7 @@ func main() {
 
 func runCommand(ctx context.Context, arguments []string) error {
 	if len(arguments) == 0 {
-		return errors.New(usage)
+		return fmt.Errorf("expected a command\n\n%s", usage)
 	}
 	if arguments[0] == "help" || slices.Contains(arguments, "--help") || slices.Contains(arguments, "-h") {
 		fmt.Println(usage)
