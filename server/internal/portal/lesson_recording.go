@@ -49,7 +49,7 @@ func (p *Portal) RemoveLessonRecording(ctx context.Context, user model.User, id 
 			return nil
 		}
 		if tx.viewer.Can(access.Administer) {
-			if err := tx.logAudit("remove", model.TargetLesson.WithID(id), lesson.RecordingKey); err != nil {
+			if err := tx.logAudit("remove_recording", model.TargetLesson.WithID(id), nil); err != nil {
 				return err
 			}
 		}
