@@ -4,8 +4,8 @@ package model
 type AuditEntry struct {
 	ID         string     `json:"id"`
 	ActorID    string     `json:"actorId"`
-	Action     string     `json:"action"`
-	TargetType TargetType `json:"targetType"`
+	Action     string     `json:"action" doc:"A stable identifier, such as link_parent, that the app translates."`
+	TargetType TargetType `json:"targetType" enum:"user,session,student,update,thread,allowance,notice,photo,photo_batch,document,mission,submission,lesson"`
 	TargetID   string     `json:"targetId"`
 	RelatedID  *string    `json:"relatedId,omitempty" doc:"The second record, such as the user of a link."`
 	CreatedAt  Instant    `json:"createdAt"`

@@ -2,6 +2,7 @@ package portal
 
 import (
 	"context"
+	"errors"
 	"maps"
 	"slices"
 
@@ -13,8 +14,9 @@ import (
 // StudentView is a Student with its session and teachers.
 type StudentView struct {
 	model.Student
-	AssignedTeacherIDs []string    `json:"assignedTeacherIds" gorm:"serializer:json"`
-	Session            SessionView `json:"session" gorm:"-"`
+	AssignedTeacherIDs []string           `json:"assignedTeacherIds" gorm:"serializer:json"`
+	Session            SessionView        `json:"session" gorm:"-"`
+	Enrollment         *StudentEnrollment `json:"enrollment,omitempty" gorm:"-" doc:"Present for an admin, in the routes under /students."`
 }
 
 // StudentFilter holds the query parameters of ListStudents.
@@ -22,6 +24,7 @@ type StudentFilter struct {
 	PageRequest
 	SessionID string `query:"sessionId" maxLength:"64"`
 	Search    string `query:"search" maxLength:"100" doc:"Part of the name, English name or external id."`
+	Missing   string `query:"missing" enum:"parent,teacher" doc:"Only children without one, in sessions that have not ended."`
 }
 
 var studentsByName = ordering[StudentView]{
@@ -39,16 +42,30 @@ func (p *Portal) ListStudents(ctx context.Context, user model.User, filter Stude
 	if filter.Search != "" {
 		query = whereContains(query, filter.Search, "students.name", "students.english_name", "students.external_id")
 	}
+	if filter.Missing != "" {
+		sessions, err := s.findCurrentSessions()
+		if err != nil {
+			return Page[StudentView]{}, err
+		}
+		query = query.Where("students.session_id IN ?", collectSessionIDs(sessions)).Where(missingMemberConditions[filter.Missing])
+	}
 	page, err := findPage(query, filter.PageRequest, studentsByName)
 	if err != nil {
 		return page, err
 	}
-	return page, s.loadSessions(page.Items)
+	return page, errors.Join(s.loadSessions(page.Items), s.loadEnrollments(page.Items))
 }
 
 // GetStudent returns one student.
 func (p *Portal) GetStudent(ctx context.Context, user model.User, id string) (StudentView, error) {
-	return p.openReader(ctx, user).findStudentView(id)
+	s := p.openReader(ctx, user)
+	student, err := s.findStudentView(id)
+	if err != nil {
+		return StudentView{}, err
+	}
+	students := []StudentView{student}
+	err = s.loadEnrollments(students)
+	return students[0], err
 }
 
 func (s scope) queryStudentViews() *gorm.DB {

@@ -3,7 +3,6 @@ package portal
 import (
 	"context"
 	"errors"
-	"net/mail"
 	"unicode/utf8"
 
 	"gorm.io/gorm"
@@ -16,7 +15,7 @@ var errEmailTaken = model.NewError(model.KindConflict, "email_taken", "another a
 // CreateAdmin adds an admin account on behalf of the server's operator.
 func (p *Portal) CreateAdmin(ctx context.Context, email, displayName string) (model.User, error) {
 	admin := model.NewUser(email, model.NormalizeText(displayName), model.RoleAdmin, model.NewInstant(p.Clock.Now()))
-	if !isValidEmail(admin.Email) {
+	if !model.IsValidEmail(admin.Email) {
 		return model.User{}, model.NewValidationError("email %q is not a valid address", email)
 	}
 	maxLength := getMaxLength[ProfileInput]("DisplayName")
@@ -36,10 +35,4 @@ func (tx *transaction) createUser(user model.User) error {
 		return err
 	}
 	return tx.logAudit("create_user", model.TargetUser.WithID(user.ID), nil)
-}
-
-// isValidEmail reports whether email is a bare address, without a display name.
-func isValidEmail(email string) bool {
-	parsed, err := mail.ParseAddress(email)
-	return err == nil && parsed.Address == email
 }
