@@ -19,7 +19,7 @@ import (
 
 var errUnbalancedQuote = model.NewError(model.KindInvalid, "roster_unbalanced_quote", "a quoted CSV field is not closed correctly")
 
-// encodingsByName holds the answers of chardet that are accepted. It reports a Latin or Cyrillic
+// encodingsByName holds the answers of chardet that are accepted. It reports a Latin
 // encoding for CP949 with very little Korean, and decoding by that answer would garble the names.
 var encodingsByName = map[string]encoding.Encoding{
 	consts.Ascii:   unicode.UTF8,
@@ -35,7 +35,9 @@ var lineEndNormalizer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 
 // readDelimited reads a text file with the first separator that gives it a header row.
 func readDelimited(content []byte) (table, error) {
-	detected, isAccepted := encodingsByName[chardet.Detect(content).Encoding]
+	detector := chardet.NewUniversalDetector(consts.KoreanLangFilter)
+	detector.Feed(content)
+	detected, isAccepted := encodingsByName[detector.GetResult().Encoding]
 	if !isAccepted {
 		return table{}, errEncoding
 	}

@@ -127,6 +127,13 @@ func TestLargeFileWithKoreanOnlyInItsLastRowIsRead(t *testing.T) {
 	assert.Equal(t, "한지민", parsed.Rows[3000].Name)
 }
 
+func TestAccentedNameInUTF8IsRead(t *testing.T) {
+	parsed, err := Read([]byte("Student ID,Name\n1,Zoë\n"), testLimits)
+
+	require.NoError(t, err)
+	assert.Equal(t, "Zoë", parsed.Rows[0].Name)
+}
+
 func TestProblemNamesItsRowAndColumn(t *testing.T) {
 	for expected, content := range map[string][]byte{
 		"1|학생번호 / Student ID|missing_column": replaceInCleanCSV("학생번호", "순번"),
