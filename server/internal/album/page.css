@@ -16,7 +16,12 @@ body {
   padding: 20px;
   background: var(--page);
   color: #1c2636;
-  font: 16px/1.5 Pretendard, 'Apple SD Gothic Neo', 'Malgun Gothic', system-ui, sans-serif;
+  font:
+    16px/1.5 Pretendard,
+    'Apple SD Gothic Neo',
+    'Malgun Gothic',
+    system-ui,
+    sans-serif;
   word-break: keep-all;
   overflow-wrap: anywhere;
 }

@@ -1,0 +1,14 @@
+import type { comments as korean } from '../ko/comments';
+import type { Translation } from '../translation';
+
+export const comments: Translation<typeof korean> = {
+  label: 'Comment',
+  send: 'Send',
+  showEarlier: 'Show earlier comments',
+  empty: 'No comments yet',
+  editTitle: 'Edit comment',
+  deleteTitle: 'Delete this comment?',
+  translation: 'Translation',
+  addTranslation: 'Add translation',
+  editTranslation: 'Edit translation',
+};

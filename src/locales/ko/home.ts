@@ -1,0 +1,17 @@
+export const home = {
+  campTime: '현지 {{time}}',
+  daysToGo: 'D-{{count}}',
+  untilCamp: '캠프 시작까지',
+  dayNumber: '{{count}}일째',
+  untilReturn: '귀국까지 {{count}}일',
+  lastDay: '오늘이 마지막 날이에요',
+  weekNumber: '{{count}}주차',
+  daysLeft: '{{count}}일 남았어요',
+  finished: '모두 마쳤어요',
+  finishedHint: '기록은 계속 볼 수 있어요',
+  notice: '공지',
+  todayPhotos: '오늘의 {{name}}',
+  latestUpdate: '최근 소식',
+  childProfile: '{{name}} 정보',
+  childProfileHint: '건강 메모 · 사진 공개 · 기록 보관',
+};

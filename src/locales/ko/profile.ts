@@ -1,0 +1,22 @@
+export const profile = {
+  title: '내 정보',
+  name: '이름',
+  editName: '이름 바꾸기',
+  changePhoto: '프로필 사진 바꾸기',
+  removePhoto: '사진 지우기',
+  language: '언어',
+  languages: {
+    ko: '한국어',
+    en: 'English',
+  },
+  notifications: '푸시 알림',
+  notificationsHint: '꺼 두어도 알림 목록에는 남아요.',
+  enabledCount: '{{total}}개 중 {{count}}개 켜짐',
+  children: '우리 아이',
+  settings: '설정',
+  privacy: '개인정보와 도움말',
+  signOut: '로그아웃',
+  signOutTitle: '로그아웃할까요?',
+  signOutHint: '이 기기에 저장된 소식, 서류, 작성 중인 글이 지워져요.',
+  signOutUnsentHint: '아직 보내지 못한 글 {{count}}개도 함께 지워져요.',
+};

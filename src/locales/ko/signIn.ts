@@ -1,0 +1,23 @@
+export const signIn = {
+  emailTitle: '캠프에 간 우리 아이,\n오늘의 안부를 전해요',
+  emailHint: '사무실에 등록한 이메일로 로그인 코드를 보내 드려요.',
+  emailLabel: '이메일',
+  emailExample: 'name@example.com',
+  requestCode: '코드 받기',
+  codeTitle: '메일로 받은 6자리 코드를\n입력해 주세요',
+  codeLabel: '6자리 코드',
+  changeEmail: '변경',
+  expiresIn: '{{time}} 후 만료',
+  expired: '코드가 만료됐어요',
+  resend: '코드 다시 받기',
+  resendIn: '{{count}}초 후 다시 받기',
+  resent: '새 코드를 보냈어요',
+  submit: '로그인',
+  switchLanguage: 'English',
+  errors: {
+    unknown_email: '등록되지 않은 이메일이에요. 사무실에 등록을 요청해 주세요.',
+    code_incorrect: '코드가 맞지 않아요. 다시 확인해 주세요.',
+    code_expired: '더 이상 쓸 수 없는 코드예요. 새 코드를 받아 주세요.',
+    too_many_codes: '코드를 너무 여러 번 요청했어요. 나중에 다시 시도해 주세요.',
+  },
+};

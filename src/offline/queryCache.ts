@@ -1,0 +1,70 @@
+import { QueryCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
+
+import type { TargetType } from '../services/alerts';
+import { isRetryable, isUnavailable } from '../services/apiError';
+
+/** What a query's data depends on: records of a type, or the user's alerts. */
+export type RefreshTopic = TargetType | 'alert';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { refreshOn: readonly RefreshTopic[]; isPersisted: boolean };
+  }
+}
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor?: string;
+}
+
+export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    // A record that the user may no longer read must not stay on screen or on disk.
+    onError: (error, query) => {
+      if (isUnavailable(error)) query.setState({ data: undefined });
+    },
+  }),
+  defaultOptions: {
+    queries: {
+      // The request itself finds out whether the server is reachable.
+      networkMode: 'always',
+      staleTime: 60_000,
+      gcTime: Infinity,
+      retry: (failureCount, error) => failureCount < 1 && isRetryable(error),
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** Reloads the visible queries that depend on any of `topics`, and marks the others stale. */
+export function refreshTopics(topics: readonly RefreshTopic[]) {
+  return queryClient.invalidateQueries({
+    predicate: (query) => query.meta?.refreshOn.some((topic) => topics.includes(topic)) ?? false,
+  });
+}
+
+export function readCachedItems<Item>(queryKey: readonly unknown[]): Item[] {
+  const lists = queryClient.getQueriesData<InfiniteData<Page<Item>>>({ queryKey });
+  return lists.flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? []);
+}
+
+/** Puts the items that a cached list lacks at its start. */
+export function prependCachedItems<Item extends { id: string }>(
+  queryKey: readonly unknown[],
+  items: Item[]
+) {
+  const cachedIds = new Set(readCachedItems<Item>(queryKey).map((item) => item.id));
+  const newItems = items.filter((item) => !cachedIds.has(item.id));
+  queryClient.setQueryData<InfiniteData<Page<Item>>>(queryKey, (list) => {
+    const [firstPage, ...laterPages] = list?.pages ?? [];
+    if (!list || !firstPage) return list;
+    return {
+      ...list,
+      pages: [{ ...firstPage, items: [...newItems, ...firstPage.items] }, ...laterPages],
+    };
+  });
+}
+
+/** The keys of the lists that receive items from outside their screen. */
+export const ALERT_LIST_KEY = ['alerts'] as const;
+export const buildCommentListKey = (targetId: string) => ['comments', targetId] as const;

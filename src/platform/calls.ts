@@ -1,0 +1,1 @@
+export type CallAdapter = Record<string, never>;

@@ -1,0 +1,1 @@
+export type MapAdapter = Record<string, never>;

@@ -1,0 +1,3 @@
+import type { CallAdapter } from '../calls';
+
+export const nativeCalls: CallAdapter = {};

@@ -1,0 +1,79 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { shareAsync } from 'expo-sharing';
+
+import { PermissionDeniedError, type FileStore } from '../adapters';
+
+/** The directories of the cache in which Expo's pickers and converter put their copies. */
+const PICKER_DIRECTORIES = ['ImagePicker', 'ImageManipulator', 'DocumentPicker'];
+
+// A segment is encoded, because it can be a user's file name with "#", "?" or "%" in it.
+function getUri(path: string) {
+  const root = Paths.document.uri.replace(/\/$/, '');
+  return [root, ...path.split('/').map(encodeURIComponent)].join('/');
+}
+
+function prepareFile(path: string) {
+  const file = new File(getUri(path));
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  if (file.exists) file.delete();
+  return file;
+}
+
+function deleteIfPresent(entry: File | Directory) {
+  if (entry.exists) entry.delete();
+}
+
+export const nativeFiles: FileStore = {
+  getUri,
+  exists: (path) => new File(getUri(path)).exists,
+
+  async importFile(uri, path) {
+    const destination = prepareFile(path);
+    await new File(uri).copy(destination);
+    return destination.size;
+  },
+
+  // Android streams into the destination, so a broken download would leave a partial file there.
+  async download({ url, headers, path, signal, onProgress }) {
+    const partial = prepareFile(`${path}.partial`);
+    try {
+      await File.downloadFileAsync(url, partial, {
+        headers,
+        signal,
+        onProgress: ({ bytesWritten, totalBytes }) => onProgress?.(bytesWritten, totalBytes),
+      });
+    } catch (error) {
+      deleteIfPresent(partial);
+      throw error;
+    }
+    await partial.move(prepareFile(path));
+  },
+
+  async remove(path) {
+    const uri = getUri(path);
+    deleteIfPresent(Paths.info(uri).isDirectory ? new Directory(uri) : new File(uri));
+  },
+
+  async clearCaches() {
+    PICKER_DIRECTORIES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name)));
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
+
+  async createUploadForm({ uri, name, mime }) {
+    const form = new FormData();
+    // React Native streams a part described by {uri, name, type}; the DOM typing expects a Blob.
+    form.append('file', { uri, name, type: mime } as unknown as Blob);
+    return form;
+  },
+
+  share: (path, mime) => shareAsync(getUri(path), { mimeType: mime }),
+
+  async saveToPhotoLibrary(path) {
+    const isWriteOnly = true;
+    const { granted } = await requestPermissionsAsync(isWriteOnly, []);
+    if (!granted) throw new PermissionDeniedError('photoLibrary');
+    await Asset.create(getUri(path));
+  },
+};

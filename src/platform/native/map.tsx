@@ -1,0 +1,3 @@
+import type { MapAdapter } from '../map';
+
+export const nativeMap: MapAdapter = {};

@@ -1,0 +1,6 @@
+import { sendRequest, type RequestOptions, type Schemas } from './client';
+
+export type ThreadInput = Schemas['ThreadInput'];
+
+export const createThread = (body: ThreadInput, options: RequestOptions) =>
+  sendRequest('post', '/threads', { body, ...options });
