@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useCurrentUser } from '../context/AccountContext';
+import { openSection, type HomeSection } from '../navigation/destinations';
+import { canOpenSection } from '../rules/roles';
+import { sectionStyles } from '../theme/sections';
+import { spacing } from '../theme/tokens';
+import { CountBubble, IconTile, Surface, Tappable, Typography } from './ui';
+
+const SECTIONS: HomeSection[] = [
+  'academic',
+  'life',
+  'questions',
+  'allowance',
+  'home_school',
+  'gallery',
+  'lessons',
+  'notices',
+  'documents',
+  'map',
+];
+
+/** One tile for each section that the user's role may open. */
+export function SectionTiles({ unreadCounts = {} }: { unreadCounts?: Record<string, number> }) {
+  const { t } = useTranslation();
+  const { role } = useCurrentUser();
+  const sections = SECTIONS.filter((section) => canOpenSection(role, section));
+  const columnCount = Math.ceil(sections.length / 2);
+  return (
+    <Surface style={styles.grid}>
+      {sections.map((section) => {
+        const name = t(`common.sections.${section}`);
+        const count = unreadCounts[section] ?? 0;
+        return (
+          <Tappable
+            key={section}
+            aria-label={count > 0 ? t('common.unreadLabel', { name, count }) : name}
+            onPress={() => openSection(section)}
+            style={[styles.tile, { width: `${100 / columnCount}%` }]}>
+            <View>
+              <IconTile {...sectionStyles[section]} size={46} />
+              <CountBubble count={count} />
+            </View>
+            <Typography variant="caption" align="center" maxFontSizeMultiplier={1.15}>
+              {name}
+            </Typography>
+          </Tappable>
+        );
+      })}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 0,
+    rowGap: spacing.lg,
+    paddingHorizontal: spacing.xs,
+  },
+  tile: { alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,62 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+import { useForm, type DefaultValues, type FieldValues, type Resolver } from 'react-hook-form';
+import type { ObjectSchema } from 'yup';
+
+import { readDraft, removeDraft, saveDraft } from '../../offline/drafts';
+
+interface DraftFormOptions<Values extends FieldValues> {
+  /** Names the form and its record. It must not change while the form is mounted. */
+  draftKey: string;
+  schema: ObjectSchema<Values>;
+  defaultValues: Values;
+  /** Values from the route, which win over the draft. */
+  overrides?: Partial<Values>;
+}
+
+/** A validated form whose values survive leaving the screen and closing the app. */
+export function useDraftForm<Values extends FieldValues>({
+  draftKey,
+  schema,
+  defaultValues,
+  overrides,
+}: DraftFormOptions<Values>) {
+  const [initialValues] = useState(() => ({
+    ...defaultValues,
+    ...readDraft<Values>(draftKey),
+    ...overrides,
+  }));
+  const form = useForm<Values>({
+    // yup cannot reduce its inferred type to a generic `Values`.
+    resolver: yupResolver(schema) as unknown as Resolver<Values>,
+    defaultValues: initialValues as DefaultValues<Values>,
+  });
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values, name }) => name && saveDraft(draftKey, values),
+      }),
+    [subscribe, draftKey]
+  );
+  const idempotencyStorageKey = `${draftKey}:idempotency-key`;
+
+  return {
+    form,
+
+    /** The same key until the draft is cleared, so that saving again after a lost response is safe. */
+    getIdempotencyKey() {
+      const key = readDraft<string>(idempotencyStorageKey) ?? randomUUID();
+      saveDraft(idempotencyStorageKey, key);
+      return key;
+    },
+
+    /** Call it once the values are saved or queued. */
+    clearDraft() {
+      removeDraft(draftKey);
+      removeDraft(idempotencyStorageKey);
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { spacing } from '../../../theme/tokens';
+import { PromptHost } from './prompts';
+import { SheetFrame } from './SheetFrame';
+import { ToastHost } from './ToastHost';
+
+interface ModalSheetProps {
+  isOpen: boolean;
+  title: string;
+  onClose: () => void;
+  /** Stays in view below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  /** Set when `children` is a list that scrolls by itself. */
+  hasOwnScrolling?: boolean;
+  /** Mounted only while the sheet is on screen. */
+  children: ReactNode;
+}
+
+/** A bottom sheet, for a choice or a form of up to four fields. */
+export function ModalSheet({ footer, hasOwnScrolling, children, ...frameProps }: ModalSheetProps) {
+  const overlays = frameProps.isOpen && (
+    <>
+      <PromptHost />
+      <ToastHost />
+    </>
+  );
+  return (
+    <SheetFrame {...frameProps} overlays={overlays}>
+      {hasOwnScrolling ? (
+        children
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ gap: spacing.lg, paddingBottom: spacing.sm }}>
+          {children}
+        </ScrollView>
+      )}
+      {footer}
+    </SheetFrame>
+  );
+}

@@ -1,0 +1,89 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { palette, radii, sizes, spacing } from '../../../theme/tokens';
+import { IconAction, Row, Typography } from '../atoms';
+import { useModalPresence } from './useModalPresence';
+
+const SLIDE_DISTANCE = 80;
+const SLIDE_DURATION_MS = 220;
+
+interface SheetFrameProps {
+  isOpen: boolean;
+  title: string;
+  onClose: () => void;
+  /** Called once the sheet has left the screen. */
+  onClosed?: () => void;
+  /** Mounted inside the Modal, above the panel. */
+  overlays?: ReactNode;
+  children: ReactNode;
+}
+
+/** The backdrop, panel and title that ModalSheet and the prompts share. */
+export function SheetFrame({
+  isOpen,
+  title,
+  onClose,
+  onClosed,
+  overlays,
+  children,
+}: SheetFrameProps) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const presence = useModalPresence(isOpen, onClosed);
+  const offset = useSharedValue(SLIDE_DISTANCE);
+  useEffect(() => {
+    offset.set(withTiming(presence.visible ? 0 : SLIDE_DISTANCE, { duration: SLIDE_DURATION_MS }));
+  }, [offset, presence.visible]);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+      {...presence}>
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={{ flex: 1, minHeight: top + spacing.xxl }}
+        />
+        <Animated.View
+          style={[styles.panel, { paddingBottom: Math.max(bottom, spacing.xl) }, slideStyle]}>
+          <Row style={styles.titleRow}>
+            <Typography role="heading" variant="subheading" color="navy" style={styles.title}>
+              {title}
+            </Typography>
+            <IconAction variant="plain" icon="close" label={t('common.close')} onPress={onClose} />
+          </Row>
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
+      {overlays}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: palette.scrim },
+  panel: {
+    flexShrink: 1,
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: sizes.screenMargin,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: palette.card,
+  },
+  titleRow: { marginRight: -spacing.md },
+  title: { flex: 1 },
+});

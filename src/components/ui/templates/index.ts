@@ -1,0 +1,3 @@
+export * from './FormLayout';
+export * from './ListLayout';
+export * from './ScrollLayout';
