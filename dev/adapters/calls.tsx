@@ -1,0 +1,3 @@
+import type { CallAdapter } from '../../src/platform/calls';
+
+export const browserCalls: CallAdapter = {};

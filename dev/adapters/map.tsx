@@ -1,0 +1,3 @@
+import type { MapAdapter } from '../../src/platform/map';
+
+export const browserMap: MapAdapter = {};

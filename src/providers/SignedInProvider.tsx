@@ -1,0 +1,75 @@
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { StatusBanners } from '../components/StatusBanners';
+import { BannerRendererContext, type QueryState } from '../components/ui';
+import { changeAccount, type AccountState } from '../context/account';
+import { AccountContext } from '../context/AccountContext';
+import { closeLogin, getActiveToken } from '../context/login';
+import { useApiQuery } from '../hooks/useApiQuery';
+import { useUnreadCount } from '../hooks/useReadState';
+import { i18n } from '../locales';
+import { useIsOffline } from '../offline/connection';
+import { getAdapters, type DevicePushToken } from '../platform/adapters';
+import { subscribeToEvents } from '../realtime/events';
+import { openSocket } from '../realtime/socket';
+import { fetchAccount, registerDeviceToken } from '../services/account';
+
+const renderBanners = (query: QueryState | undefined) => <StatusBanners query={query} />;
+
+async function refreshAccount() {
+  const account = await fetchAccount();
+  const { user, serverTime, privacyUrl, contactEmail } = account;
+  changeAccount({
+    user,
+    privacyUrl,
+    contactEmail,
+    clockOffsetMs: Date.parse(serverTime) - Date.now(),
+  });
+  return account;
+}
+
+function useSocketConnection() {
+  useEffect(() => {
+    const { socket, closeSocket } = openSocket(getActiveToken() ?? '', closeLogin);
+    subscribeToEvents(socket);
+    return closeSocket;
+  }, []);
+}
+
+/** Registers the device token, and again after a time offline, in case that lost the request. */
+function usePushRegistration() {
+  const [deviceToken, setDeviceToken] = useState<DevicePushToken>();
+  const isOffline = useIsOffline();
+  useEffect(
+    () =>
+      getAdapters().notifier.subscribeToDeviceToken(i18n.t('alerts.channelName'), setDeviceToken),
+    []
+  );
+  useEffect(() => {
+    if (deviceToken && !isOffline) registerDeviceToken(deviceToken).catch(() => undefined);
+  }, [deviceToken, isOffline]);
+}
+
+function useIconBadge() {
+  const unreadCount = useUnreadCount();
+  useEffect(() => void getAdapters().notifier.setBadgeCount(unreadCount), [unreadCount]);
+}
+
+/** Runs what must go on for as long as a user is signed in. */
+export function SignedInProvider({
+  account,
+  children,
+}: {
+  account: AccountState;
+  children: ReactNode;
+}) {
+  useApiQuery({ queryKey: ['account'], fetchData: refreshAccount, refreshOn: ['user'] });
+  useSocketConnection();
+  usePushRegistration();
+  useIconBadge();
+  return (
+    <AccountContext value={account}>
+      <BannerRendererContext value={renderBanners}>{children}</BannerRendererContext>
+    </AccountContext>
+  );
+}

@@ -1,0 +1,6 @@
+export type AllowanceParams = {
+  Allowance: undefined;
+  AllowanceSheet: { sessionId: string; weekStart: string };
+};
+
+export const allowanceRoutes = <></>;

@@ -1,0 +1,3 @@
+export type CampMapParams = { CampMap: undefined };
+
+export const campMapRoutes = <></>;

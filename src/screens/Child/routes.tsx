@@ -1,0 +1,3 @@
+export type ChildParams = { ChildProfile: { studentId: string } };
+
+export const childRoutes = <></>;

@@ -1,0 +1,3 @@
+export type DocumentsParams = { DocumentList: { documentId?: string } | undefined };
+
+export const documentRoutes = <></>;

@@ -1,0 +1,3 @@
+export type GalleryParams = { Gallery: { batchId?: string; isChildOnly?: boolean } | undefined };
+
+export const galleryRoutes = <></>;

@@ -1,0 +1,3 @@
+export type NoticesParams = { NoticeList: undefined; NoticeDetail: { noticeId: string } };
+
+export const noticeRoutes = <></>;

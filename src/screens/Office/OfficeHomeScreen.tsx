@@ -1,0 +1,1 @@
+export { ParentHomeScreen as OfficeHomeScreen } from '../Home/ParentHomeScreen';

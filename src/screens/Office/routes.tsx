@@ -1,0 +1,3 @@
+export type OfficeParams = { OfficeStudent: { studentId: string } };
+
+export const officeRoutes = <></>;

@@ -1,0 +1,3 @@
+export type PrivacyParams = { Privacy: undefined };
+
+export const privacyRoutes = <></>;

@@ -1,0 +1,3 @@
+export type QuestionsParams = { ThreadDetail: { threadId: string } };
+
+export const questionRoutes = <></>;

@@ -1,0 +1,3 @@
+export type RosterParams = { RosterImport: { sessionId: string } };
+
+export const rosterRoutes = <></>;

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CODE_LENGTH, CodeInput } from '../../components/forms/CodeInput';
+import { ActionButton, Column, MessageBanner, Row, Typography } from '../../components/ui';
+import { signIn } from '../../context/login';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { useServerNow } from '../../hooks/useServerNow';
+import { describeError } from '../../locales/errorMessage';
+import { formatCountdown } from '../../locales/format';
+import { verifySignInCode } from '../../services/account';
+import { spacing } from '../../theme/tokens';
+import { sendCode, type SentCode } from './sendCode';
+import { SignInLayout } from './SignInLayout';
+
+interface CodeEntryScreenProps {
+  sentCode: SentCode;
+  onCodeSent: (sentCode: SentCode) => void;
+  onChangeEmail: () => void;
+}
+
+export function CodeEntryScreen({ sentCode, onCodeSent, onChangeEmail }: CodeEntryScreenProps) {
+  const { t } = useTranslation();
+  const [code, setCode] = useState('');
+  const nowMs = useServerNow(1000).getTime();
+  const secondsUntilExpiry = Math.round((sentCode.expiresAtMs - nowMs) / 1000);
+  const secondsUntilResend = Math.round((sentCode.resendAtMs - nowMs) / 1000);
+
+  const verification = useApiMutation({
+    send: async (enteredCode: string) =>
+      signIn(await verifySignInCode(sentCode.email, enteredCode)),
+    isErrorInline: true,
+  });
+  const resending = useApiMutation({
+    send: sendCode,
+    successMessage: t('signIn.resent'),
+    onSuccess(nextCode) {
+      setCode('');
+      verification.reset();
+      onCodeSent(nextCode);
+    },
+  });
+
+  function handleCodeChange(nextCode: string) {
+    if (nextCode === code || verification.isPending) return;
+    setCode(nextCode);
+    if (nextCode.length === CODE_LENGTH) verification.mutate(nextCode);
+    else verification.reset();
+  }
+
+  const submitButton = (
+    <ActionButton
+      label={t('signIn.submit')}
+      disabled={code.length < CODE_LENGTH}
+      isBusy={verification.isPending}
+      onPress={() => verification.mutate(code)}
+    />
+  );
+  return (
+    <SignInLayout title={t('signIn.codeTitle')} footer={submitButton}>
+      <Column gap="xs" style={{ marginTop: -spacing.lg }}>
+        <Row gap="xs">
+          <Typography variant="small" color="muted" style={{ flexShrink: 1 }}>
+            {sentCode.email}
+          </Typography>
+          <ActionButton
+            isCompact
+            variant="text"
+            label={t('signIn.changeEmail')}
+            onPress={onChangeEmail}
+          />
+        </Row>
+        <CodeInput
+          label={t('signIn.codeLabel')}
+          code={code}
+          isInvalid={verification.isError}
+          onChange={handleCodeChange}
+        />
+        <Row spread>
+          <Typography variant="small" color="muted">
+            {secondsUntilExpiry > 0
+              ? t('signIn.expiresIn', { time: formatCountdown(secondsUntilExpiry) })
+              : t('signIn.expired')}
+          </Typography>
+          <ActionButton
+            isCompact
+            variant="text"
+            label={
+              secondsUntilResend > 0
+                ? t('signIn.resendIn', { count: secondsUntilResend })
+                : t('signIn.resend')
+            }
+            disabled={secondsUntilResend > 0}
+            isBusy={resending.isPending}
+            onPress={() => resending.mutate(sentCode.email)}
+          />
+        </Row>
+        {verification.error && <MessageBanner message={describeError(verification.error)} />}
+      </Column>
+    </SignInLayout>
+  );
+}

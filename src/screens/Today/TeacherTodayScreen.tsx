@@ -1,0 +1,1 @@
+export { ParentHomeScreen as TeacherTodayScreen } from '../Home/ParentHomeScreen';

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { DiscardDraftButton } from '../../components/forms/DiscardDraftButton';
+import { useDraftForm } from '../../components/forms/useDraftForm';
+import { useAttachmentDraft } from '../../components/media/useAttachmentDraft';
+import { ActionButton, FormLayout, ScrollLayout } from '../../components/ui';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import type { ScreenProps } from '../../navigation/stack';
+import { createStoredAttachment } from '../../offline/attachments';
+import { editUpdate, type Update } from '../../services/updates';
+import { PostContentFields } from './PostContentFields';
+import { buildUpdateContent, EMPTY_POST, postSchema, type PostValues } from './postForm';
+import { useUpdate } from './queries';
+
+export function EditPostScreen({ route }: ScreenProps<'EditPost'>) {
+  const { t } = useTranslation();
+  const query = useUpdate(route.params.updateId);
+  return query.data ? (
+    <EditPostForm update={query.data} />
+  ) : (
+    <ScrollLayout title={t('updates.editPost')} query={query} />
+  );
+}
+
+function EditPostForm({ update }: { update: Update }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, kind, studentId, body, wellbeing, ratings, imageKeys } = update;
+  const draftKey = `post-edit:${id}`;
+  const defaultValues = { ...EMPTY_POST, kind, studentIds: [studentId], body, wellbeing, ratings };
+  const { form, clearDraft } = useDraftForm({ draftKey, schema: postSchema, defaultValues });
+  const images = useAttachmentDraft(draftKey, imageKeys.map(createStoredAttachment));
+
+  function closeForm() {
+    clearDraft();
+    images.discardAll();
+    navigation.goBack();
+  }
+
+  const saving = useApiMutation({
+    send: (values: PostValues) =>
+      images.sendWithKeys((keys) =>
+        editUpdate(id, { ...buildUpdateContent(values), imageKeys: keys })
+      ),
+    refreshes: ['update'],
+    successMessage: t('common.saved'),
+    onSuccess: closeForm,
+  });
+
+  return (
+    <FormLayout
+      title={t('updates.editPost')}
+      trailing={<DiscardDraftButton onDiscard={closeForm} />}
+      footer={
+        <ActionButton
+          label={t('common.save')}
+          isBusy={saving.isPending}
+          onPress={form.handleSubmit((values) => saving.mutate(values))}
+        />
+      }>
+      <PostContentFields control={form.control} images={images} />
+    </FormLayout>
+  );
+}

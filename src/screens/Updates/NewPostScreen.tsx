@@ -1,0 +1,129 @@
+import { useNavigation } from '@react-navigation/native';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { showFailure, showSuccess } from '../../components/feedback';
+import { DiscardDraftButton } from '../../components/forms/DiscardDraftButton';
+import { useDraftForm } from '../../components/forms/useDraftForm';
+import { useAttachmentDraft } from '../../components/media/useAttachmentDraft';
+import {
+  ActionButton,
+  EmptyPlaceholder,
+  FormLayout,
+  RowGroup,
+  ScrollLayout,
+  SegmentedControl,
+  ToggleRow,
+} from '../../components/ui';
+import { useCurrentUser } from '../../context/AccountContext';
+import { useStudents } from '../../hooks/useStudents';
+import type { ScreenProps } from '../../navigation/stack';
+import { useIsOffline } from '../../offline/connection';
+import { readDraft } from '../../offline/drafts';
+import { enqueueRequest } from '../../offline/outbox';
+import { canPostUpdate } from '../../rules/roles';
+import { acceptsUpdates } from '../../rules/sessionProgress';
+import type { Student } from '../../services/students';
+import { PostContentFields } from './PostContentFields';
+import { buildPostInput, EMPTY_POST, postSchema, type PostValues } from './postForm';
+import { RecipientFields } from './RecipientFields';
+import { UPDATE_KINDS } from './structuredFields';
+
+export function NewPostScreen({ route }: ScreenProps<'NewPost'>) {
+  const { t } = useTranslation();
+  const { query, items } = useStudents();
+  const students = items.filter((student) => acceptsUpdates(student.session));
+  if (students.length > 0) return <NewPostForm students={students} {...route.params} />;
+  return (
+    <ScrollLayout title={t('updates.newPost')} query={query}>
+      <EmptyPlaceholder
+        icon="people"
+        title={t('common.students.noneTitle')}
+        hint={t('updates.noRecipients')}
+      />
+    </ScrollLayout>
+  );
+}
+
+function NewPostForm({
+  students,
+  kind,
+  studentIds = [],
+}: { students: Student[] } & ScreenProps<'NewPost'>['route']['params']) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role } = useCurrentUser();
+  const isOffline = useIsOffline();
+  const kinds = UPDATE_KINDS.filter((candidate) => canPostUpdate(role, candidate));
+  // Each child has a draft of their own, so that text about one child is never readdressed to another.
+  const draftKey = `post:${studentIds.length === 1 ? studentIds[0] : 'group'}`;
+  const requestedIds = readDraft<PostValues>(draftKey)?.studentIds ?? studentIds;
+  const { form, clearDraft } = useDraftForm({
+    draftKey,
+    schema: postSchema,
+    defaultValues: { ...EMPTY_POST, kind: kind ?? (kinds.includes('life') ? 'life' : 'academic') },
+    overrides: {
+      studentIds: requestedIds.filter((id) => students.some((student) => student.id === id)),
+    },
+  });
+  const { control } = form;
+  const images = useAttachmentDraft(draftKey);
+  const kindField = useController({ control, name: 'kind' }).field;
+  const urgentField = useController({ control, name: 'urgent' }).field;
+  const recipientCount = useWatch({ control, name: 'studentIds' }).length;
+
+  async function queuePost(values: PostValues) {
+    await images.handOver((attachments) =>
+      enqueueRequest({ kind: 'post', input: buildPostInput(values) }, attachments)
+    );
+    clearDraft();
+    showSuccess(isOffline ? t('updates.queuedOffline') : t('updates.queued'));
+    navigation.navigate(
+      'Tabs',
+      { screen: 'Updates', params: { kind: values.kind } },
+      { pop: true }
+    );
+  }
+
+  function discardPost() {
+    clearDraft();
+    images.discardAll();
+    navigation.goBack();
+  }
+
+  const submitButton = (
+    <ActionButton
+      label={
+        recipientCount > 0
+          ? t('updates.submit', { count: recipientCount })
+          : t('updates.submitEmpty')
+      }
+      isBusy={form.formState.isSubmitting}
+      onPress={() => form.handleSubmit(queuePost)().catch(showFailure)}
+    />
+  );
+  return (
+    <FormLayout
+      title={t('updates.newPost')}
+      trailing={<DiscardDraftButton onDiscard={discardPost} />}
+      footer={submitButton}>
+      {kinds.length > 1 && (
+        <SegmentedControl
+          options={kinds.map((value) => ({ value, label: t(`common.sections.${value}`) }))}
+          value={kindField.value}
+          onChange={kindField.onChange}
+        />
+      )}
+      <RecipientFields control={control} students={students} />
+      <PostContentFields control={control} images={images} />
+      <RowGroup>
+        <ToggleRow
+          title={t('updates.markUrgent')}
+          subtitle={t('updates.markUrgentHint')}
+          value={urgentField.value}
+          onChange={urgentField.onChange}
+        />
+      </RowGroup>
+    </FormLayout>
+  );
+}

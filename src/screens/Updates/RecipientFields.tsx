@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { StudentPickerSheet } from '../../components/students/StudentPickerSheet';
+import {
+  ActionButton,
+  ChoiceChip,
+  FieldFrame,
+  LabeledInput,
+  Row,
+  Surface,
+} from '../../components/ui';
+import { joinDetails } from '../../locales/format';
+import { formatOtherStudentName, formatStudentName } from '../../locales/names';
+import { acceptsUpdates } from '../../rules/sessionProgress';
+import type { Student } from '../../services/students';
+import type { PostValues } from './postForm';
+
+const MAX_CHIP_COUNT = 3;
+
+interface RecipientFieldsProps {
+  control: Control<PostValues>;
+  students: Student[];
+}
+
+/** The children that a post is about, and an optional sentence for each. */
+export function RecipientFields({ control, students }: RecipientFieldsProps) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'studentIds' });
+  const sentences = useController({ control, name: 'extraSentences' }).field;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [showsSentences, setShowsSentences] = useState(
+    Object.values(sentences.value).some(Boolean)
+  );
+  const selected = students.filter(({ id }) => field.value.includes(id));
+  const hiddenCount = selected.length - MAX_CHIP_COUNT;
+  const openPicker = () => setIsPickerOpen(true);
+
+  return (
+    <Surface>
+      <FieldFrame label={t('updates.recipients')} error={fieldState.error?.message}>
+        <Row wrap>
+          {selected.slice(0, MAX_CHIP_COUNT).map((student) => (
+            <ChoiceChip
+              key={student.id}
+              isOnCard
+              isSelected
+              role="button"
+              label={formatStudentName(student)}
+              onPress={openPicker}
+            />
+          ))}
+          <ChoiceChip
+            isOnCard
+            role="button"
+            isSelected={false}
+            accessibilityLabel={t('updates.chooseChildren')}
+            label={
+              hiddenCount > 0
+                ? t('updates.moreChildren', { count: hiddenCount })
+                : `+ ${t('updates.chooseChildren')}`
+            }
+            onPress={openPicker}
+          />
+        </Row>
+      </FieldFrame>
+      {selected.length > 1 && !showsSentences && (
+        <ActionButton
+          isCompact
+          variant="text"
+          icon="add"
+          label={t('updates.extraSentences')}
+          style={{ alignSelf: 'flex-start' }}
+          onPress={() => setShowsSentences(true)}
+        />
+      )}
+      {showsSentences &&
+        selected.map((student) => (
+          <LabeledInput
+            key={student.id}
+            label={joinDetails(formatStudentName(student), formatOtherStudentName(student))}
+            placeholder={t('updates.extraSentenceHint')}
+            value={sentences.value[student.id] ?? ''}
+            onChangeText={(text) => sentences.onChange({ ...sentences.value, [student.id]: text })}
+          />
+        ))}
+      <StudentPickerSheet
+        isMultiple
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        selectedIds={field.value}
+        onChange={field.onChange}
+        isEligible={(student) => acceptsUpdates(student.session)}
+      />
+    </Surface>
+  );
+}
