@@ -18,6 +18,9 @@ export const media: Translation<typeof korean> = {
   savedCount: 'Saved {{count}} photos',
   savedCount_one: 'Saved 1 photo',
   savedPartly: 'Saved only {{done}} of {{count}} photos. Please try again.',
+  downloading: 'Downloading',
+  availableOffline: 'Available offline',
+  choosePdf: 'Choose a PDF file',
   previous: 'Previous photo',
   next: 'Next photo',
   errors: {

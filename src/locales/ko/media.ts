@@ -12,6 +12,9 @@ export const media = {
   saving: '저장 중 {{done}}/{{count}}',
   savedCount: '사진 {{count}}장을 저장했어요',
   savedPartly: '{{count}}장 중 {{done}}장만 저장했어요. 다시 시도해 주세요.',
+  downloading: '내려받는 중',
+  availableOffline: '오프라인에서도 열려요',
+  choosePdf: 'PDF 파일 고르기',
   previous: '이전 사진',
   next: '다음 사진',
   errors: {

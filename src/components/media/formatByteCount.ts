@@ -1,0 +1,10 @@
+import { MEGABYTE } from '../../services/media';
+
+const KILOBYTE = 1024;
+
+/** Formats a file size as "340 KB" or "1.5 MB". */
+export function formatByteCount(byteCount: number) {
+  const kilobyteCount = Math.ceil(byteCount / KILOBYTE);
+  if (kilobyteCount < KILOBYTE) return `${kilobyteCount} KB`;
+  return `${Number((byteCount / MEGABYTE).toFixed(1))} MB`;
+}
