@@ -153,3 +153,14 @@ func TestAdminWhoBecameTheLastCannotUseAnEarlierDeletionCode(t *testing.T) {
 
 	camp.Admin.Post("/me/deletion", JSON{"code": code}).RequireProblem(http.StatusConflict, "last_admin")
 }
+
+func TestWriteInFlightIsRefusedOnceItsUserIsDeactivated(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	authenticatedUser := camp.Parent.User
+	camp.Admin.Post("/users/"+authenticatedUser.ID+"/deactivate", nil).RequireSuccess()
+
+	_, err := camp.Portal.EditProfile(t.Context(), authenticatedUser, portal.ProfileInput{DisplayName: new("Changed")})
+
+	assert.ErrorIs(t, err, model.ErrUnauthenticated)
+}

@@ -8,12 +8,15 @@ import (
 	"path"
 	"reflect"
 	"regexp"
+	"slices"
 	"time"
+	"unicode/utf8"
 
 	"github.com/danielgtaylor/huma/v2"
 	"github.com/gofiber/fiber/v3"
 	"github.com/valyala/fasthttp"
 
+	"anbu/server/internal/access"
 	"anbu/server/internal/media"
 	"anbu/server/internal/model"
 )
@@ -30,10 +33,16 @@ var pathParameterPattern = regexp.MustCompile(`\{(\w+)\}`)
 type uploadRoute struct {
 	method      string
 	pathPattern string
-	maxBytes    int
+	uploadLimit
 }
 
-// configureRequest raises the body limit for an upload that has a valid token and a
+// uploadLimit states how large a route's file may be, and which roles may send that much.
+type uploadLimit struct {
+	maxBytes int
+	senders  access.Action
+}
+
+// configureRequest raises the body limit for an upload that has a permitted user's token and a
 // Content-Length. fasthttp would hold a chunked body in memory.
 func (r *router) configureRequest(header *fasthttp.RequestHeader) fasthttp.RequestConfig {
 	ordinary := fasthttp.RequestConfig{MaxRequestBodySize: maxJSONBytes}
@@ -48,25 +57,26 @@ func (r *router) configureRequest(header *fasthttp.RequestHeader) fasthttp.Reque
 		if isMatch, _ := path.Match(route.pathPattern, requestURL.Path); !isMatch || route.method != string(header.Method()) {
 			continue
 		}
-		if _, err := r.authenticateHeader(context.Background(), string(header.Peek(fiber.HeaderAuthorization))); err == nil {
+		identity, err := r.authenticateHeader(context.Background(), string(header.Peek(fiber.HeaderAuthorization)))
+		if err == nil && slices.Contains(route.senders, identity.Role) {
 			return fasthttp.RequestConfig{MaxRequestBodySize: route.maxBytes + uploadMarginBytes, ReadTimeout: uploadTimeout}
 		}
 	}
 	return ordinary
 }
 
-// handleUpload registers a route that takes the multipart part "file", of at most maxBytes, and
+// handleUpload registers a route that takes the multipart part "file", within limit, and
 // responds with JSON.
 func handleUpload[Result any](
-	r *router, operation huma.Operation, maxBytes int, run func(fiber.Ctx, model.User, media.Upload) (Result, error),
+	r *router, operation huma.Operation, limit uploadLimit, run func(fiber.Ctx, model.User, media.Upload) (Result, error),
 ) {
 	r.uploadRoutes = append(r.uploadRoutes, uploadRoute{
-		method: operation.Method, pathPattern: pathParameterPattern.ReplaceAllString(operation.Path, "*"), maxBytes: maxBytes,
+		method: operation.Method, pathPattern: pathParameterPattern.ReplaceAllString(operation.Path, "*"), uploadLimit: limit,
 	})
 	if operation.Extensions == nil {
 		operation.Extensions = map[string]any{}
 	}
-	operation.Extensions["x-max-bytes"] = maxBytes
+	operation.Extensions["x-max-bytes"] = limit.maxBytes
 	operation.RequestBody = &huma.RequestBody{Required: true, Content: map[string]*huma.MediaType{
 		fiber.MIMEMultipartForm: {Schema: &huma.Schema{
 			Type:       huma.TypeObject,
@@ -79,20 +89,28 @@ func handleUpload[Result any](
 		if err != nil {
 			return model.NewValidationError("the request must be multipart/form-data with a part named file")
 		}
-		if header.Size > int64(maxBytes) {
-			return media.NewTooLargeError(header.Size, int64(maxBytes))
+		if header.Size > int64(limit.maxBytes) {
+			return media.NewTooLargeError(header.Size, int64(limit.maxBytes))
 		}
 		file, err := header.Open()
 		if err != nil {
 			return err
 		}
 		defer file.Close()
-		result, err := run(c, getIdentity(c.Context()).User, media.Upload{Content: file, ByteCount: header.Size, FileName: header.Filename})
+		result, err := run(c, getIdentity(c.Context()).User, media.Upload{Content: file, ByteCount: header.Size, FileName: decodeFileName(header.Filename)})
 		if err != nil {
 			return err
 		}
 		return c.JSON(result)
 	})
+}
+
+// decodeFileName undoes the percent-encoding that React Native applies to a part's file name.
+func decodeFileName(fileName string) string {
+	if decoded, err := url.PathUnescape(fileName); err == nil && utf8.ValidString(decoded) {
+		return decoded
+	}
+	return fileName
 }
 
 // handleDownload registers a route whose handler writes a file.

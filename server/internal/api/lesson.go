@@ -4,6 +4,7 @@ import (
 	"github.com/danielgtaylor/huma/v2"
 	"github.com/gofiber/fiber/v3"
 
+	"anbu/server/internal/access"
 	"anbu/server/internal/media"
 	"anbu/server/internal/model"
 	"anbu/server/internal/portal"
@@ -18,7 +19,7 @@ func (r *router) registerLessonRoutes() {
 	handleCommand(r, newOperation("removeLesson", "DELETE /lessons/{id}"), commandWithID(r.portal.RemoveLesson))
 	handle(r, newOperation("listLessonTeachers", "GET /students/{id}/lesson-teachers"), withID(r.portal.ListLessonTeachers))
 
-	handleUpload(r, newOperation("attachLessonRecording", "POST /lessons/{id}/recording"), media.MaxVideoBytes,
+	handleUpload(r, newOperation("attachLessonRecording", "POST /lessons/{id}/recording"), uploadLimit{media.MaxVideoBytes, access.ScheduleLesson},
 		func(c fiber.Ctx, user model.User, file media.Upload) (portal.LessonView, error) {
 			return r.portal.AttachLessonRecording(c.Context(), user, c.Params("id"), file)
 		})

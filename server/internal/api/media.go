@@ -11,7 +11,7 @@ import (
 func (r *router) registerMediaRoutes() {
 	upload := newOperation("uploadMedia", "POST /media")
 	upload.Extensions = map[string]any{"x-max-image-bytes": media.MaxImageBytes}
-	handleUpload(r, upload, media.MaxPDFBytes, func(c fiber.Ctx, user model.User, file media.Upload) (model.Media, error) {
+	handleUpload(r, upload, uploadLimit{media.MaxPDFBytes, model.Roles}, func(c fiber.Ctx, user model.User, file media.Upload) (model.Media, error) {
 		return r.portal.UploadMedia(c.Context(), user, file)
 	})
 

@@ -7,6 +7,7 @@ import (
 	"image/jpeg"
 	"mime"
 	"net/http"
+	"net/url"
 	"os"
 	"path/filepath"
 	"strconv"
@@ -169,4 +170,22 @@ func TestUnattachedUploadIsDeletedAfterSevenDays(t *testing.T) {
 
 	assert.FileExists(t, camp.Portal.Files.GetPath(attachedKey))
 	assert.NoFileExists(t, camp.Portal.Files.GetPath(unattachedKey))
+}
+
+func TestFileNameThatReactNativePercentEncodedIsDecoded(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+
+	stored := Decode[model.Media](camp.Parent.Upload("/media", url.PathEscape("전자 항공권.pdf"), []byte("%PDF-1.7\n")))
+
+	assert.Equal(t, "전자 항공권.pdf", stored.FileName)
+}
+
+func TestParentCannotSendARecordingSizedBody(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+
+	response := camp.Parent.Upload("/lessons/any/recording", "lesson.mp4", make([]byte, 1<<20))
+
+	response.RequireProblem(http.StatusRequestEntityTooLarge, "request_too_large")
 }

@@ -6,6 +6,7 @@ import (
 	"github.com/danielgtaylor/huma/v2"
 	"github.com/gofiber/fiber/v3"
 
+	"anbu/server/internal/access"
 	"anbu/server/internal/media"
 	"anbu/server/internal/model"
 	"anbu/server/internal/portal"
@@ -16,7 +17,7 @@ func (r *router) registerRosterRoutes() {
 	upload := newOperation("importRoster", "POST /sessions/{sessionId}/roster")
 	upload.Parameters = []*huma.Param{{Name: "dryRun", In: "query", Schema: &huma.Schema{Type: huma.TypeBoolean}}}
 	upload.Extensions = map[string]any{"x-max-rows": roster.MaxRows}
-	handleUpload(r, upload, roster.MaxBytes, func(c fiber.Ctx, user model.User, file media.Upload) (portal.RosterResult, error) {
+	handleUpload(r, upload, uploadLimit{roster.MaxBytes, access.Administer}, func(c fiber.Ctx, user model.User, file media.Upload) (portal.RosterResult, error) {
 		isDryRun, err := strconv.ParseBool(c.Query("dryRun", "false"))
 		if err != nil {
 			return portal.RosterResult{}, model.NewValidationError("dryRun must be true or false")

@@ -3,9 +3,7 @@ package portal
 import (
 	"cmp"
 	"context"
-	"reflect"
 	"slices"
-	"strconv"
 
 	"anbu/server/internal/access"
 	"anbu/server/internal/model"
@@ -90,7 +88,7 @@ func (tx *transaction) appendPhotos(batch model.PhotoBatch, session model.Sessio
 	if err := tx.db.Model(&model.Photo{}).Where("batch_id = ?", batch.ID).Pluck("image_key", &imageKeys).Error; err != nil {
 		return err
 	}
-	if photoCount, limit := len(imageKeys)+len(inputs), getPhotoBatchLimit(); photoCount > limit {
+	if photoCount, limit := len(imageKeys)+len(inputs), getLimit[PhotoUploads]("Photos", "maxItems"); photoCount > limit {
 		return model.NewError(model.KindInvalid, "photo_batch_full", "the batch would hold %d photos; the limit is %d", photoCount, limit)
 	}
 	for _, input := range inputs {
@@ -109,15 +107,6 @@ func (tx *transaction) appendPhotos(batch model.PhotoBatch, session model.Sessio
 		return err
 	}
 	return tx.sendPhotoAlerts(batch)
-}
-
-func getPhotoBatchLimit() int {
-	field, _ := reflect.TypeFor[PhotoUploads]().FieldByName("Photos")
-	limit, err := strconv.Atoi(field.Tag.Get("maxItems"))
-	if err != nil {
-		panic("field Photos has no maxItems tag")
-	}
-	return limit
 }
 
 func (tx *transaction) insertPhoto(batch model.PhotoBatch, today model.Date, input PhotoInput) error {

@@ -15,8 +15,8 @@ func (tx *transaction) openThreadDiscussion(id string) (discussion, error) {
 	if err != nil {
 		return discussion{}, err
 	}
-	var replierIDs []string
-	if err := tx.db.Model(&model.Comment{}).Where("target_id = ?", id).Distinct().Pluck("author_id", &replierIDs).Error; err != nil {
+	replierIDs, err := tx.listCommenterIDs(id)
+	if err != nil {
 		return discussion{}, err
 	}
 	title := student.FormatText("%s에 대한 문의에 답글이 달렸어요", "New reply to a question about %s")

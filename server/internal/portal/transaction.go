@@ -31,6 +31,9 @@ func (p *Portal) runTransaction(ctx context.Context, user model.User, write func
 	err := p.Database.Writer.WithContext(ctx).Transaction(func(db *gorm.DB) error {
 		// The clock is read under the write lock, so that createdAt follows commit order.
 		tx.scope = scope{db: db, viewer: p.newViewer(user)}
+		if err := tx.requireActiveViewer(); err != nil {
+			return err
+		}
 		return write(tx)
 	})
 	if err != nil {
@@ -44,6 +47,18 @@ func (p *Portal) runTransaction(ctx context.Context, user model.User, write func
 		p.Logger.Error("file deletion will be retried", "error", err)
 	}
 	return nil
+}
+
+// requireActiveViewer refuses a write whose user was deactivated or deleted while it waited for
+// the write lock.
+func (tx *transaction) requireActiveViewer() error {
+	var isDeactivated bool
+	err := tx.db.Raw("SELECT EXISTS (SELECT 1 FROM users WHERE id = ? AND deactivated_at IS NOT NULL)", tx.viewer.ID).
+		Scan(&isDeactivated).Error
+	if err == nil && isDeactivated {
+		return model.ErrUnauthenticated
+	}
+	return err
 }
 
 func (tx *transaction) emit(userIDs []string, event string, payload any) {

@@ -15,8 +15,8 @@ func (tx *transaction) openUpdateDiscussion(id string) (discussion, error) {
 	if err != nil {
 		return discussion{}, err
 	}
-	var commenterIDs []string
-	if err := tx.db.Model(&model.Comment{}).Where("target_id = ?", id).Distinct().Pluck("author_id", &commenterIDs).Error; err != nil {
+	commenterIDs, err := tx.listCommenterIDs(id)
+	if err != nil {
 		return discussion{}, err
 	}
 	selectRecipients := func(readers []model.User) []model.User {
