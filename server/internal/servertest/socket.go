@@ -101,13 +101,22 @@ func WaitForEvent[T any](socket Socket, name string) T {
 	}
 }
 
-// DrainEvents returns the names of the events that the client's socket has received so far. It
-// emits a marker and reads up to it, so a test can assert that an event did not arrive.
-func (c Client) DrainEvents(socket Socket) []string {
+// ReadPendingEvents returns the events that the client's socket has received so far. It emits a
+// marker and reads up to it, so a test can assert that an event did not arrive.
+func (c Client) ReadPendingEvents(socket Socket) []SocketEvent {
 	const marker = "test:marker"
 	c.server.Portal.Sockets.Emit([]string{c.ID}, marker, struct{}{})
-	names := []string{}
+	var events []SocketEvent
 	for event := socket.ReadEvent(); event.Name != marker; event = socket.ReadEvent() {
+		events = append(events, event)
+	}
+	return events
+}
+
+// DrainEvents returns the names of the pending events.
+func (c Client) DrainEvents(socket Socket) []string {
+	names := []string{}
+	for _, event := range c.ReadPendingEvents(socket) {
 		names = append(names, event.Name)
 	}
 	return names
