@@ -63,8 +63,19 @@ func TestTodayOfATeacherWithoutChildrenIsEmpty(t *testing.T) {
 
 	camp.RemoveLink(camp.Student, camp.ForeignTeacher)
 
-	expected := `{"children": [], "threadsToAnswer": {"count": 0}, "submissionsToMark": {"count": 0}, "missingAllowance": []}`
+	expected := `{"children": [], "threadsToAnswer": {"count": 0}, "submissionsToMark": {"count": 0}, "missingAllowance": [], "unreadCounts": {}}`
 	assert.JSONEq(t, expected, string(camp.ForeignTeacher.Get("/today").Body))
+}
+
+func TestTodayCountsTheTeachersUnreadAlertsBySection(t *testing.T) {
+	t.Parallel()
+	camp, openedThread := startCampWithThread(t)
+	createThreadAs(camp.Parent, camp.Student, "여권 사본")
+
+	recordThreadOpening(camp.KoreanTeacher, openedThread)
+
+	assert.Equal(t, map[model.Section]int{model.SectionQuestions: 1}, getTodayAs(camp.KoreanTeacher).UnreadCounts)
+	assert.Equal(t, map[model.Section]int{model.SectionQuestions: 2}, getTodayAs(camp.ForeignTeacher).UnreadCounts)
 }
 
 func TestTodayListsChildrenWithoutAnUpdateFirst(t *testing.T) {

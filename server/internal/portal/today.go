@@ -17,6 +17,7 @@ type Today struct {
 	SubmissionsToMark *TodayBacklog           `json:"submissionsToMark,omitempty" doc:"Present for a foreign teacher."`
 	MissingAllowance  []TodayMissingAllowance `json:"missingAllowance" doc:"Empty for a foreign teacher."`
 	NextLesson        *LessonView             `json:"nextLesson,omitempty" doc:"The teacher's own current or next lesson."`
+	UnreadCounts      map[model.Section]int   `json:"unreadCounts" doc:"For all of the teacher's children. A section without unread alerts is absent."`
 }
 
 // TodayChild is a child at camp.
@@ -70,6 +71,9 @@ func (p *Portal) GetToday(ctx context.Context, user model.User) (Today, error) {
 		if today.MissingAllowance, err = s.findTodayMissingAllowance(today.Children, sessions); err != nil {
 			return Today{}, err
 		}
+	}
+	if today.UnreadCounts, err = countBySection(s.queryAlerts().Where("alerts.read = 0")); err != nil {
+		return Today{}, err
 	}
 	today.NextLesson, err = s.findTodayLesson()
 	return today, err
