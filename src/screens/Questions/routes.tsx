@@ -1,3 +1,22 @@
-export type QuestionsParams = { ThreadDetail: { threadId: string } };
+import { FORM_PAGE_OPTIONS, Stack } from '../../navigation/stack';
+import { EditThreadScreen } from './EditThreadScreen';
+import { NewThreadScreen } from './NewThreadScreen';
+import { ThreadDetailScreen } from './ThreadDetailScreen';
 
-export const questionRoutes = <></>;
+export type QuestionsParams = {
+  ThreadDetail: { threadId: string };
+  NewThread: { studentId?: string } | undefined;
+  EditThread: { threadId: string };
+};
+
+export const questionRoutes = (
+  <>
+    <Stack.Screen
+      name="ThreadDetail"
+      component={ThreadDetailScreen}
+      getId={({ params }) => params.threadId}
+    />
+    <Stack.Screen name="NewThread" component={NewThreadScreen} options={FORM_PAGE_OPTIONS} />
+    <Stack.Screen name="EditThread" component={EditThreadScreen} options={FORM_PAGE_OPTIONS} />
+  </>
+);
