@@ -1,4 +1,31 @@
 import type { today as korean } from '../ko/today';
 import type { Translation } from '../translation';
 
-export const today: Translation<typeof korean> = { errors: {} };
+export const today: Translation<typeof korean> = {
+  title: 'Today',
+  coverageTitle: 'Children with an update today',
+  coverageTotal: 'of {{count}}',
+  allUpdated: 'All done',
+  postToWaiting: 'Post to the {{count}} waiting',
+  postToWaiting_one: 'Post to the last child',
+  postToAll: 'Post to all {{count}}',
+  postAbout: 'New post about {{name}}',
+  noCampTitle: 'No children at camp today',
+  noCampHint: 'While a camp runs, you see here who is waiting for an update.',
+  counterLabel: '{{name}}: {{count}}',
+  toAnswer: 'To answer',
+  toMark: 'To mark',
+  allowanceDue: 'Allowance due',
+  allowanceWeek: 'Allowance, week of {{date}}',
+  namesAndMore: '{{names}} and {{count}} more',
+  lessonWith: 'Lesson with {{name}}',
+  startsIn: 'Starts in {{count}} min',
+  lessonStarted: 'Started',
+  duration: '{{count}} min',
+  join: 'Join',
+  waitingGroup: 'Waiting for an update',
+  updatedGroup: 'Updated today',
+  lastUpdate: 'Last: {{time}}',
+  noUpdate: 'No update yet',
+  healthNote: 'Health note',
+};

@@ -1,1 +1,117 @@
-export { ParentHomeScreen as TeacherTodayScreen } from '../Home/ParentHomeScreen';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { AuthorPortrait } from '../../components/AuthorLine';
+import { SectionTiles } from '../../components/SectionTiles';
+import { GroupHeading, RowGroup, ScrollLayout, Tappable } from '../../components/ui';
+import { useCurrentUser } from '../../context/AccountContext';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { useServerNow } from '../../hooks/useServerNow';
+import { useOutboxItems } from '../../offline/outbox';
+import { fetchToday, type Today, type TodayChild } from '../../services/today';
+import { sizes } from '../../theme/tokens';
+import { BacklogCards } from './BacklogCards';
+import { CampChildRow } from './CampChildRow';
+import { NextLessonCard } from './NextLessonCard';
+import { UpdateCoverageCard } from './UpdateCoverageCard';
+
+const CLOCK_INTERVAL_MS = 10_000;
+
+export function TeacherTodayScreen() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const user = useCurrentUser();
+  const query = useApiQuery({
+    queryKey: ['today'],
+    fetchData: fetchToday,
+    refreshOn: [
+      'alert',
+      'update',
+      'thread',
+      'submission',
+      'allowance',
+      'lesson',
+      'student',
+      'session',
+    ],
+  });
+  const profileButton = (
+    <Tappable
+      aria-label={t('common.tabs.Profile')}
+      onPress={() => navigate('Tabs', { screen: 'Profile' })}>
+      <AuthorPortrait author={user} size={sizes.touchTarget} />
+    </Tappable>
+  );
+  return (
+    <ScrollLayout isTab title={t('today.title')} trailing={profileButton} query={query}>
+      {query.data && <TodayCards today={query.data} />}
+    </ScrollLayout>
+  );
+}
+
+function TodayCards({ today }: { today: Today }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const now = useServerNow(CLOCK_INTERVAL_MS);
+  const outboxItems = useOutboxItems();
+  const { children, nextLesson } = today;
+  const updated = children.filter((child) => child.hasUpdateToday);
+  const waiting = children.filter((child) => !child.hasUpdateToday);
+
+  const findQueuedPost = ({ id }: TodayChild) =>
+    outboxItems.find(
+      (item) =>
+        item.kind === 'post' &&
+        !item.rejection &&
+        item.input.recipients.some(({ studentId }) => studentId === id)
+    );
+  const startPost = (recipients: TodayChild[]) =>
+    navigate('NewPost', { studentIds: recipients.map(({ id }) => id) });
+  const renderRow = (child: TodayChild) => (
+    <CampChildRow
+      key={child.id}
+      child={child}
+      queuedPost={findQueuedPost(child)}
+      onPost={() => startPost([child])}
+    />
+  );
+
+  // A child whose post is still in the outbox must not get the same post twice.
+  const unaddressed = waiting.filter((child) => !findQueuedPost(child));
+  const postToWaiting = {
+    label: t('today.postToWaiting', { count: unaddressed.length }),
+    onPress: () => startPost(unaddressed),
+  };
+  const postToAll = {
+    label: t('today.postToAll', { count: children.length }),
+    onPress: () => startPost(children),
+  };
+
+  return (
+    <>
+      <UpdateCoverageCard
+        updatedCount={updated.length}
+        childCount={children.length}
+        action={unaddressed.length > 0 ? postToWaiting : undefined}
+      />
+      <BacklogCards today={today} />
+      {nextLesson && <NextLessonCard lesson={nextLesson} now={now} />}
+      <SectionTiles unreadCounts={today.unreadCounts} />
+      {waiting.length > 0 && (
+        <>
+          <GroupHeading title={t('today.waitingGroup')} />
+          <RowGroup>{waiting.map(renderRow)}</RowGroup>
+        </>
+      )}
+      {updated.length > 0 && (
+        <>
+          <GroupHeading
+            title={t('today.updatedGroup')}
+            action={children.length > 1 ? postToAll : undefined}
+          />
+          <RowGroup>{updated.map(renderRow)}</RowGroup>
+        </>
+      )}
+    </>
+  );
+}
