@@ -19,6 +19,8 @@ export const updates = {
   moreChildren: '+ {{count}}',
   recipientsRequired: '아이를 한 명 이상 골라 주세요',
   tooManyRecipients: '한 번에 {{count}}명까지 보낼 수 있어요',
+  draftRecipientsKept: '쓰던 소식을 받는 아이 그대로 불러왔어요.',
+  useRequestedRecipients: '고른 {{count}}명으로 변경',
   noRecipients: '소식을 올릴 수 있는 아이가 없어요. 캠프가 시작되면 쓸 수 있어요.',
   body: '내용',
   bodyHint: '오늘 아이의 하루를 들려주세요',

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +11,7 @@ import {
   ActionButton,
   EmptyPlaceholder,
   FormLayout,
+  MessageBanner,
   RowGroup,
   ScrollLayout,
   SegmentedControl,
@@ -45,6 +47,13 @@ export function NewPostScreen({ route }: ScreenProps<'NewPost'>) {
   );
 }
 
+/** Returns the recipients of a draft that has content, which must not reach other families unnoticed. */
+function readDraftRecipientIds(draftKey: string, hasImages: boolean) {
+  const draft = readDraft<PostValues>(draftKey);
+  const hasContent = hasImages || Boolean(draft?.body);
+  return hasContent && draft?.studentIds.length ? draft.studentIds : undefined;
+}
+
 function NewPostForm({
   students,
   kind,
@@ -57,20 +66,28 @@ function NewPostForm({
   const kinds = UPDATE_KINDS.filter((candidate) => canPostUpdate(role, candidate));
   // Each child has a draft of their own, so that text about one child is never readdressed to another.
   const draftKey = `post:${studentIds.length === 1 ? studentIds[0] : 'group'}`;
-  const requestedIds = readDraft<PostValues>(draftKey)?.studentIds ?? studentIds;
+  const images = useAttachmentDraft(draftKey);
+  const keepEligible = (ids: string[]) =>
+    ids.filter((id) => students.some((student) => student.id === id));
+  const [draftRecipientIds] = useState(() =>
+    readDraftRecipientIds(draftKey, images.attachments.length > 0)
+  );
   const { form, clearDraft } = useDraftForm({
     draftKey,
     schema: postSchema,
     defaultValues: { ...EMPTY_POST, kind: kind ?? (kinds.includes('life') ? 'life' : 'academic') },
-    overrides: {
-      studentIds: requestedIds.filter((id) => students.some((student) => student.id === id)),
-    },
+    overrides: { studentIds: keepEligible(draftRecipientIds ?? studentIds) },
   });
   const { control } = form;
-  const images = useAttachmentDraft(draftKey);
   const kindField = useController({ control, name: 'kind' }).field;
   const urgentField = useController({ control, name: 'urgent' }).field;
-  const recipientCount = useWatch({ control, name: 'studentIds' }).length;
+  const recipientIds = useWatch({ control, name: 'studentIds' });
+  const recipientCount = recipientIds.length;
+  const requestedIds = keepEligible(studentIds);
+  const hasRequestedRecipients =
+    recipientCount === requestedIds.length && requestedIds.every((id) => recipientIds.includes(id));
+  const didDraftReplaceRecipients =
+    draftRecipientIds !== undefined && requestedIds.length > 0 && !hasRequestedRecipients;
 
   async function queuePost(values: PostValues) {
     await images.handOver((attachments) =>
@@ -78,11 +95,14 @@ function NewPostForm({
     );
     clearDraft();
     showSuccess(isOffline ? t('updates.queuedOffline') : t('updates.queued'));
-    navigation.navigate(
-      'Tabs',
-      { screen: 'Updates', params: { kind: values.kind } },
-      { pop: true }
-    );
+    // Only the feed passes `kind`. It returns to the tab that holds the new post.
+    if (kind)
+      navigation.navigate(
+        'Tabs',
+        { screen: 'Updates', params: { kind: values.kind } },
+        { pop: true }
+      );
+    else navigation.goBack();
   }
 
   function discardPost() {
@@ -107,6 +127,17 @@ function NewPostForm({
       title={t('updates.newPost')}
       trailing={<DiscardDraftButton onDiscard={discardPost} />}
       footer={submitButton}>
+      {didDraftReplaceRecipients && (
+        <MessageBanner
+          tone="amber"
+          icon="document-text"
+          message={t('updates.draftRecipientsKept')}
+          action={{
+            label: t('updates.useRequestedRecipients', { count: requestedIds.length }),
+            onPress: () => form.setValue('studentIds', requestedIds),
+          }}
+        />
+      )}
       {kinds.length > 1 && (
         <SegmentedControl
           options={kinds.map((value) => ({ value, label: t(`common.sections.${value}`) }))}
