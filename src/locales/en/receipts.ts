@@ -1,4 +1,31 @@
 import type { receipts as korean } from '../ko/receipts';
 import type { Translation } from '../translation';
 
-export const receipts: Translation<typeof korean> = { errors: {} };
+export const receipts: Translation<typeof korean> = {
+  openedTitle: 'Read by',
+  acknowledgedTitle: 'Acknowledged by',
+  listTitle: 'Read receipts',
+  ofTotal: 'of {{count}} parents',
+  openedOnly: '{{count}} more have read it without acknowledging.',
+  openedOnly_one: '1 more has read it without acknowledging.',
+  noParents: 'No parent is linked yet.',
+  showList: 'See who',
+  unopened: 'Unread',
+  opened: 'Read',
+  acknowledged: 'Acknowledged',
+  remindOne: 'Remind {{name}}',
+  remindRest: 'Remind {{count}} parents',
+  remindRest_one: 'Remind 1 parent',
+  remindedAt: 'Reminded: {{time}}',
+  reminderHint: 'Each parent can be reminded once an hour.',
+  didRemind: 'Reminded {{count}} parents',
+  didRemind_one: 'Reminded 1 parent',
+  nobodyToRemind: 'Everyone has read it or was just reminded',
+  awaitingYou: 'Please acknowledge',
+  askTitle: 'Have you read this?',
+  askHint: 'It is urgent, so please let the camp know.',
+  acknowledge: 'I have read this',
+  didAcknowledge: 'The camp knows you have read it',
+  acknowledgedByYou: 'You acknowledged this · {{time}}',
+  errors: { not_urgent: 'This does not need to be acknowledged.' },
+};
