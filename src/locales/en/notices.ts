@@ -1,4 +1,34 @@
 import type { notices as korean } from '../ko/notices';
 import type { Translation } from '../translation';
 
-export const notices: Translation<typeof korean> = { errors: {} };
+export const notices: Translation<typeof korean> = {
+  detailTitle: 'Notice',
+  pinnedGroup: 'Pinned',
+  recentGroup: 'Recent',
+  pinned: 'Pinned',
+  unread: 'New',
+  allSessions: 'All sessions',
+  filterTitle: 'Show notices for',
+  emptyTitle: 'No notices yet',
+  emptyHint: 'You will get an alert when the office posts one.',
+  emptyOfficeHint: 'Parents and teachers get an alert as soon as you post one.',
+  linkFailed: 'Could not open the link.',
+  newNotice: 'New notice',
+  editNotice: 'Edit notice',
+  audience: 'Send to',
+  audienceRequired: 'Choose who gets this notice',
+  fixedFieldsHint: 'Audience and urgency cannot be changed later.',
+  title: 'Title',
+  body: 'Message',
+  bodyHint: 'An address that starts with https:// becomes a link.',
+  editHint: 'Editing sends no new alert.',
+  submit: 'Post notice',
+  submitUrgent: 'Post urgent notice',
+  posted: 'Notice posted',
+  pin: 'Pin to the top',
+  unpin: 'Unpin',
+  didPin: 'Pinned to the top',
+  didUnpin: 'No longer pinned',
+  deleteTitle: 'Delete this notice?',
+  deleteHint: 'Its alerts and read receipts are deleted too.',
+};

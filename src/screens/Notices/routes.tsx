@@ -1,3 +1,25 @@
-export type NoticesParams = { NoticeList: undefined; NoticeDetail: { noticeId: string } };
+import { FORM_PAGE_OPTIONS, Stack } from '../../navigation/stack';
+import { EditNoticeScreen } from './EditNoticeScreen';
+import { NewNoticeScreen } from './NewNoticeScreen';
+import { NoticeDetailScreen } from './NoticeDetailScreen';
+import { NoticeListScreen } from './NoticeListScreen';
 
-export const noticeRoutes = <></>;
+export type NoticesParams = {
+  NoticeList: undefined;
+  NoticeDetail: { noticeId: string };
+  NewNotice: { sessionId?: string } | undefined;
+  EditNotice: { noticeId: string };
+};
+
+export const noticeRoutes = (
+  <>
+    <Stack.Screen name="NoticeList" component={NoticeListScreen} />
+    <Stack.Screen
+      name="NoticeDetail"
+      component={NoticeDetailScreen}
+      getId={({ params }) => params.noticeId}
+    />
+    <Stack.Screen name="NewNotice" component={NewNoticeScreen} options={FORM_PAGE_OPTIONS} />
+    <Stack.Screen name="EditNotice" component={EditNoticeScreen} options={FORM_PAGE_OPTIONS} />
+  </>
+);

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { DiscardDraftButton } from '../../components/forms/DiscardDraftButton';
+import { useDraftForm } from '../../components/forms/useDraftForm';
+import { ActionButton, FormLayout, MessageBanner, ScrollLayout } from '../../components/ui';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import type { ScreenProps } from '../../navigation/stack';
+import { editNotice, type Notice } from '../../services/notices';
+import { NoticeContentFields } from './NoticeContentFields';
+import { noticeSchema, type NoticeValues } from './noticeForm';
+import { useNotice } from './queries';
+import { ALL_SESSIONS } from './sessionMenu';
+
+export function EditNoticeScreen({ route }: ScreenProps<'EditNotice'>) {
+  const { t } = useTranslation();
+  const query = useNotice(route.params.noticeId);
+  return query.data ? (
+    <EditNoticeForm notice={query.data} />
+  ) : (
+    <ScrollLayout title={t('notices.editNotice')} query={query} />
+  );
+}
+
+function EditNoticeForm({ notice }: { notice: Notice }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, sessionId, title, body, pinned, urgent } = notice;
+  const { form, clearDraft } = useDraftForm<NoticeValues>({
+    draftKey: `notice-edit:${id}`,
+    schema: noticeSchema,
+    defaultValues: { audience: sessionId ?? ALL_SESSIONS, title, body, pinned, urgent },
+  });
+
+  function closeForm() {
+    clearDraft();
+    navigation.goBack();
+  }
+
+  const saving = useApiMutation({
+    send: (values: NoticeValues) => editNotice(id, { title: values.title, body: values.body }),
+    refreshes: ['notice'],
+    successMessage: t('common.saved'),
+    onSuccess: closeForm,
+  });
+
+  return (
+    <FormLayout
+      title={t('notices.editNotice')}
+      trailing={<DiscardDraftButton onDiscard={closeForm} />}
+      footer={
+        <ActionButton
+          label={t('common.save')}
+          isBusy={saving.isPending}
+          onPress={form.handleSubmit((values) => saving.mutate(values))}
+        />
+      }>
+      <NoticeContentFields control={form.control} />
+      <MessageBanner tone="navy" icon="information-circle" message={t('notices.editHint')} />
+    </FormLayout>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column, IconTile, Row, Surface, Tag, Tappable, Typography } from '../../components/ui';
+import { useCurrentUser } from '../../context/AccountContext';
+import { formatAge, formatDay, joinDetails } from '../../locales/format';
+import type { Notice } from '../../services/notices';
+import { sectionStyles } from '../../theme/sections';
+
+export function NoticeIcon({ notice }: { notice: Notice }) {
+  if (notice.urgent) return <IconTile icon="alert-circle" tone="red" />;
+  if (notice.pinned) return <IconTile icon="bookmark" tone="navy" />;
+  return <IconTile {...sectionStyles.notices} />;
+}
+
+export const NoticeCard = memo(function NoticeCard({ notice }: { notice: Notice }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { role } = useCurrentUser();
+  const isUnread = role !== 'admin' && !notice.openedAt;
+  const awaitsAcknowledgement = role === 'parent' && notice.urgent && !notice.acknowledgedAt;
+  return (
+    <Tappable onPress={() => navigate('NoticeDetail', { noticeId: notice.id })}>
+      <Surface role="article">
+        <Row gap="md">
+          <NoticeIcon notice={notice} />
+          <Column fill gap="xxs">
+            <Typography variant="label" numberOfLines={2}>
+              {notice.title}
+            </Typography>
+            <Typography variant="small" color="muted" numberOfLines={1}>
+              {joinDetails(
+                formatAge(notice.createdAt, formatDay),
+                notice.sessionName ?? t('notices.allSessions')
+              )}
+            </Typography>
+          </Column>
+        </Row>
+        <Typography color="muted" numberOfLines={2}>
+          {notice.body.replace(/\s+/g, ' ')}
+        </Typography>
+        {(isUnread || notice.urgent) && (
+          <Row wrap>
+            {notice.urgent && <Tag tone="red" label={t('common.urgent')} />}
+            {awaitsAcknowledgement && <Tag tone="amber" label={t('receipts.awaitingYou')} />}
+            {isUnread && <Tag tone="brand" label={t('notices.unread')} />}
+          </Row>
+        )}
+      </Surface>
+    </Tappable>
+  );
+});
