@@ -1,3 +1,6 @@
+import { Stack } from '../../navigation/stack';
+import { CampMapScreen } from './CampMapScreen';
+
 export type CampMapParams = { CampMap: undefined };
 
-export const campMapRoutes = <></>;
+export const campMapRoutes = <Stack.Screen name="CampMap" component={CampMapScreen} />;
