@@ -7,13 +7,16 @@ import { closeOutbox, openOutbox } from '../offline/outbox';
 import { queryClient } from '../offline/queryCache';
 import { openUserStorage } from '../offline/userStorage';
 import { getAdapters, type SecretStore } from '../platform/adapters';
-import { revokeToken, type SignInResult } from '../services/account';
-import { hasErrorCode } from '../services/apiError';
+import { fetchAccount, revokeToken, type SignInResult } from '../services/account';
+import { confirmAccountDeletion } from '../services/accountDeletion';
+import { hasErrorCode, isRetryable } from '../services/apiError';
 import { setCredentials } from '../services/client';
 import { readStoredAccount, useAccountStore, writeStoredAccount } from './account';
 
 const LOGIN_KEY = 'login';
 const UNREVOKED_TOKEN_KEY = 'unrevoked-token';
+/** Set while the server may have deleted the account without the app having seen its response. */
+const PENDING_DELETION_KEY = 'pending-deletion';
 
 interface Login {
   token: string;
@@ -21,6 +24,8 @@ interface Login {
 }
 
 let active: (Login & { stopCachePersistence: () => void }) | undefined;
+
+const openLocalStorage = (userId: string) => openUserStorage<boolean>(userId, 'local');
 
 export function getActiveToken() {
   return active?.token;
@@ -46,6 +51,8 @@ export async function restoreLogin() {
     setCredentials({ token: login.token, onRejected: closeLogin });
     await openOutbox(login.userId);
     changeLocale(account.user.locale);
+    // Offline, the next launch resolves it.
+    resolvePendingDeletion(login.userId).catch(() => undefined);
   }
   useAccountStore.setState({ isRestored: true, account: active && account });
 }
@@ -55,7 +62,18 @@ export async function signIn(result: SignInResult) {
   await restoreLogin();
 }
 
-/** Removes the token and everything that came from the server. Unsent work stays. */
+function discardUnsentWork(userId: string) {
+  return Promise.all([
+    openUserStorage(userId, 'outbox').removeAll(),
+    openUserStorage(userId, 'draft').removeAll(),
+    getAdapters().files.remove(buildUnsentDirectory(userId)),
+  ]);
+}
+
+/**
+ * Removes the token and everything that came from the server. Unsent work stays, unless the login
+ * ends because the account was deleted.
+ */
 export async function closeLogin() {
   const login = active;
   if (!login) return;
@@ -68,10 +86,12 @@ export async function closeLogin() {
   useAccountStore.setState({ account: undefined });
   queryClient.clear();
 
+  const storage = openLocalStorage(login.userId);
+  if (await storage.read(PENDING_DELETION_KEY)) await discardUnsentWork(login.userId);
   const { secrets, files, notifier } = getAdapters();
   await Promise.all([
     secrets.remove(LOGIN_KEY),
-    openUserStorage(login.userId, 'local').removeAll(),
+    storage.removeAll(),
     files.remove(DOWNLOAD_DIRECTORY),
     files.clearCaches(),
     notifier.dismissAll(),
@@ -83,15 +103,9 @@ export async function closeLogin() {
 export async function signOut() {
   if (!active) return;
   const { token, userId } = active;
-  const { secrets, files } = getAdapters();
-  await secrets.write(UNREVOKED_TOKEN_KEY, token);
+  await getAdapters().secrets.write(UNREVOKED_TOKEN_KEY, token);
   await closeLogin();
-  await Promise.all([
-    openUserStorage(userId, 'outbox').removeAll(),
-    openUserStorage(userId, 'draft').removeAll(),
-    files.remove(buildUnsentDirectory(userId)),
-    finishSignOut(),
-  ]);
+  await Promise.all([discardUnsentWork(userId), finishSignOut()]);
 }
 
 /** Revokes the token of a sign-out, and with it the device token. Offline, a later call does it. */
@@ -105,4 +119,30 @@ export async function finishSignOut() {
     if (!hasErrorCode(error, 'unauthenticated')) return;
   }
   await secrets.remove(UNREVOKED_TOKEN_KEY);
+}
+
+/**
+ * Deletes the account and all of its local data. The server revokes the token before it responds,
+ * so a rejected socket or request can close the login first.
+ */
+export async function deleteAccount(code: string) {
+  if (!active) return;
+  const storage = openLocalStorage(active.userId);
+  await storage.write(PENDING_DELETION_KEY, true);
+  try {
+    await confirmAccountDeletion(code);
+  } catch (error) {
+    // A retryable failure leaves the outcome unknown.
+    if (!isRetryable(error)) await storage.remove(PENDING_DELETION_KEY);
+    throw error;
+  }
+  await closeLogin();
+}
+
+/** An account that still loads was not deleted. For a deleted one, the 401 closes the login. */
+async function resolvePendingDeletion(userId: string) {
+  const storage = openLocalStorage(userId);
+  if (!(await storage.read(PENDING_DELETION_KEY))) return;
+  await fetchAccount();
+  await storage.remove(PENDING_DELETION_KEY);
 }

@@ -1,3 +1,16 @@
-export type PrivacyParams = { Privacy: undefined };
+import { FORM_PAGE_OPTIONS, Stack } from '../../navigation/stack';
+import { AccountDeletionScreen } from './AccountDeletionScreen';
+import { PrivacyScreen } from './PrivacyScreen';
 
-export const privacyRoutes = <></>;
+export type PrivacyParams = { Privacy: undefined; AccountDeletion: undefined };
+
+export const privacyRoutes = (
+  <>
+    <Stack.Screen name="Privacy" component={PrivacyScreen} />
+    <Stack.Screen
+      name="AccountDeletion"
+      component={AccountDeletionScreen}
+      options={FORM_PAGE_OPTIONS}
+    />
+  </>
+);
