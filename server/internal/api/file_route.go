@@ -8,7 +8,6 @@ import (
 	"path"
 	"reflect"
 	"regexp"
-	"slices"
 	"time"
 	"unicode/utf8"
 
@@ -45,24 +44,30 @@ type uploadLimit struct {
 // configureRequest raises the body limit for an upload that has a permitted user's token and a
 // Content-Length. fasthttp would hold a chunked body in memory.
 func (r *router) configureRequest(header *fasthttp.RequestHeader) fasthttp.RequestConfig {
-	ordinary := fasthttp.RequestConfig{MaxRequestBodySize: maxJSONBytes}
-	if header.ContentLength() <= maxJSONBytes || len(header.MultipartFormBoundary()) == 0 {
-		return ordinary
-	}
-	requestURL, err := url.ParseRequestURI(string(header.RequestURI()))
-	if err != nil {
-		return ordinary
-	}
-	for _, route := range r.uploadRoutes {
-		if isMatch, _ := path.Match(route.pathPattern, requestURL.Path); !isMatch || route.method != string(header.Method()) {
-			continue
-		}
-		identity, err := r.authenticateHeader(context.Background(), string(header.Peek(fiber.HeaderAuthorization)))
-		if err == nil && slices.Contains(route.senders, identity.Role) {
+	if header.ContentLength() > maxJSONBytes {
+		if route, err := r.admitUpload(header); err == nil {
 			return fasthttp.RequestConfig{MaxRequestBodySize: route.maxBytes + uploadMarginBytes, ReadTimeout: uploadTimeout}
 		}
 	}
-	return ordinary
+	return fasthttp.RequestConfig{MaxRequestBodySize: maxJSONBytes}
+}
+
+// admitUpload returns the upload route of a request, or why the request may not have a large body.
+func (r *router) admitUpload(header *fasthttp.RequestHeader) (uploadRoute, error) {
+	requestURL, err := url.ParseRequestURI(string(header.RequestURI()))
+	if err != nil || len(header.MultipartFormBoundary()) == 0 {
+		return uploadRoute{}, fiber.ErrRequestEntityTooLarge
+	}
+	identity, err := r.authenticateHeader(context.Background(), string(header.Peek(fiber.HeaderAuthorization)))
+	if err != nil {
+		return uploadRoute{}, err
+	}
+	for _, route := range r.uploadRoutes {
+		if isMatch, _ := path.Match(route.pathPattern, requestURL.Path); isMatch && route.method == string(header.Method()) {
+			return route, access.Viewer{User: identity.User}.Require(route.senders)
+		}
+	}
+	return uploadRoute{}, fiber.ErrRequestEntityTooLarge
 }
 
 // handleUpload registers a route that takes the multipart part "file", within limit, and

@@ -1,7 +1,6 @@
 package api
 
 import (
-	"context"
 	"errors"
 	"io"
 	"net"
@@ -35,10 +34,8 @@ func (r *router) wrapReadErrorHandler(next func(*fasthttp.RequestCtx, error)) fu
 // explainBodyLimit returns the error for a body over its limit. An upload with a revoked token had
 // the ordinary limit because of that token, so the app must sign in again and keep the file.
 func (r *router) explainBodyLimit(header *fasthttp.RequestHeader) error {
-	if len(header.MultipartFormBoundary()) > 0 {
-		if _, err := r.authenticateHeader(context.Background(), string(header.Peek(fiber.HeaderAuthorization))); err != nil {
-			return err
-		}
+	if _, err := r.admitUpload(header); err != nil {
+		return err
 	}
 	return fiber.ErrRequestEntityTooLarge
 }
