@@ -65,10 +65,10 @@ export const browserFiles: FileStore = {
   // The browser keeps no copies of picked files or of images.
   clearCaches: async () => undefined,
 
-  async createUploadForm({ uri, name }) {
+  async prepareUpload({ uri, name }) {
     const form = new FormData();
     form.append('file', await readBlob(uri), name);
-    return form;
+    return { data: form };
   },
 
   share: offerDownload,

@@ -1,3 +1,4 @@
+import type { AxiosRequestConfig } from 'axios';
 import type { ComponentType } from 'react';
 
 import type { CallAdapter } from './calls';
@@ -58,8 +59,8 @@ export interface FileStore {
   remove(path: string): Promise<void>;
   /** Removes the copies that pickers and conversions leave behind, and cached images. */
   clearCaches(): Promise<void>;
-  /** Builds a multipart body whose part "file" streams from `file.uri`. */
-  createUploadForm(file: SourceFile): Promise<FormData>;
+  /** Returns the axios options that send `file` as the multipart part "file". */
+  prepareUpload(file: SourceFile): Promise<Pick<AxiosRequestConfig, 'data' | 'adapter'>>;
   /** Opens the system sheet for viewing, saving or sending a file. */
   share(path: string, mime: string): Promise<void>;
   /** Adds an image to the user's photo library. Throws PermissionDeniedError. */

@@ -134,7 +134,7 @@ export async function sendUpload<P extends PathWith<'post'>>(
   parts: ParametersOf<paths[P]['post']> & UploadOptions
 ): Promise<ResultOf<paths[P]['post']>> {
   const { signal, onProgress } = parts as UploadOptions;
-  const body = await getAdapters().files.createUploadForm(file);
+  const transport = await getAdapters().files.prepareUpload(file);
   const controller = new AbortController();
   const abortUpload = () => controller.abort();
   let stallTimer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
@@ -142,13 +142,13 @@ export async function sendUpload<P extends PathWith<'post'>>(
   if (signal?.aborted) abortUpload();
   const config = buildConfig('post', route, {
     ...(parts as RequestParts),
-    body,
     signal: controller.signal,
     timeoutMs: 0,
   });
   try {
     return await execute({
       ...config,
+      ...transport,
       // Without this header, axios labels a React Native form as URL-encoded.
       headers: { 'Content-Type': 'multipart/form-data' },
       onUploadProgress: ({ progress }) => {

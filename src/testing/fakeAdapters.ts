@@ -18,7 +18,7 @@ export function createFakeAdapters() {
       remove: async (removed) =>
         storedPaths.forEach((path) => path.startsWith(removed) && storedPaths.delete(path)),
       clearCaches: jest.fn(),
-      createUploadForm: async () => new FormData(),
+      prepareUpload: async () => ({ data: new FormData() }),
       share: jest.fn(),
       saveToPhotoLibrary: jest.fn(),
     },

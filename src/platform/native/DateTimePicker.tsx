@@ -1,35 +1,53 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format, parse } from 'date-fns';
+import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 import { palette } from '../../theme/tokens';
 import type { DateTimePickerProps } from '../adapters';
 
 const VALUE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
-const IOS_DISPLAYS = { date: 'inline', time: 'spinner' } as const;
 
-/** Android shows a dialog, which closes with the choice. iOS shows the picker in place. */
-export function NativeDateTimePicker(props: DateTimePickerProps) {
-  const { mode, label, locale, value, minimum, maximum, onChange, onClose } = props;
+function buildPickerOptions({ mode, value, minimum, maximum, onChange }: DateTimePickerProps) {
   const parseValue = (text: string) => parse(text, VALUE_FORMATS[mode], new Date());
-  const isDialog = Platform.OS === 'android';
+  return {
+    mode,
+    value: parseValue(value),
+    minimumDate: minimum ? parseValue(minimum) : undefined,
+    maximumDate: maximum ? parseValue(maximum) : undefined,
+    onValueChange: (_event: unknown, selected: Date) =>
+      onChange(format(selected, VALUE_FORMATS[mode])),
+  };
+}
 
+/** Opens once. The library's component would reset the dialog each time that its parent renders. */
+function AndroidDialog(props: DateTimePickerProps) {
+  const openDialog = useEffectEvent(() => {
+    const { onChange, onClose } = props;
+    function closeWithValue(value: string) {
+      onClose();
+      onChange(value);
+    }
+    DateTimePickerAndroid.open({
+      ...buildPickerOptions({ ...props, onChange: closeWithValue }),
+      onDismiss: onClose,
+    });
+  });
+  useEffect(() => openDialog(), []);
+  return null;
+}
+
+function IosInlinePicker(props: DateTimePickerProps) {
   return (
     <DateTimePicker
-      accessibilityLabel={label}
-      mode={mode}
-      display={isDialog ? 'default' : IOS_DISPLAYS[mode]}
-      locale={locale}
+      {...buildPickerOptions(props)}
+      accessibilityLabel={props.label}
+      display={props.mode === 'date' ? 'inline' : 'spinner'}
+      locale={props.locale}
       themeVariant="light"
       accentColor={palette.brandFill}
-      value={parseValue(value)}
-      minimumDate={minimum ? parseValue(minimum) : undefined}
-      maximumDate={maximum ? parseValue(maximum) : undefined}
-      onDismiss={onClose}
-      onValueChange={(_event, selected) => {
-        if (isDialog) onClose();
-        onChange(format(selected, VALUE_FORMATS[mode]));
-      }}
     />
   );
 }
+
+export const NativeDateTimePicker = Platform.OS === 'android' ? AndroidDialog : IosInlinePicker;

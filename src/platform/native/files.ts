@@ -4,6 +4,7 @@ import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 
 import { PermissionDeniedError, type FileStore } from '../adapters';
+import { prepareUpload } from './upload';
 
 /** The directories of the cache in which Expo's pickers and converter put their copies. */
 const PICKER_DIRECTORIES = ['ImagePicker', 'ImageManipulator', 'DocumentPicker'];
@@ -61,12 +62,7 @@ export const nativeFiles: FileStore = {
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
 
-  async createUploadForm({ uri, name, mime }) {
-    const form = new FormData();
-    // React Native streams a part described by {uri, name, type}; the DOM typing expects a Blob.
-    form.append('file', { uri, name, type: mime } as unknown as Blob);
-    return form;
-  },
+  prepareUpload,
 
   share: (path, mime) => shareAsync(getUri(path), { mimeType: mime }),
 

@@ -12,10 +12,8 @@ function readAlertId(data: unknown): string | undefined {
   return hasAlertId && typeof data.alertId === 'string' ? data.alertId : undefined;
 }
 
-// iOS exposes the custom keys of a push that did not come from Expo's service only on the trigger.
-function readRemoteAlertId({ request }: Notifications.Notification) {
-  const payload = request.trigger && 'payload' in request.trigger ? request.trigger.payload : null;
-  return readAlertId(request.content.data) ?? readAlertId(payload);
+function readRemoteAlertId(notification: Notifications.Notification) {
+  return readAlertId(notification.request.content.data);
 }
 
 /** Notifee shows socket alerts. expo-notifications supplies the device token and remote taps. */
