@@ -17,6 +17,7 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'READ_MEDIA_IMAGES',
   'READ_MEDIA_VIDEO',
   'READ_MEDIA_VISUAL_USER_SELECTED',
+  'RECEIVE_BOOT_COMPLETED',
   'SCHEDULE_EXACT_ALARM',
   'SYSTEM_ALERT_WINDOW',
   'USE_BIOMETRIC',
@@ -46,6 +47,8 @@ const config: ExpoConfig = {
     },
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
+  // Without a key the Google Maps SDK crashes, so the map screen must know.
+  extra: { hasMapsKey: Boolean(process.env.GOOGLE_MAPS_API_KEY) },
   plugins: [
     [
       'expo-build-properties',

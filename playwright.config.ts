@@ -30,6 +30,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testMatch: '**/*.spec.ts' },
+    { name: 'bench', testMatch: '**/*.bench.ts' },
     { name: 'screenshots', testMatch: '**/*.screens.ts' },
   ],
 });
