@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton, Column, Row, Surface, Typography } from '../../components/ui';
+
+interface ReviewQueueCardProps {
+  waitingCount: number;
+  actionLabel: string;
+  onPress: () => void;
+}
+
+export function ReviewQueueCard({ waitingCount, actionLabel, onPress }: ReviewQueueCardProps) {
+  const { t } = useTranslation();
+  return (
+    <Surface variant="navy">
+      <Row spread wrap>
+        <Column>
+          <Typography color="inverseMuted">{t('homeSchool.review.queue')}</Typography>
+          <Typography variant="figure" color="inverse">
+            {waitingCount}
+          </Typography>
+        </Column>
+        <ActionButton isCompact variant="light" label={actionLabel} onPress={onPress} />
+      </Row>
+    </Surface>
+  );
+}
