@@ -1,3 +1,66 @@
-import type { CallAdapter } from '../calls';
+import { Platform, StyleSheet } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
+import {
+  mediaDevices,
+  permissions,
+  RTCPeerConnection,
+  RTCView,
+  type MediaStream,
+} from 'react-native-webrtc';
 
-export const nativeCalls: CallAdapter = {};
+import type { CallAdapter, CallAudio, StreamViewProps } from '../calls';
+import { RecordingPlayer } from './RecordingPlayer';
+
+function NativeStreamView({ stream, isLocal, isMirrored }: StreamViewProps) {
+  return (
+    <RTCView
+      streamURL={(stream as MediaStream).toURL()}
+      mirror={isMirrored}
+      objectFit="cover"
+      // Android stacks video surfaces by zOrder, and not by their order in the view tree.
+      zOrder={isLocal ? 1 : 0}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+async function hasWiredHeadset() {
+  return (await InCallManager.getIsWiredHeadsetPluggedIn()).isWiredHeadsetPluggedIn;
+}
+
+const nativeAudio: CallAudio = {
+  start: () => InCallManager.start({ media: 'video' }),
+  stop: () => InCallManager.stop(),
+  hasWiredHeadset,
+  async setSpeakerOn(isOn) {
+    InCallManager.setForceSpeakerphoneOn(isOn);
+    // On Android, `false` selects the earpiece, which is refused while a headset is plugged in.
+    if (!isOn && Platform.OS === 'android' && (await hasWiredHeadset()))
+      await InCallManager.chooseAudioRoute('WIRED_HEADSET');
+  },
+};
+
+export const nativeCalls: CallAdapter = {
+  requestPermission: async (name) => Boolean(await permissions.request({ name })),
+  openStream: (constraints) => mediaDevices.getUserMedia(constraints),
+
+  // `track.stop()` only disables a native track. `release` frees it.
+  releaseStream(stream: MediaStream) {
+    stream.getTracks().forEach((track) => track.stop());
+    stream.release();
+  },
+
+  createPeerConnection(configuration, listeners) {
+    const connection = new RTCPeerConnection(configuration);
+    connection.addEventListener('icecandidate', (event) => listeners.onCandidate(event.candidate));
+    connection.addEventListener('track', (event) => listeners.onStream(event.streams[0]));
+    connection.addEventListener('connectionstatechange', () =>
+      listeners.onStateChange(connection.connectionState)
+    );
+    return connection;
+  },
+
+  audio: nativeAudio,
+  StreamView: NativeStreamView,
+  RecordingPlayer,
+};
