@@ -90,6 +90,19 @@ func (h *Hub) authenticateSocket(client *socket.Socket, next func(*socket.Extend
 	client.Join(socket.Room(identity.ID))
 	h.calls.addListeners(client)
 	next(nil)
+	waitForRegistration(client)
+}
+
+// waitForRegistration holds the connection's reader, which runs the middleware, until the library has
+// registered client. The library replies to the handshake first and registers afterwards, both on
+// the socket's task queue, and it closes a connection whose event it reads between the two.
+func waitForRegistration(client *socket.Socket) {
+	registered := make(chan struct{})
+	client.Enqueue(func() { close(registered) })
+	select {
+	case <-registered:
+	case <-time.After(connectTimeout): // The queue of a closed socket drops the task.
+	}
 }
 
 // Emit implements portal.Sockets.
