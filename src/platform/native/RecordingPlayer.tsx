@@ -7,7 +7,7 @@ import type { RecordingPlayerProps } from '../calls';
 /** Streams with range requests and without a disk cache, so nothing remains after sign-out. */
 export function RecordingPlayer({ url, headers, onError }: RecordingPlayerProps) {
   const player = useVideoPlayer({ uri: url, headers, useCaching: false }, (newPlayer) => {
-    // On iOS this activates the playback audio session, which the silent switch does not mute.
+    // On iOS, this mode plays in the playback audio category, which the silent switch does not mute.
     newPlayer.audioMixingMode = 'doNotMix';
   });
   useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onError());

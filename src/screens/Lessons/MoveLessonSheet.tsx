@@ -21,7 +21,11 @@ export function MoveLessonSheet({ lesson, onClose }: { lesson: Lesson; onClose: 
   const footer = (
     <Column gap="sm">
       {move.error && <MessageBanner message={describeSchedulingError(move.error)} />}
-      <ActionButton label={t('lessons.move.submit')} isBusy={move.isPending} onPress={move.mutate} />
+      <ActionButton
+        label={t('lessons.move.submit')}
+        isBusy={move.isPending}
+        onPress={move.mutate}
+      />
     </Column>
   );
   return (

@@ -23,7 +23,10 @@ export function formatDuration(durationMin: number) {
 }
 
 export function formatLessonDay(startAt: string) {
-  return formatDate(startAt, isSameYear(startAt, getServerNow()) ? 'dateWithWeekday' : 'dateWithYear');
+  return formatDate(
+    startAt,
+    isSameYear(startAt, getServerNow()) ? 'dateWithWeekday' : 'dateWithYear'
+  );
 }
 
 /** The time in `timeZone`, with its date if that is not the phone's date. */

@@ -75,7 +75,10 @@ function RemainingTime({ lesson }: { lesson: Lesson }) {
   const { t } = useTranslation();
   const now = useServerNow(1000);
   const isEarly = isBefore(now, lesson.startAt);
-  const secondCount = Math.max(differenceInSeconds(isEarly ? lesson.startAt : lesson.endAt, now), 0);
+  const secondCount = Math.max(
+    differenceInSeconds(isEarly ? lesson.startAt : lesson.endAt, now),
+    0
+  );
   const time = formatCountdown(secondCount);
   return (
     <Typography
@@ -146,5 +149,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: palette.viewer,
   },
-  controls: { justifyContent: 'center', paddingHorizontal: spacing.sm, paddingVertical: spacing.lg },
+  controls: {
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.lg,
+  },
 });

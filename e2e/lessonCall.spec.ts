@@ -1,0 +1,151 @@
+import type { DemoServer } from './support/demoServer';
+import {
+  buildLessonLink,
+  findJoinButtons,
+  joinCall,
+  scheduleLesson,
+  setMorningClock,
+  waitForRemoteFrames,
+} from './support/lessons';
+import type { Phone } from './support/phone';
+import { expect, test } from './support/test';
+
+/** Schedules a lesson that starts in 5 minutes. */
+async function prepareLesson(server: DemoServer) {
+  const getInstant = await setMorningClock(server);
+  const teacherApi = await server.signInAs('foreign-teacher');
+  const lessonId = await scheduleLesson(teacherApi, getInstant(5));
+  return { getInstant, teacherApi, lessonId, link: buildLessonLink(lessonId) };
+}
+
+const getStream = ({ page }: Phone, testId: 'local-stream' | 'remote-stream') =>
+  page
+    .getByTestId(testId)
+    .evaluateHandle((video: HTMLVideoElement) => video.srcObject as MediaStream);
+
+/** Returns a function that lists the candidate types of the pair that the page's call uses. */
+async function observeCandidateTypes({ page }: Phone) {
+  const connections = await page.evaluateHandle(() => {
+    const created: RTCPeerConnection[] = [];
+    window.RTCPeerConnection = new Proxy(RTCPeerConnection, {
+      construct(target, [configuration]) {
+        created.push(new target(configuration));
+        return created.at(-1) as RTCPeerConnection;
+      },
+    });
+    return created;
+  });
+  return () =>
+    connections.evaluate((created) => {
+      const transport = created.at(-1)?.getReceivers()[0]?.transport?.iceTransport;
+      const pair = transport?.getSelectedCandidatePair();
+      return [pair?.local.type, pair?.remote.type];
+    });
+}
+
+test('acceptance check 12: Join opens a relayed call 5 minutes before, and is disabled 30 minutes before', async ({
+  server,
+  openAppAs,
+}) => {
+  const { getInstant, teacherApi, link } = await prepareLesson(server);
+  await scheduleLesson(teacherApi, getInstant(30));
+  const parent = await openAppAs('new-parent');
+  const listCandidateTypes = await observeCandidateTypes(parent);
+  await parent.openSection('lessons');
+
+  await expect(parent.findControl('button', /^Join: .*10:05 AM/)).toBeEnabled();
+  await expect(parent.findControl('button', /^Join: .*10:30 AM/)).toBeDisabled();
+
+  await joinCall(parent);
+  await expect(parent.findText('Waiting for Teacher Maria')).toBeVisible();
+  const teacher = await openAppAs('foreign-teacher', { link });
+  await joinCall(teacher);
+
+  await waitForRemoteFrames(parent);
+  await waitForRemoteFrames(teacher);
+  await expect.poll(listCandidateTypes).toEqual(['relay', 'relay']);
+});
+
+test('Join enables itself when the join window opens', async ({ server, openAppAs }) => {
+  const getInstant = await setMorningClock(server);
+  const lessonId = await scheduleLesson(await server.signInAs('foreign-teacher'), getInstant(30));
+  const parent = await openAppAs('new-parent', { link: buildLessonLink(lessonId) });
+  await expect(findJoinButtons(parent)).toBeDisabled();
+
+  await parent.page.clock.setSystemTime(Date.now() + 21 * 60_000);
+
+  await expect(findJoinButtons(parent)).toBeEnabled();
+});
+
+test('with the camera denied a parent joins with audio and sees the teacher', async ({
+  server,
+  openAppAs,
+}) => {
+  const { link } = await prepareLesson(server);
+  const teacher = await openAppAs('foreign-teacher', { link });
+  await joinCall(teacher);
+  const parent = await openAppAs('new-parent', { link, deny: ['camera'] });
+
+  await findJoinButtons(parent).click();
+  await expect(parent.findText(/^Camera access is off/)).toBeVisible();
+  await parent.tapButton('Join now');
+
+  await waitForRemoteFrames(parent);
+  await expect(teacher.findText('Camera is off')).toBeVisible();
+  const received = await getStream(teacher, 'remote-stream');
+  expect(await received.evaluate((stream) => stream.getTracks().map(({ kind }) => kind))).toEqual([
+    'audio',
+  ]);
+  await parent.findControl('switch', 'Mic').click();
+  await expect(teacher.findText('Harin Yoo is muted')).toBeVisible();
+});
+
+test('a call resumes after a dropped link', async ({ server, openAppAs }) => {
+  const { link } = await prepareLesson(server);
+  const parent = await openAppAs('new-parent', { link });
+  const teacher = await openAppAs('foreign-teacher', { link });
+  await joinCall(parent);
+  await joinCall(teacher);
+  await waitForRemoteFrames(parent);
+
+  parent.network.disconnect();
+  await expect(parent.findText('Reconnecting')).toBeVisible();
+  await expect(teacher.findText('Harin Yoo lost the connection')).toBeVisible();
+  parent.network.restore();
+
+  await waitForRemoteFrames(parent);
+  await waitForRemoteFrames(teacher);
+  await expect(parent.findText('Reconnecting')).toBeHidden();
+});
+
+test('leaving asks first, then releases the camera and the microphone', async ({
+  server,
+  openAppAs,
+}) => {
+  const parent = await openAppAs('new-parent', { link: (await prepareLesson(server)).link });
+  await joinCall(parent);
+  await expect(parent.findText('Waiting for Teacher Maria')).toBeVisible();
+  const stream = await getStream(parent, 'local-stream');
+  const listTrackStates = () =>
+    stream.evaluate((local) => local.getTracks().map(({ readyState }) => readyState));
+
+  await parent.tapButton('Leave');
+  expect(await listTrackStates()).toEqual(['live', 'live']);
+  await parent.tapButton('Leave lesson');
+
+  await expect(findJoinButtons(parent)).toBeVisible();
+  expect(await listTrackStates()).toEqual(['ended', 'ended']);
+});
+
+test('a cancellation ends the call and says why', async ({ server, openAppAs }) => {
+  const { teacherApi, lessonId, link } = await prepareLesson(server);
+  const parent = await openAppAs('new-parent', { link });
+  await joinCall(parent);
+  await expect(parent.findText('Waiting for Teacher Maria')).toBeVisible();
+
+  await teacherApi.sendRequest('post', `/lessons/${lessonId}/cancel`);
+
+  await expect(parent.findText('The lesson was cancelled')).toBeVisible();
+  await parent.tapButton('Done');
+  await expect(parent.findText('Cancelled')).toBeVisible();
+});
