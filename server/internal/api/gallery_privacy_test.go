@@ -161,3 +161,15 @@ func TestStudentAvatarRemovalDeletesTheImage(t *testing.T) {
 	assert.Nil(t, Decode[portal.StudentView](camp.Parent.Put(path, JSON{"avatarKey": ""})).AvatarURL)
 	assert.Zero(t, camp.CountRows("media"))
 }
+
+func TestRefusingAConsentThatIsAlreadyOffProtectsItFromARosterImport(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	parent := camp.CreateUser("sera@example.com", "오세라", model.RoleParent)
+	importRoster(camp, "Student ID,Name,Parent email\n07,한지민,sera@example.com\n")
+	putPhotoConsent(parent, findImportedStudent(camp).Student, false).RequireSuccess()
+
+	importRoster(camp, "Student ID,Name,Photo consent\n07,한지민,Y\n")
+
+	assert.False(t, findImportedStudent(camp).PhotoConsent)
+}

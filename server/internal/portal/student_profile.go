@@ -21,10 +21,10 @@ type StudentAvatarInput struct {
 // every family's gallery and alerts, so the session's readers are told to reload.
 func (p *Portal) SetPhotoConsent(ctx context.Context, user model.User, id string, input PhotoConsentInput) (StudentView, error) {
 	return p.changeStudentProfile(ctx, user, id, access.EditChildProfile, func(tx *transaction, student model.Student) error {
-		if student.PhotoConsent == input.PhotoConsent {
-			return nil
-		}
-		if err := tx.db.Model(&student).Update("photo_consent", input.PhotoConsent).Error; err != nil {
+		isChanged := student.PhotoConsent != input.PhotoConsent
+		// An unchanged value is written too: the write marks it as the parent's choice, which neither
+		// the office nor a roster import may replace.
+		if err := tx.db.Model(&student).Update("photo_consent", input.PhotoConsent).Error; err != nil || !isChanged {
 			return err
 		}
 		action := "withdraw_photo_consent"
