@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,16 +15,24 @@ interface AttachmentGridProps {
   onAdd?: () => void;
   onRemove?: (attachment: Attachment) => void;
   onRetry?: (attachment: Attachment) => void;
+  /** Controls of the form's own, mounted in the attachment's cell after its tile. */
+  renderControls?: (attachment: Attachment, number: number) => ReactNode;
 }
 
 /** The images of a draft or an unsent item, each with its upload progress. */
-export function AttachmentGrid({ attachments, onAdd, ...tileProps }: AttachmentGridProps) {
+export function AttachmentGrid({
+  attachments,
+  onAdd,
+  renderControls,
+  ...tileProps
+}: AttachmentGridProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.grid}>
       {attachments.map((attachment, index) => (
         <View key={attachment.id} style={styles.cell}>
           <AttachmentTile attachment={attachment} number={index + 1} {...tileProps} />
+          {renderControls?.(attachment, index + 1)}
         </View>
       ))}
       {onAdd && (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +17,8 @@ const MAX_ZOOM = 4;
 interface PhotoPagerProps {
   imageKeys: string[];
   initialIndex: number;
+  /** More images will follow `imageKeys`, so the count shows as "60+". */
+  hasMore?: boolean;
   onIndexChange?: (index: number) => void;
   /** Text for the current photo, shown above "Save to device". */
   renderCaption?: (index: number) => ReactNode;
@@ -28,6 +30,7 @@ interface PhotoPagerProps {
 export function PhotoPager({
   imageKeys,
   initialIndex,
+  hasMore,
   onIndexChange,
   renderCaption,
   renderAction,
@@ -41,10 +44,11 @@ export function PhotoPager({
   const { savePhotos, progress } = useSavePhotos();
   const count = imageKeys.length;
 
-  function handleIndexChange(nextIndex: number) {
-    setIndex(nextIndex);
-    onIndexChange?.(nextIndex);
-  }
+  // Gallery keeps the callback of its first render, so it receives only the state setter.
+  const reportIndex = useEffectEvent(() => onIndexChange?.(index));
+  useEffect(() => {
+    reportIndex();
+  }, [index]);
 
   // The cached thumbnail shows at once, and offline; the full image covers it when it arrives.
   function renderPhoto(imageKey: string) {
@@ -74,7 +78,7 @@ export function PhotoPager({
         initialIndex={initialIndex}
         windowSize={3}
         maxScale={MAX_ZOOM}
-        onIndexChange={handleIndexChange}
+        onIndexChange={setIndex}
       />
       <Row spread style={[styles.bar, { top: insets.top + spacing.md }]}>
         <IconAction
@@ -88,7 +92,7 @@ export function PhotoPager({
           aria-label={t('media.photoNumber', { number: index + 1, count })}
           variant="label"
           color="inverse">
-          {`${index + 1} / ${count}`}
+          {`${index + 1} / ${count}${hasMore ? '+' : ''}`}
         </Typography>
         <View style={styles.action}>{renderAction?.(index)}</View>
       </Row>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { buildDownloadPath } from '../../offline/downloads';
@@ -6,10 +6,10 @@ import { getAdapters } from '../../platform/adapters';
 import { buildMediaPath, downloadFile } from '../../services/media';
 import { showErrorMessage, showFailure, showSuccess } from '../feedback';
 
-async function savePhoto(imageKey: string) {
+async function savePhoto(imageKey: string, signal: AbortSignal) {
   const { files } = getAdapters();
   const path = buildDownloadPath('photos', `anbu-${imageKey}.jpg`);
-  await downloadFile(buildMediaPath(imageKey), { path });
+  await downloadFile(buildMediaPath(imageKey), { path, signal });
   await files.saveToPhotoLibrary(path).finally(() => files.remove(path));
 }
 
@@ -17,25 +17,35 @@ async function savePhoto(imageKey: string) {
 export function useSavePhotos() {
   const { t } = useTranslation();
   const [progress, setProgress] = useState<{ done: number; count: number }>();
+  const controller = useRef<AbortController>(undefined);
 
   /** Returns the keys that were not saved. */
   async function savePhotos(imageKeys: string[]) {
     const count = imageKeys.length;
+    controller.current = new AbortController();
+    const { signal } = controller.current;
     let done = 0;
     try {
       for (const imageKey of imageKeys) {
+        if (signal.aborted) break;
         setProgress({ done, count });
-        await savePhoto(imageKey);
+        await savePhoto(imageKey, signal);
         done += 1;
       }
-      showSuccess(t('media.savedCount', { count }));
     } catch (error) {
-      if (done > 0) showErrorMessage(t('media.savedPartly', { done, count }));
-      else showFailure(error);
+      if (!signal.aborted && done === 0) showFailure(error);
     }
+    if (done > 0 && (done === count || signal.aborted))
+      showSuccess(t('media.savedCount', { count: done }));
+    else if (done > 0) showErrorMessage(t('media.savedPartly', { done, count }));
     setProgress(undefined);
     return imageKeys.slice(done);
   }
 
-  return { savePhotos, progress, progressText: progress && t('media.saving', progress) };
+  return {
+    savePhotos,
+    cancelSaving: () => controller.current?.abort(),
+    progress,
+    progressText: progress && t('media.saving', progress),
+  };
 }

@@ -1,4 +1,77 @@
 import type { gallery as korean } from '../ko/gallery';
 import type { Translation } from '../translation';
 
-export const gallery: Translation<typeof korean> = { errors: {} };
+export const gallery: Translation<typeof korean> = {
+  tabs: { batch: 'New', all: 'All', child: 'With {{name}}' },
+  photoCount: '{{count}} photos',
+  photoCount_one: '1 photo',
+  photoLabel: 'Photo {{number}} from {{date}}',
+  select: 'Select',
+  selectHint: 'Choose photos to save',
+  saveCount: 'Save {{count}} photos',
+  saveCount_one: 'Save 1 photo',
+  emptyTitle: 'No photos yet',
+  emptyHint: 'Photos appear here as soon as a teacher posts them.',
+  emptyUploaderHint: "Post photos of today's activities, and the families get an alert.",
+  emptyChildTitle: 'No photos of {{name}} yet',
+  emptyChildHint: 'Photos in which a teacher tags this child gather here.',
+  showAll: 'Show all photos',
+  caption: 'Caption',
+  menuTitle: 'Manage photo',
+  edit: 'Edit caption and tags',
+  editTags: 'Edit tags',
+  remove: 'Delete this photo',
+  removeTitle: 'Delete this photo?',
+  removeHint: "It leaves every family's gallery. This cannot be undone.",
+  removeBatch: 'Delete all posted with it',
+  removeBatchTitle: 'Delete all photos posted together?',
+  removeBatchHint:
+    'This photo, the others posted with it and their alert are deleted. This cannot be undone.',
+  coverage: {
+    title: 'No photo this week',
+    missing: '{{count}} children have no photo this week',
+    missing_one: '1 child has no photo this week',
+    complete: 'Every child has a photo this week',
+    hint: 'These children are not tagged in any photo taken since Monday.',
+  },
+  tags: {
+    label: 'Children in the photo',
+    none: 'No tags',
+    add: 'Tag',
+    pick: 'Who is in the picture?',
+    buttonLabel: 'Tags of photo {{number}}: {{names}}',
+    tagSeveral: 'Tag several at once',
+    tagCount: 'Tag {{count}} photos',
+    tagCount_one: 'Tag 1 photo',
+    tooMany: 'A photo can have up to {{count}} tags.',
+    restrictedRule:
+      "Tag a child without photo consent, and only the tagged children's families and staff see the photo.",
+    unrestrictedRule: 'Every family in the camp sees all other photos, untagged ones included.',
+    restricted:
+      "A tagged child has no photo consent, so only the tagged children's families and staff see this photo.",
+    unrestricted:
+      'Every family in the camp sees this photo, unless a child without photo consent is tagged.',
+  },
+  upload: {
+    title: 'Upload photos',
+    captionHint: 'For example: Island hopping',
+    date: 'Taken on',
+    preparing: 'Preparing photos',
+    progress: 'Uploaded {{done}} of {{count}}',
+    retryAll: 'Retry all',
+    publish: 'Post {{count}} photos',
+    publish_one: 'Post 1 photo',
+    publishEmpty: 'Add photos to post',
+    publishRemainder: 'Add the last {{count}} photos',
+    publishRemainder_one: 'Add the last photo',
+    published: 'Posted {{count}} photos',
+    published_one: 'Posted 1 photo',
+    remainderHint: 'The others are posted. Adding the rest sends no second alert.',
+    unconfirmed: 'We could not confirm the post. Sending it again will not post it twice.',
+    resend: 'Send again',
+  },
+  errors: {
+    photo_batch_full: 'There are too many photos for one post.',
+    photo_date_in_future: "The date cannot be after today's date at the camp.",
+  },
+};

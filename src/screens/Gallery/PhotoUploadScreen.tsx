@@ -1,0 +1,195 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { showSuccess } from '../../components/feedback';
+import { DateTimeField } from '../../components/forms/DateTimeField';
+import { DiscardDraftButton } from '../../components/forms/DiscardDraftButton';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { useDraftForm } from '../../components/forms/useDraftForm';
+import { buildImageSourceOptions } from '../../components/media/pickImages';
+import { useAttachmentDraft } from '../../components/media/useAttachmentDraft';
+import { ReadOnlyBanner } from '../../components/ReadOnlyBanner';
+import { StudentGate } from '../../components/students/StudentGate';
+import {
+  ActionButton,
+  FormLayout,
+  MessageBanner,
+  ScrollLayout,
+  showMenu,
+  Surface,
+  Typography,
+} from '../../components/ui';
+import { useCurrentUser } from '../../context/AccountContext';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import type { Attachment } from '../../offline/attachments';
+import { canManagePhotos } from '../../rules/photoPermissions';
+import { findSharedTags, replaceSharedTags } from '../../rules/photoTags';
+import type { Session } from '../../services/students';
+import { CAPTION_LIMITS, MAX_BATCH_SIZE, uploadSchema } from './photoForms';
+import { TagPickerSheet } from './TagPickerSheet';
+import { UploadPhotosCard } from './UploadPhotosCard';
+import { UploadStatus } from './UploadStatus';
+import { useBatchPublisher } from './useBatchPublisher';
+import { useSelection } from './useSelection';
+
+export function PhotoUploadScreen() {
+  const { t } = useTranslation();
+  const { role } = useCurrentUser();
+  const title = t('gallery.upload.title');
+  return (
+    <StudentGate title={title}>
+      {({ session }) =>
+        canManagePhotos(role, session.phase) ? (
+          <UploadForm key={session.id} session={session} />
+        ) : (
+          <ScrollLayout title={title}>
+            <ReadOnlyBanner />
+          </ScrollLayout>
+        )
+      }
+    </StudentGate>
+  );
+}
+
+function UploadForm({ session }: { session: Session }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const userId = useCurrentUser().id;
+  const draftKey = `photo-upload:${session.id}`;
+  const { form, clearDraft } = useDraftForm({
+    draftKey,
+    schema: uploadSchema,
+    defaultValues: { caption: '', takenAt: session.today, tags: {} },
+  });
+  const dateField = useController({ control: form.control, name: 'takenAt' }).field;
+  const { field: tagsField, fieldState: tagsState } = useController({
+    control: form.control,
+    name: 'tags',
+  });
+  const images = useAttachmentDraft(draftKey);
+  const { attachments } = images;
+  const publisher = useBatchPublisher(draftKey, session.id, images);
+  const selection = useSelection(attachments);
+  const [taggedPhotoIds, setTaggedPhotoIds] = useState<string[]>([]);
+  const [isPicking, setIsPicking] = useState(false);
+  const isLocked = publisher.isPublishing || publisher.isUnconfirmed;
+  // A photo that joins a published batch sends no alert, so only its failed photos may join it.
+  const canAdd = !isPicking && !publisher.hasRemainder && attachments.length < MAX_BATCH_SIZE;
+
+  function closeForm() {
+    clearDraft();
+    publisher.clearBatch();
+    images.discardAll();
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const publishing = useApiMutation({
+    send: publisher.publishPhotos,
+    refreshes: ['photo_batch'],
+    onSuccess({ publishedCount, remainingCount }) {
+      showSuccess(t('gallery.upload.published', { count: publishedCount }));
+      if (remainingCount === 0) closeForm();
+    },
+  });
+
+  function chooseSource() {
+    const maxCount = MAX_BATCH_SIZE - attachments.length;
+    const options = buildImageSourceOptions({ userId, maxCount, onPicked: images.addAttachment });
+    showMenu(
+      t('media.addPhoto'),
+      options.map((option) => ({
+        ...option,
+        async onSelect() {
+          setIsPicking(true);
+          await option.onSelect();
+          setIsPicking(false);
+        },
+      }))
+    );
+  }
+
+  const startTagging = (photos: Attachment[]) => setTaggedPhotoIds(photos.map(({ id }) => id));
+
+  function finishTagging() {
+    setTaggedPhotoIds([]);
+    selection.end();
+  }
+
+  function getPublishLabel() {
+    const count = attachments.length;
+    if (isPicking) return t('gallery.upload.preparing');
+    if (publisher.isUnconfirmed) return t('gallery.upload.resend');
+    if (publisher.hasRemainder) return t('gallery.upload.publishRemainder', { count });
+    return count > 0 ? t('gallery.upload.publish', { count }) : t('gallery.upload.publishEmpty');
+  }
+
+  const footer = selection.isActive ? (
+    <ActionButton
+      icon="pricetag-outline"
+      label={t('gallery.tags.tagCount', { count: selection.selectedItems.length })}
+      disabled={selection.selectedItems.length === 0}
+      onPress={() => startTagging(selection.selectedItems)}
+    />
+  ) : (
+    <>
+      {tagsState.error?.message && <MessageBanner message={tagsState.error.message} />}
+      <UploadStatus images={images} publisher={publisher} />
+      <ActionButton
+        label={getPublishLabel()}
+        isBusy={publisher.isPublishing || isPicking}
+        disabled={attachments.length === 0 && !publisher.isUnconfirmed}
+        onPress={form.handleSubmit((values) => publishing.mutate(values))}
+      />
+    </>
+  );
+
+  return (
+    <FormLayout
+      title={t('gallery.upload.title')}
+      trailing={!publisher.isPublishing && <DiscardDraftButton onDiscard={closeForm} />}
+      footer={footer}
+      overlays={
+        <TagPickerSheet
+          sessionId={session.id}
+          isOpen={taggedPhotoIds.length > 0}
+          onClose={finishTagging}
+          selectedIds={findSharedTags(tagsField.value, taggedPhotoIds)}
+          onChange={(studentIds) =>
+            tagsField.onChange(replaceSharedTags(tagsField.value, taggedPhotoIds, studentIds))
+          }
+        />
+      }>
+      <Surface style={isLocked && { pointerEvents: 'none' }}>
+        <Typography variant="label" color="navy">
+          {session.name}
+        </Typography>
+        <FormTextField
+          control={form.control}
+          name="caption"
+          label={t('gallery.caption')}
+          placeholder={t('gallery.upload.captionHint')}
+          limits={CAPTION_LIMITS}
+          readOnly={isLocked}
+        />
+        <DateTimeField
+          mode="date"
+          label={t('gallery.upload.date')}
+          maximum={session.today}
+          value={dateField.value}
+          onChange={(date) => !isLocked && dateField.onChange(date)}
+        />
+      </Surface>
+      <UploadPhotosCard
+        sessionId={session.id}
+        images={images}
+        tags={tagsField.value}
+        selection={selection}
+        isLocked={isLocked}
+        onAdd={canAdd ? chooseSource : undefined}
+        onTag={(photo) => startTagging([photo])}
+      />
+    </FormLayout>
+  );
+}

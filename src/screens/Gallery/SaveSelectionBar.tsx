@@ -1,0 +1,51 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useSavePhotos } from '../../components/media/useSavePhotos';
+import { ActionButton, Column, MeterBar } from '../../components/ui';
+import type { Photo } from '../../services/photos';
+import { palette, sizes, spacing } from '../../theme/tokens';
+import type { Selection } from './useSelection';
+
+/** Saves the selected photos. Those that fail stay selected, and ending the selection stops it. */
+export function SaveSelectionBar({ selection }: { selection: Selection<Photo> }) {
+  const { t } = useTranslation();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.xl);
+  const { savePhotos, cancelSaving, progress, progressText } = useSavePhotos();
+  const stopSaving = useEffectEvent(cancelSaving);
+  useEffect(() => () => stopSaving(), []);
+  const photos = selection.selectedItems;
+
+  async function saveSelection() {
+    const unsavedKeys = await savePhotos(photos.map(({ imageKey }) => imageKey));
+    if (unsavedKeys.length === 0) selection.end();
+    else selection.keepItems(photos.filter(({ imageKey }) => unsavedKeys.includes(imageKey)));
+  }
+
+  const idleLabel =
+    photos.length > 0 ? t('gallery.saveCount', { count: photos.length }) : t('gallery.selectHint');
+  return (
+    <Column gap="md" style={[styles.bar, { paddingBottom }]}>
+      {progress && (
+        <MeterBar fraction={progress.done / progress.count} label={t('media.saveToDevice')} />
+      )}
+      <ActionButton
+        icon="download-outline"
+        label={progressText ?? idleLabel}
+        isBusy={progress !== undefined}
+        disabled={photos.length === 0}
+        onPress={saveSelection}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingTop: spacing.md,
+    paddingHorizontal: sizes.screenMargin,
+    backgroundColor: palette.page,
+  },
+});

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+
+export type Selection<Item extends { id: string }> = ReturnType<typeof useSelection<Item>>;
+
+/** A list's selection mode. An item that leaves `items` leaves the selection too. */
+export function useSelection<Item extends { id: string }>(items: Item[]) {
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
+  const includesAll = (group: Item[]) => group.every(({ id }) => selectedIds?.has(id));
+  return {
+    isActive: selectedIds !== undefined,
+    selectedItems: items.filter(({ id }) => selectedIds?.has(id)),
+    includesAll,
+    start: () => setSelectedIds(new Set()),
+    end: () => setSelectedIds(undefined),
+
+    /** Selects `group`, or deselects it if all of it is selected. It starts the mode if necessary. */
+    toggleItems(group: Item[]) {
+      const nextIds = new Set(selectedIds);
+      if (includesAll(group)) group.forEach(({ id }) => nextIds.delete(id));
+      else group.forEach(({ id }) => nextIds.add(id));
+      setSelectedIds(nextIds);
+    },
+
+    /** Deselects all but `group`. It has no effect once the mode has ended. */
+    keepItems(group: Item[]) {
+      setSelectedIds((current) => current && new Set(group.map(({ id }) => id)));
+    },
+  };
+}
