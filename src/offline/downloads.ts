@@ -7,6 +7,8 @@ import { downloadFile } from '../services/media';
 
 /** Downloaded files live under one directory, which sign-out deletes. */
 export const DOWNLOAD_DIRECTORY = 'downloads';
+/** Android allows 255 bytes in a file name, and a character takes up to 4. */
+const MAX_BASE_NAME_LENGTH = 60;
 
 /** The received percentage of each running download, by path. */
 const useDownloadStore = create<Record<string, number | undefined>>(() => ({}));
@@ -14,7 +16,10 @@ const downloadsByPath = new Map<string, Promise<void>>();
 
 /** `id` keeps equal file names apart, and `fileName` is what the share sheet shows. */
 export function buildDownloadPath(id: string, fileName: string) {
-  return `${DOWNLOAD_DIRECTORY}/${id}/${fileName.replace(/[/\\:*?"<>|]/g, '_')}`;
+  const safeName = fileName.replace(/[/\\:*?"<>|]/g, '_');
+  const baseName = safeName.replace(/\.\w+$/, '');
+  const shortBaseName = [...baseName].slice(0, MAX_BASE_NAME_LENGTH).join('');
+  return `${DOWNLOAD_DIRECTORY}/${id}/${shortBaseName}${safeName.slice(baseName.length)}`;
 }
 
 async function runDownload(route: string, path: string) {
