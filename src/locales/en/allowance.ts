@@ -1,4 +1,52 @@
 import type { allowance as korean } from '../ko/allowance';
 import type { Translation } from '../translation';
 
-export const allowance: Translation<typeof korean> = { errors: {} };
+export const allowance: Translation<typeof korean> = {
+  currentBalance: 'Current balance',
+  paid: 'Paid',
+  spent: 'Spent',
+  balance: 'Balance',
+  note: 'Note',
+  noteHint: 'What it was spent on (optional)',
+  noNote: 'None',
+  week: 'Week {{number}}',
+  shortWeek: 'Wk {{number}}',
+  ledgerTitle: 'By week',
+  emptyTitle: 'No allowance yet',
+  emptyHint: 'Each week, the teacher records here what was paid and spent.',
+  emptyTeacherHint: 'Add the first week, and the parents hear of it at once.',
+  addWeek: 'Add week',
+  addWeekTitle: 'Add a week for {{name}}',
+  weekField: 'Week of',
+  weekRecorded: 'This week is already recorded. Open it in the list to correct it.',
+  previousBalance: 'Previous balance {{amount}}',
+  newBalance: 'New balance',
+  correct: 'Correct',
+  correctTitle: 'Correct week {{number}}',
+  correctHint: 'Corrections are kept in a history that the parents can see.',
+  corrected: 'Corrected',
+  recordedAt: 'Recorded · {{time}}',
+  historyTitle: 'Corrections',
+  deleteTitle: 'Delete week {{number}}?',
+  deleteHint: 'Its corrections are deleted too, and later balances are recalculated.',
+  sheet: {
+    title: 'Class sheet',
+    previousWeek: 'Previous week',
+    nextWeek: 'Next week',
+    progress: '{{done}} of {{count}} recorded',
+    unrecorded: 'To record',
+    skipHint: 'Only the children you fill in are saved. Enter 0 if a child spent nothing.',
+    recorded: 'Recorded',
+    submit: 'Save for {{count}} children',
+    submit_one: 'Save for 1 child',
+    tooMany: 'You can save up to {{count}} children at a time.',
+    invalid: 'Check the fields marked in red.',
+  },
+  errors: {
+    allowance_balance_negative:
+      '{{studentName}} would be {{shortfall}} short in week {{weekNo}}. Check the amounts.',
+    allowance_week_exists: 'Week {{weekNo}} is already recorded for {{studentName}}.',
+    allowance_week_not_monday: 'A week starts on Monday. Choose the date again.',
+    allowance_week_outside_camp: 'Choose a week of the camp.',
+  },
+};

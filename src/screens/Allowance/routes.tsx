@@ -1,6 +1,15 @@
+import { FORM_PAGE_OPTIONS, Stack } from '../../navigation/stack';
+import { AllowanceScreen } from './AllowanceScreen';
+import { ClassSheetScreen } from './ClassSheetScreen';
+
 export type AllowanceParams = {
   Allowance: undefined;
   AllowanceSheet: { sessionId: string; weekStart: string };
 };
 
-export const allowanceRoutes = <></>;
+export const allowanceRoutes = (
+  <>
+    <Stack.Screen name="Allowance" component={AllowanceScreen} />
+    <Stack.Screen name="AllowanceSheet" component={ClassSheetScreen} options={FORM_PAGE_OPTIONS} />
+  </>
+);

@@ -1,0 +1,80 @@
+import { fetchLedger, findSheetField, openLedger, openWeek } from '../support/allowance';
+import { captureScreen, describeInBothLanguages } from '../support/screenshots';
+import { expect, test } from '../support/test';
+
+describeInBothLanguages(() => {
+  test('allowance for a parent', async ({ server, openAppAs }) => {
+    const phone = await openAppAs('parent');
+    phone.network.injectFault(/\/allowance$/, 'error');
+    await phone.openSection('allowance');
+    await expect(phone.findText(phone.t('common.loadFailed'))).toBeVisible();
+    await captureScreen(phone, 'allowance-error');
+    phone.network.restore();
+    await phone.tapButton(phone.t('common.retry'));
+    await expect(phone.findText(phone.t('allowance.ledgerTitle'))).toBeVisible();
+    await captureScreen(phone, 'allowance', { isMain: true });
+    await openWeek(phone, 1);
+    await captureScreen(phone, 'allowance-history');
+
+    const api = await server.signInAs('korean-teacher');
+    const firstEntry = (await fetchLedger(api, 'seoyeon')).entries.at(-1);
+    const note = '아얄라몰에서 가족 선물과 건망고를 샀어요. '.repeat(8);
+    await api.sendRequest('put', `/allowance-entries/${firstEntry?.id}`, {
+      paid: 1_000_000,
+      spent: 987_650,
+      note,
+    });
+    await expect(phone.findText('₱1,000 → ₱1,000,000')).toBeVisible();
+    await captureScreen(phone, 'allowance-history-long');
+    await phone.tapButton(phone.t('common.close'));
+    phone.network.disconnect();
+    await captureScreen(phone, 'allowance-offline-long');
+  });
+
+  for (const [userId, state] of [
+    ['new-parent', 'empty'],
+    ['alumni-parent', 'ended'],
+  ] as const) {
+    test(`allowance when ${state}`, async ({ openAppAs }) => {
+      const phone = await openAppAs(userId);
+      await phone.openSection('allowance');
+      await captureScreen(phone, `allowance-${state}`);
+    });
+  }
+
+  test('allowance for the Korean teacher', async ({ openAppAs }) => {
+    const phone = await openAppAs('korean-teacher');
+    const { t } = phone;
+    await openLedger(phone, /Jiwoo/);
+    await captureScreen(phone, 'allowance-teacher', { isMain: true });
+    await phone.tapButton(t('allowance.addWeek'));
+    await phone.fillField(t('allowance.spent'), '700');
+    await captureScreen(phone, 'allowance-add-week', { isMain: true });
+    await phone.fillField(t('allowance.spent'), '1200');
+    await phone.tapButton(t('common.save'));
+    await captureScreen(phone, 'allowance-add-week-rejected');
+    await phone.tapButton(t('common.close'));
+    await openWeek(phone, 1);
+    await phone.tapButton(t('allowance.correct'));
+    await captureScreen(phone, 'allowance-correction');
+    await phone.tapButton(t('common.close'));
+    await phone.tapButton(t('allowance.sheet.title'));
+    await findSheetField(phone, 'Chaewon', 'spent').fill('650');
+    await captureScreen(phone, 'allowance-class-sheet', { isMain: true });
+    await phone.findText(t('allowance.sheet.recorded')).scrollIntoViewIfNeeded();
+    await captureScreen(phone, 'allowance-class-sheet-recorded');
+  });
+
+  test('allowance for the office', async ({ openAppAs }) => {
+    const phone = await openAppAs('admin');
+    await openLedger(phone, /Jiwoo/);
+    await openWeek(phone, 1);
+    await captureScreen(phone, 'allowance-office');
+  });
+
+  test('allowance for the foreign teacher', async ({ openAppAs }) => {
+    const phone = await openAppAs('foreign-teacher', { link: 'anbu://allowance/any' });
+    await expect(phone.findText(phone.t('common.notAvailable'))).toBeVisible();
+    await captureScreen(phone, 'allowance-not-available');
+  });
+});
