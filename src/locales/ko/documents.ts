@@ -1,1 +1,31 @@
-export const documents = { errors: {} };
+export const documents = {
+  types: {
+    e_ticket: '전자항공권',
+    camp_contract: '캠프 계약서',
+    school_contract: '스쿨 계약서',
+    enrollment_cert: '재학증명서',
+    other: '기타 서류',
+  },
+  emptyTitle: '아직 서류가 없어요',
+  emptyHint: '계약서, 항공권, 재학증명서가 등록되면 여기에 나타나요.',
+  emptyUploadHint:
+    '계약서나 항공권이 등록되면 여기에 나타나요. 사진이나 PDF로 직접 올릴 수도 있어요.',
+  seeAll: '모든 서류 보기',
+  open: '열기',
+  share: '공유하기',
+  download: '내려받기',
+  downloadHint: '인터넷이 없어도 열 수 있어요',
+  menu: '{{title}} 더 보기',
+  deleteTitle: '이 서류를 삭제할까요?',
+  deleteHint: '삭제하면 보호자와 선생님 모두 볼 수 없어요.',
+  upload: '서류 올리기',
+  resumeUpload: '이어서 올리기',
+  uploadTitle: '{{name}} 서류 올리기',
+  changeFile: '파일 바꾸기',
+  typeField: '종류',
+  titleField: '제목',
+  titleHint: '예: 여권 사본',
+  submit: '등록하기',
+  uploadFailed: '파일을 올리지 못했어요. 작성한 내용은 저장돼 있어요.',
+  uploaded: '서류를 등록했어요',
+};

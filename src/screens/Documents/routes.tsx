@@ -1,3 +1,15 @@
-export type DocumentsParams = { DocumentList: { documentId?: string } | undefined };
+import { Stack } from '../../navigation/stack';
+import { DocumentImageScreen } from './DocumentImageScreen';
+import { DocumentListScreen } from './DocumentListScreen';
 
-export const documentRoutes = <></>;
+export type DocumentsParams = {
+  DocumentList: { documentId?: string } | undefined;
+  DocumentImage: { documentId: string };
+};
+
+export const documentRoutes = (
+  <>
+    <Stack.Screen name="DocumentList" component={DocumentListScreen} />
+    <Stack.Screen name="DocumentImage" component={DocumentImageScreen} />
+  </>
+);
