@@ -25,7 +25,7 @@ async function openThread(comments) {
     handlers: {
       'GET /updates': () => ({ items: [buildUpdate()] }),
       'GET /updates/update-1': () => buildUpdate(),
-      'GET /comments': () => ({ items: comments }),
+      'GET /comments': () => ({ items: [...comments] }),
       'POST /comments': ({ body }) => comments[comments.push(buildComment(body)) - 1],
     },
   });
