@@ -115,3 +115,21 @@ test('a refused comment stays visible with its text', async ({ server, openAppAs
   await expect(parent.findText('A long and careful reply.')).toBeVisible();
   await expect(parent.findText('This is no longer available.')).toBeVisible();
 });
+
+test('a child who was unlinked while the app was closed leaves the cache', async ({
+  server,
+  openAppAs,
+}) => {
+  const parent = await openAppAs('parent');
+  const readStorage = () => parent.page.evaluate(() => JSON.stringify(localStorage));
+  await parent.openTab('Updates');
+  await expect.poll(readStorage).toContain('보드게임');
+  parent.network.disconnect();
+
+  await (await server.signInAs('admin')).sendRequest('delete', '/students/seoyeon/parents/parent');
+  await parent.launchApp();
+  parent.network.restore();
+
+  await expect(parent.findControl('button', 'Switch child: Minjun Kim')).toBeVisible();
+  await expect.poll(readStorage).not.toContain('보드게임');
+});

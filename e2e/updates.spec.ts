@@ -155,3 +155,18 @@ test('an image of 10 MB is accepted, and one byte more keeps the draft with a me
   await expect(teacher.findText('1 / 10')).toBeVisible();
   await expect(teacher.findControl('textbox', 'Message')).toHaveValue('A long day.');
 });
+
+test('a deleted update is not shown again from a cached feed', async ({ server, openAppAs }) => {
+  const teacherApi = await server.signInAs('korean-teacher');
+  const updateId = await teacherApi.postUpdate('harin', 'Posted to the wrong family.');
+  const parent = await openAppAs('new-parent');
+  await parent.openTab('Updates');
+  await parent.tapButton('Comment');
+  await expect(parent.findText('No comments yet')).toBeVisible();
+  parent.network.injectFault(/^GET \/updates\?/, 'error');
+
+  await teacherApi.sendRequest('delete', `/updates/${updateId}`);
+
+  await expect(parent.findText('Not available')).toBeVisible();
+  await expect(parent.findText('Posted to the wrong family.')).toHaveCount(0);
+});

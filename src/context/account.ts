@@ -11,6 +11,8 @@ export interface AccountState {
   clockOffsetMs: number;
   /** For staff, undefined means all of their children. */
   selectedStudentId?: string;
+  /** The children at the last load, to notice one that was unlinked while the app was closed. */
+  knownStudentIds?: string[];
   privacyUrl?: string;
   contactEmail?: string;
 }

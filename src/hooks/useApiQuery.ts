@@ -1,7 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import type { Page, RefreshTopic } from '../offline/queryCache';
+import { queryClient, type Page, type RefreshTopic } from '../offline/queryCache';
 
 interface CommonOptions {
   queryKey: QueryKey;
@@ -38,7 +38,9 @@ export function useApiQuery<Data>({
   return useQuery<Data>({
     ...buildQueryOptions(options),
     queryFn: fetchData,
-    initialData: findCachedData,
+    // Only for a new query: TanStack would also refill one that was emptied because of a 404.
+    initialData: () =>
+      queryClient.getQueryState(options.queryKey) ? undefined : findCachedData?.(),
     initialDataUpdatedAt: 0,
   });
 }

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { getAdapters, type SourceFile } from '../platform/adapters';
+import { ApiError } from '../services/apiError';
 import { uploadMedia } from '../services/media';
 
 const MAX_CONCURRENT_UPLOADS = 2;
@@ -43,7 +44,9 @@ export function createStoredAttachment(key: string): Attachment {
 
 async function runUpload({ id, local }: Attachment, signal: AbortSignal) {
   try {
-    if (!local) throw new Error(`attachment ${id} has neither a key nor a local file`);
+    // A missing file would look like a network failure, and be retried without end.
+    if (!local || !getAdapters().files.exists(local.path))
+      throw new ApiError(422, 'invalid_media_key');
     const file = { ...local, uri: getAdapters().files.getUri(local.path) };
     const onProgress = (fraction: number) =>
       useUploadStore.setState({ [id]: { status: 'uploading', fraction } });

@@ -95,6 +95,15 @@ test('an image that the server has since deleted is uploaded again', async () =>
   expect(getOutboxItems()).toEqual([]);
 });
 
+test('an item whose image file is gone is refused, not retried without end', async () => {
+  await queuePostWithImage('first', 'photo');
+  adapters.storedPaths.clear();
+
+  await runRetries();
+
+  expect(getOutboxItems()).toMatchObject([{ rejection: { code: 'invalid_media_key' } }]);
+});
+
 test('signing out deletes unsent images', async () => {
   await queuePostWithImage('first', 'photo');
 

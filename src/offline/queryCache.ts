@@ -43,6 +43,12 @@ export function refreshTopics(topics: readonly RefreshTopic[]) {
   });
 }
 
+/** After a change of access: drops what is off screen, and asks the server again for the rest. */
+export function discardUnverifiedData() {
+  queryClient.removeQueries({ type: 'inactive' });
+  void queryClient.invalidateQueries();
+}
+
 export function readCachedItems<Item>(queryKey: readonly unknown[]): Item[] {
   const lists = queryClient.getQueriesData<InfiniteData<Page<Item>>>({ queryKey });
   return lists.flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? []);

@@ -13,6 +13,7 @@ import { getAdapters, type DevicePushToken } from '../platform/adapters';
 import { subscribeToEvents } from '../realtime/events';
 import { openSocket } from '../realtime/socket';
 import { fetchAccount, registerDeviceToken } from '../services/account';
+import { useStudentListSync } from './useStudentListSync';
 
 const renderBanners = (query: QueryState | undefined) => <StatusBanners query={query} />;
 
@@ -65,6 +66,7 @@ export function SignedInProvider({
 }) {
   useApiQuery({ queryKey: ['account'], fetchData: refreshAccount, refreshOn: ['user'] });
   useSocketConnection();
+  useStudentListSync(account);
   usePushRegistration();
   useIconBadge();
   return (

@@ -5,6 +5,7 @@ import { flushOutbox } from '../offline/outbox';
 import {
   ALERT_LIST_KEY,
   buildCommentListKey,
+  discardUnverifiedData,
   prependCachedItems,
   queryClient,
   readCachedItems,
@@ -44,12 +45,6 @@ function handleComment(comment: Comment) {
   scheduleRefresh(comment.targetType);
 }
 
-/** Drops the cached data that is off screen, which may belong to a child who is no longer linked. */
-function handleAccessChange() {
-  queryClient.removeQueries({ type: 'inactive' });
-  void queryClient.invalidateQueries();
-}
-
 /** Fetches the alerts that were missed first, then everything else that is on screen. */
 async function fillGap() {
   void flushOutbox();
@@ -69,5 +64,5 @@ export function subscribeToEvents(socket: Socket) {
   socket.on('lesson:status', () => scheduleRefresh('lesson'));
   // A removed record takes its alerts with it.
   socket.on('record:changed', ({ targetType }: Target) => scheduleRefresh(targetType, 'alert'));
-  socket.on('access:changed', handleAccessChange);
+  socket.on('access:changed', discardUnverifiedData);
 }
