@@ -1,8 +1,11 @@
 import { execFileSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
+// The headless shell comes first because it starts no browser interface for each test.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 function findChromium() {
-  const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
+  const command = CHROMIUM_NAMES.map((name) => `command -v ${name}`).join(' || ');
   try {
     return execFileSync('sh', ['-c', command], { encoding: 'utf8' }).trim();
   } catch {

@@ -1,9 +1,33 @@
+import type { Page } from '@playwright/test';
+
 import { PHONE_SIZE, type Phone } from './phone';
 import { test } from './test';
 
 const SMALL_PHONE_SIZE = { width: 320, height: 568 };
+const LARGE_TEXT_SCALE = 1.3;
 /** Long enough for a sheet to slide in and for images to fade in. */
 const SETTLE_TIME_MS = 700;
+
+/**
+ * A browser has no text size setting, so this enlarges each text that is not an icon. A phone caps
+ * the tab and tile labels lower. The handle is a function that undoes it.
+ */
+function scaleText(page: Page) {
+  return page.evaluateHandle((scale) => {
+    const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')]
+      .map((element) => {
+        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+        return { element, fontFamily, fontSize, lineHeight, originalStyle: element.style.cssText };
+      })
+      .filter(({ fontFamily }) => fontFamily.includes('Pretendard'));
+    for (const { element, fontSize, lineHeight } of texts) {
+      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+      element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+    }
+    return () =>
+      texts.forEach(({ element, originalStyle }) => (element.style.cssText = originalStyle));
+  }, LARGE_TEXT_SCALE);
+}
 
 /** Declares a group of screenshot tests once for each language. */
 export function describeInBothLanguages(declareTests: () => void) {
@@ -15,7 +39,7 @@ export function describeInBothLanguages(declareTests: () => void) {
   }
 }
 
-/** Writes screenshots/<language>/<name>.png. A main screen is also captured on a small phone. */
+/** Writes screenshots/<language>/<name>.png. A main screen is also captured with large text and on a small phone. */
 export async function captureScreen(
   { page, locale }: Phone,
   name: string,
@@ -30,6 +54,9 @@ export async function captureScreen(
   }
   await writeImage(name);
   if (!isMain) return;
+  const scaledText = await scaleText(page);
+  await writeImage(`${name}-large-text`);
+  await scaledText.evaluate((restoreText) => restoreText());
   await page.setViewportSize(SMALL_PHONE_SIZE);
   await writeImage(`${name}-small`);
   await page.setViewportSize(PHONE_SIZE);
