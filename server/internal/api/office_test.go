@@ -88,6 +88,17 @@ func TestOfficeSeesAThreadOnceItIsOpenForOverTwelveHours(t *testing.T) {
 	assert.Equal(t, []string{"김서연", "이수진", "Maria", "박지은"}, append([]string{thread.Student.Name, thread.Author.DisplayName}, thread.TeacherNames...))
 }
 
+func TestThreadWithoutAParentMessageIsNeverOverdue(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	camp.KoreanTeacher.Post("/threads", JSON{"studentId": camp.Student.ID, "category": "request", "title": "여권", "body": "사본을 보내 주세요."}).RequireSuccess()
+
+	camp.AdvanceClock(13 * time.Hour)
+
+	assert.Zero(t, Decode[portal.OfficeOverview](camp.Admin.Get("/office/overview")).OverdueThreadCount)
+	assert.Empty(t, DecodeItems[portal.OfficeOverdueThread](camp.Admin.Get("/office/overdue-threads")))
+}
+
 func TestNewSessionGetsItsDerivedFields(t *testing.T) {
 	t.Parallel()
 	session := Decode[portal.SessionView](StartCamp(t).Admin.Post("/sessions", buildOfficeSession()))
@@ -162,6 +173,36 @@ func TestUnlinkTakesEffectAtOnce(t *testing.T) {
 	camp.Parent.Get("/media/" + update.ImageKeys[0]).RequireNotFound()
 	assert.Empty(t, camp.Parent.ListAlerts())
 	assert.Equal(t, []string{"access:changed"}, camp.Parent.DrainEvents(socket))
+}
+
+func createBatchWithCaptionedPortrait(camp Camp) {
+	portrait := buildPhotoInput(camp.KoreanTeacher, camp.Student)
+	portrait.Caption = "서연이 생일"
+	createPhotoBatch(camp, camp.KoreanTeacher, portrait, buildPhotoInput(camp.KoreanTeacher))
+}
+
+func TestUnlinkRemovesTheChildsPhotosFromAnAlertThatASiblingKeepsReadable(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	camp.CreateStudent(camp.Session, "김서준", "Seojun", camp.Parent)
+	createBatchWithCaptionedPortrait(camp)
+	require.Equal(t, []string{"새 사진 2장 서연이 생일"}, listPhotoAlertTexts(camp.Parent))
+
+	camp.Admin.Delete("/students/" + camp.Student.ID + "/parents/" + camp.Parent.ID).RequireSuccess()
+
+	assert.Equal(t, []string{"새 사진 1장"}, listPhotoAlertTexts(camp.Parent))
+}
+
+func TestOfficeConsentWithdrawalRemovesTheChildsPhotosFromOtherFamiliesAlerts(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	camp.Admin.Put("/students/"+camp.Student.ID, JSON{"name": "김서연", "photoConsent": true}).RequireSuccess()
+	createBatchWithCaptionedPortrait(camp)
+	require.Equal(t, []string{"새 사진 2장 서연이 생일"}, listPhotoAlertTexts(camp.OtherParent))
+
+	camp.Admin.Put("/students/"+camp.Student.ID, JSON{"name": "김서연", "photoConsent": false}).RequireSuccess()
+
+	assert.Equal(t, []string{"새 사진 1장"}, listPhotoAlertTexts(camp.OtherParent))
 }
 
 func TestLinkRestoresARemovedLink(t *testing.T) {

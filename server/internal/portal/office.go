@@ -11,7 +11,7 @@ import (
 	"anbu/server/internal/model"
 )
 
-// officeOverdueAge is how long a thread may stay open before the office is shown it.
+// officeOverdueAge is how long a parent may wait for an answer before the office is shown the thread.
 const officeOverdueAge = 12 * time.Hour
 
 // selectActiveMembers selects the active accounts that are linked to the row of students.
@@ -43,7 +43,7 @@ type OfficeOverview struct {
 	OverdueThreadCount         int64         `json:"overdueThreadCount" doc:"The length of GET /office/overdue-threads."`
 }
 
-// OfficeOverdueThread is a thread that has been open for over 12 hours.
+// OfficeOverdueThread is a thread that has needed an answer for over 12 hours.
 type OfficeOverdueThread struct {
 	ID           string            `json:"id"`
 	StudentID    string            `json:"studentId"`
@@ -84,6 +84,10 @@ func (p *Portal) GetOfficeOverview(ctx context.Context, user model.User) (Office
 	if overview.Sessions, err = s.findCurrentSessions(); err != nil {
 		return OfficeOverview{}, err
 	}
+	overdueThreads, err := s.queryOfficeOverdueThreads()
+	if err != nil {
+		return OfficeOverview{}, err
+	}
 	sessionIDs := collectSessionIDs(overview.Sessions)
 	countStudents := func(missing string, count *int64) error {
 		return s.db.Table("students").Where("session_id IN ?", sessionIDs).Where(missingMemberConditions[missing]).Count(count).Error
@@ -93,23 +97,22 @@ func (p *Portal) GetOfficeOverview(ctx context.Context, user model.User) (Office
 		filterNeverSignedInParents(s.queryAccounts(), sessionIDs).Count(&overview.NeverSignedInParentCount).Error,
 		countStudents("parent", &overview.StudentWithoutParentCount),
 		countStudents("teacher", &overview.StudentWithoutTeacherCount),
-		s.queryOfficeOverdueThreads(sessionIDs).Count(&overview.OverdueThreadCount).Error,
+		overdueThreads.Count(&overview.OverdueThreadCount).Error,
 	)
 	return overview, err
 }
 
-// ListOfficeOverdueThreads returns the threads that have been open for over 12 hours, oldest first.
+// ListOfficeOverdueThreads returns the threads that have needed an answer for over 12 hours, oldest first.
 func (p *Portal) ListOfficeOverdueThreads(ctx context.Context, user model.User, request PageRequest) (Page[OfficeOverdueThread], error) {
 	s, err := p.openOfficeReader(ctx, user)
 	if err != nil {
 		return Page[OfficeOverdueThread]{}, err
 	}
-	sessions, err := s.findCurrentSessions()
+	query, err := s.queryOfficeOverdueThreads()
 	if err != nil {
 		return Page[OfficeOverdueThread]{}, err
 	}
-	query := s.queryOfficeOverdueThreads(collectSessionIDs(sessions)).
-		Joins("JOIN users author ON author.id = threads.created_by").
+	query = query.Joins("JOIN users author ON author.id = threads.created_by").
 		Select("threads.*, " + authorColumns + ", " + studentNameColumns + `, (
 			SELECT json_group_array(teacher.display_name ORDER BY teacher.display_name)
 			FROM active_links link JOIN users teacher ON teacher.id = link.user_id
@@ -118,10 +121,9 @@ func (p *Portal) ListOfficeOverdueThreads(ctx context.Context, user model.User, 
 	return findPage(query, request, officeThreadsOldestFirst)
 }
 
-func (s scope) queryOfficeOverdueThreads(sessionIDs []string) *gorm.DB {
-	return s.queryReadable(model.TargetThread).Joins("JOIN students student ON student.id = threads.student_id").
-		Where("threads.status = ? AND threads.opened_at < ?", model.ThreadOpen, s.viewer.Now.Add(-officeOverdueAge)).
-		Where("student.session_id IN ?", sessionIDs)
+func (s scope) queryOfficeOverdueThreads() (*gorm.DB, error) {
+	sessions, err := s.findOngoingSessionsByID()
+	return s.queryThreads(sessions).Where(threadNeedsAnswer).Where("threads.opened_at < ?", s.viewer.Now.Add(-officeOverdueAge)), err
 }
 
 // loadSessionCounts sets the Counts of each session, if the viewer is an admin.

@@ -104,6 +104,9 @@ func (tx *transaction) unlinkStudents(kind *linkKind, userID string, studentIDs 
 		if err := tx.logAudit(kind.removeAction, model.TargetStudent.WithID(studentID), &userID); err != nil {
 			return err
 		}
+		if err := tx.refreshStudentPhotoAlerts(studentID); err != nil {
+			return err
+		}
 	}
 	return nil
 }

@@ -123,6 +123,7 @@ func (tx *transaction) updateStudent(stored enrolledStudent, edited model.Studen
 		tx.db.Exec("UPDATE students SET photo_consent = ? WHERE id = ?", edited.PhotoConsent, stored.ID).Error,
 		tx.db.Exec("UPDATE students SET consent_set_by_parent = 0 WHERE id = ?", stored.ID).Error,
 		tx.logAudit("edit_photo_consent", target, nil),
+		tx.refreshStudentPhotoAlerts(stored.ID),
 	)
 }
 
