@@ -32,6 +32,9 @@ export async function startDemoServer() {
         `/dev/pushes?userId=${userId}`
       ),
 
+    /** The mailbox's SMTP address, through which another server can send. */
+    fetchSmtpUrl: async () => (await sendRequest<{ url: string }>('get', '/dev/mailbox/smtp')).url,
+
     /** Newest first. */
     listMail: () =>
       sendRequest<{ to: string; subject: string; body: string }[]>('get', '/dev/mailbox'),

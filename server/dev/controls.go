@@ -23,6 +23,7 @@ func (d *controls) mountRoutes(app *fiber.App) {
 	// The browser preview is served from another port.
 	app.Use(cors.New(cors.Config{ExposeHeaders: []string{fiber.HeaderContentDisposition, fiber.HeaderDate}}))
 	app.Get("/dev/mailbox", func(c fiber.Ctx) error { return c.JSON(d.mailbox.ListMessages()) })
+	app.Get("/dev/mailbox/smtp", func(c fiber.Ctx) error { return c.JSON(fiber.Map{"url": d.mailbox.URL}) })
 	app.Get("/dev/pushes", func(c fiber.Ctx) error { return c.JSON(d.pushes.ListPushes(c.Query("userId"))) })
 	app.Post("/dev/sign-in", d.signIn)
 	app.Put("/dev/clock", d.setClock)
