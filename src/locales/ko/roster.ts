@@ -1,1 +1,66 @@
-export const roster = { errors: {} };
+export const roster = {
+  title: '명단 올리기',
+  headline: '파일 하나로 모두 등록해요',
+  formats: '엑셀(.xlsx)이나 .csv 파일, {{megabytes}}MB까지',
+  template: '명단 양식 받기',
+  templateHint: '컴퓨터로 보내서 채워 주세요',
+  templateFileName: '명단-양식.xlsx',
+  rulesTitle: '알아 두세요',
+  rules: {
+    columns: '학생번호와 이름 열은 꼭 있어야 해요. 열 순서는 상관없어요.',
+    students: '학생번호가 같으면 새로 만들지 않고 그 학생의 정보를 고쳐요.',
+    parents: '형제자매는 보호자 이메일을 똑같이 적으면 한 계정에 연결돼요.',
+    teachers: '명단에 적는 선생님은 계정이 먼저 있어야 해요.',
+    preview: '미리 보고 확인하기 전에는 아무것도 바뀌지 않아요.',
+  },
+  pickFile: '파일 고르기',
+  pickAnotherFile: '다른 파일 고르기',
+  checking: '파일을 확인하고 있어요',
+  previewTitle: '명단 미리 보기',
+  summary: {
+    newStudents: '새 학생',
+    updatedStudents: '바뀌는 학생',
+    newParents: '새 보호자',
+  },
+  actions: {
+    create: '신규',
+    update: '변경',
+    unchanged: '그대로',
+  },
+  links: {
+    new_account: '새 보호자 계정: {{email}}',
+    parent: '보호자 연결: {{email}}',
+    teacher: '선생님 배정: {{email}}',
+    skipped_removed: '전에 해제한 연결이라 건너뛰어요: {{email}}',
+    skipped_deactivated: '사용이 중지된 계정이라 건너뛰어요: {{email}}',
+  },
+  consentKept: '사진 동의는 보호자가 정한 대로 둬요',
+  rowNumber: '{{number}}행',
+  wholeRow: '행 전체',
+  toFix: '고칠 곳',
+  errorSummary:
+    '고칠 곳이 {{count}}개 있어서 아무것도 등록하지 않았어요. 파일을 고친 뒤 다시 골라 주세요.',
+  errorsTruncated: '처음 {{count}}개만 보여 드려요.',
+  ignoredColumns: '읽지 않는 열: {{titles}}',
+  withoutParent: '새 학생 {{count}}명은 보호자 없이 등록돼요.',
+  skippedLinks: '연결 {{count}}건은 건너뛰어요. 필요하면 학생 화면에서 직접 연결해 주세요.',
+  nothingToChange: '이미 모두 등록되어 있어서 바뀌는 내용이 없어요.',
+  apply: '학생 {{count}}명 반영하기',
+  appliedTitle: '명단을 등록했어요',
+  appliedHint:
+    '새 학생 {{newStudentCount}}명 · 바뀐 학생 {{updatedStudentCount}}명\n새 보호자 {{newParentCount}}명',
+  errors: {
+    roster_empty: '파일에 학생이 없어요. 제목 줄 아래에 학생을 적어 주세요.',
+    roster_no_header: "제목 줄을 찾지 못했어요. '학생번호'와 '이름' 열이 있어야 해요.",
+    roster_encoding: '글자 인코딩을 알 수 없어요. .xlsx나 CSV UTF-8로 다시 저장해 주세요.',
+    roster_unreadable: '파일이 손상되었거나 .xlsx, .csv 파일이 아니에요.',
+    roster_xls_or_password:
+      '예전 엑셀(.xls) 파일이거나 암호가 걸려 있어요. 암호 없이 .xlsx로 저장해 주세요.',
+    roster_too_many_rows: '한 번에 {{maxRows}}행까지 올릴 수 있어요. 파일을 나눠 주세요.',
+    roster_too_complex: '파일에 열이나 내용이 너무 많아요. 명단만 양식에 옮겨 주세요.',
+    roster_multiple_sheets:
+      '명단이 있는 시트가 여러 개예요({{sheets}}). 이 캠프의 시트만 남겨 주세요.',
+    roster_unbalanced_quote:
+      'CSV에 닫히지 않은 큰따옴표(")가 있어요. 고치거나 .xlsx로 저장해 주세요.',
+  },
+};

@@ -1,1 +1,102 @@
-export { ParentHomeScreen as OfficeHomeScreen } from '../Home/ParentHomeScreen';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { SectionTiles } from '../../components/SectionTiles';
+import { ChildSwitcher } from '../../components/students/ChildSwitcher';
+import {
+  GroupHeading,
+  IconAction,
+  IconTile,
+  Row,
+  RowGroup,
+  ScrollLayout,
+  SummaryRow,
+} from '../../components/ui';
+import type { OfficeOverview } from '../../services/office';
+import { AttentionTiles } from './AttentionTiles';
+import { useOfficeOverview } from './queries';
+import { SessionRow } from './sessions/SessionRow';
+import { needsSetup, SetupGuide } from './SetupGuide';
+
+export function OfficeHomeScreen() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const query = useOfficeOverview();
+  return (
+    <ScrollLayout
+      isTab
+      title={t('office.home.title')}
+      trailing={
+        <IconAction
+          icon="search"
+          label={t('office.home.findStudent')}
+          onPress={() => navigate('OfficeStudents', {})}
+        />
+      }
+      query={query}>
+      {query.data && <OverviewCards overview={query.data} />}
+    </ScrollLayout>
+  );
+}
+
+function OverviewCards({ overview }: { overview: OfficeOverview }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { sessions } = overview;
+  const setupSession = sessions.find(needsSetup);
+  const hasStudents = sessions.some(({ counts }) => counts?.studentCount);
+  return (
+    <>
+      {(setupSession || sessions.length === 0) && <SetupGuide session={setupSession} />}
+      {hasStudents && <AttentionTiles overview={overview} />}
+      {sessions.length > 0 && (
+        <>
+          <GroupHeading
+            title={t('office.home.currentSessions')}
+            action={{
+              label: t('office.sessions.new'),
+              onPress: () => navigate('OfficeSessionForm', {}),
+            }}
+          />
+          <RowGroup>
+            {sessions.map((session) => (
+              <SessionRow key={session.id} session={session} />
+            ))}
+          </RowGroup>
+        </>
+      )}
+      <GroupHeading title={t('office.home.manage')} />
+      <RowGroup>
+        <SummaryRow
+          leading={<IconTile icon="school" tone="brand" />}
+          title={t('office.students.title')}
+          subtitle={t('office.home.studentsHint')}
+          onPress={() => navigate('OfficeStudents', {})}
+        />
+        <SummaryRow
+          leading={<IconTile icon="people" tone="green" />}
+          title={t('office.accounts.title')}
+          subtitle={t('office.home.accountsHint')}
+          onPress={() => navigate('OfficeAccounts', {})}
+        />
+        <SummaryRow
+          leading={<IconTile icon="calendar" tone="blue" />}
+          title={t('office.sessions.title')}
+          subtitle={t('office.home.sessionsHint')}
+          onPress={() => navigate('OfficeSessions')}
+        />
+        <SummaryRow
+          leading={<IconTile icon="time" tone="navy" />}
+          title={t('office.audit.title')}
+          subtitle={t('office.home.auditHint')}
+          onPress={() => navigate('OfficeAuditLog', {})}
+        />
+      </RowGroup>
+      <Row spread>
+        <GroupHeading title={t('office.home.content')} />
+        <ChildSwitcher allowsAll />
+      </Row>
+      <SectionTiles />
+    </>
+  );
+}

@@ -1,0 +1,129 @@
+import { io } from 'socket.io-client';
+
+import type { Schemas } from '../src/services/client';
+import { createApiClient } from './support/api';
+import type { DemoServer } from './support/demoServer';
+import { signInWithCode } from './support/flows';
+import { createRoster, openStudent } from './support/office';
+import type { Phone } from './support/phone';
+import { startProductionServer, type ProductionServer } from './support/productionServer';
+import { test as baseTest, expect } from './support/test';
+
+const ADMIN_EMAIL = 'office@camp.example.com';
+const TEACHER_EMAIL = 'jieun@camp.example.com';
+const PARENT_EMAIL = 'sujin@family.example.com';
+
+// The development server takes part only as an SMTP server on loopback.
+const test = baseTest.extend<{ production: ProductionServer }>({
+  production: async ({ server }, provide) => {
+    const production = await startProductionServer(await server.fetchSmtpUrl(), ADMIN_EMAIL);
+    await provide(production);
+    await production.stop();
+  },
+});
+
+// A new account's language is Korean.
+test.use({ appLocale: 'ko' });
+
+async function requestToken(apiUrl: string, email: string, listMail: DemoServer['listMail']) {
+  const { sendRequest } = createApiClient(apiUrl);
+  await sendRequest('post', '/auth/request-code', { email });
+  const code = (await listMail()).find(({ to }) => to === email)?.body.match(/\d{6}/)?.[0];
+  return sendRequest<Schemas['SignInResult']>('post', '/auth/verify', { email, code });
+}
+
+/** Follows the setup guide on Home, from an empty server to an invited family. */
+async function setUpCamp(admin: Phone) {
+  const { t } = admin;
+  await admin.tapButton(t('office.setup.session'));
+  await admin.fillField(t('office.sessions.name'), 'Cebu Camp');
+  await admin.tapButton(new RegExp(`^${t('office.sessions.campStart')}`));
+  // The default is today in Seoul, where the date changes an hour before it does at camp.
+  const yesterday = new Date(Date.now() - 24 * 60 * 60 * 1000).toISOString().slice(0, 10);
+  await admin.page.locator('input[type=date]').fill(yesterday);
+  await admin.fillField(t('office.sessions.coordinates'), '10.2897, 124.0003');
+  await admin.tapButton(t('common.save'));
+
+  await admin.tapButton(t('office.setup.teachers'));
+  await admin.tapButton(t('office.accounts.new'));
+  await admin.fillField(t('office.name'), '박지은');
+  await admin.fillField(t('office.accounts.email'), TEACHER_EMAIL);
+  await admin.tapButton(t('common.save'));
+  await expect(admin.findText(t('office.accounts.statuses.invited'))).toBeVisible();
+  await admin.goBack();
+
+  await admin.tapButton(t('office.setup.roster'));
+  await admin.pickFiles(
+    t('roster.pickFile'),
+    createRoster([`1001,김서연,Seoyeon Kim,4,이수진,${PARENT_EMAIL},${TEACHER_EMAIL}`])
+  );
+  await admin.tapButton(t('roster.apply', { count: 1 }));
+  await admin.tapButton(t('office.invitations.send'));
+  await admin.tapButton(t('office.invitations.confirm'));
+  await expect(admin.findText(t('office.invitations.sent', { count: 1 }))).toBeVisible();
+  await admin.tapButton(t('common.done'));
+}
+
+test('the production binary goes from empty to a linked parent, whom unlinking cuts off at once', async ({
+  server: { listMail },
+  production,
+  openPhoneAt,
+}) => {
+  const admin = await openPhoneAt(production.url);
+  await signInWithCode(admin, ADMIN_EMAIL, listMail);
+  await setUpCamp(admin);
+  expect((await listMail()).find(({ to }) => to === PARENT_EMAIL)?.subject).toContain('초대');
+
+  const parent = await openPhoneAt(production.url);
+  await signInWithCode(parent, PARENT_EMAIL, listMail);
+  await expect(parent.findText('Cebu Camp')).toBeVisible();
+  await expect(parent.findText('김서연')).toBeVisible();
+
+  const { token } = await requestToken(production.url, PARENT_EMAIL, listMail);
+  const parentApi = createApiClient(production.url, token);
+  const parentEvents: string[] = [];
+  const socket = io(production.url, {
+    auth: { token },
+    transports: ['websocket'],
+    reconnection: false,
+  });
+  socket.onAny((event: string) => parentEvents.push(event));
+  await expect.poll(() => socket.connected).toBe(true);
+
+  const teacherLogin = await requestToken(production.url, TEACHER_EMAIL, listMail);
+  const teacherApi = createApiClient(production.url, teacherLogin.token);
+  const studentId = (await teacherApi.listItems<{ id: string }>('/students'))[0]?.id ?? '';
+  const imageKey = await teacherApi.uploadImage();
+  const updateId = await teacherApi.postUpdate(studentId, '오늘 수영을 했어요.', {
+    imageKeys: [imageKey],
+  });
+  await parent.tapButton(/^오늘 수영을 했어요/);
+  const photo = parent.findControl(
+    'button',
+    parent.t('media.photoNumber', { number: 1, count: 1 })
+  );
+  await expect(photo.locator('img')).toBeVisible();
+  await expect.poll(() => parentEvents).toContain('alert:new');
+  expect(await parentApi.getStatus(`/media/${imageKey}`)).toBe(200);
+
+  await openStudent(admin, 'Seoyeon Kim');
+  await admin.tapButton(admin.t('office.links.parent.removeLabel', { name: '이수진' }));
+  await admin.tapButton(admin.t('office.links.parent.remove.confirm'));
+
+  await expect(parent.findText(parent.t('common.notAvailable'))).toBeVisible();
+  await expect(photo).toHaveCount(0);
+  expect(await parentApi.getStatus(`/updates/${updateId}`)).toBe(404);
+  expect(await parentApi.getStatus(`/media/${imageKey}`)).toBe(404);
+  await parent.goBack();
+  await expect(parent.findText(parent.t('common.students.noneTitle'))).toBeVisible();
+
+  await teacherApi.postUpdate(studentId, '바다에 갔어요.');
+  // Events arrive in order, so this one marks the end of any that the post could have caused.
+  await parentApi.sendRequest('post', '/alerts/read-all');
+  await expect.poll(() => parentEvents).toContain('alerts:read');
+  expect(parentEvents.slice(parentEvents.indexOf('access:changed'))).toEqual([
+    'access:changed',
+    'alerts:read',
+  ]);
+  socket.close();
+});

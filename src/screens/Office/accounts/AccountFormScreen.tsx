@@ -1,0 +1,184 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as yup from 'yup';
+
+import { DiscardDraftButton } from '../../../components/forms/DiscardDraftButton';
+import { FormTextField } from '../../../components/forms/FormTextField';
+import { buildEmailSchema, buildTextSchema } from '../../../components/forms/schemas';
+import {
+  ActionButton,
+  ChoiceChip,
+  FieldFrame,
+  FormLayout,
+  Row,
+  RowGroup,
+  ScrollLayout,
+  SegmentedControl,
+  showConfirmation,
+  Surface,
+  ToggleRow,
+} from '../../../components/ui';
+import type { ScreenProps } from '../../../navigation/stack';
+import type { Role } from '../../../services/account';
+import { fieldLimits } from '../../../services/generated/limits';
+import { createUser, editUser, type AccountDetail } from '../../../services/users';
+import { useAccountDetail } from '../queries';
+import { useRecordForm } from '../useRecordForm';
+import { useInvitation } from './useInvitation';
+
+const ROLES: Role[] = ['parent', 'korean_teacher', 'foreign_teacher', 'admin'];
+const LOCALES = ['ko', 'en'] as const;
+
+const accountSchema = yup.object({
+  displayName: buildTextSchema(fieldLimits.AccountInput.displayName),
+  email: buildEmailSchema(fieldLimits.AccountInput.email),
+  role: yup.string().oneOf(ROLES).defined(),
+  locale: yup.string().oneOf(LOCALES).defined(),
+  sendsInvitation: yup.boolean().defined(),
+});
+
+type AccountValues = yup.InferType<typeof accountSchema>;
+type AccountFormScreenProps = ScreenProps<'OfficeAccountForm'>;
+
+/** A new account of a student must have a role that fits the link. A used account keeps its role. */
+function listSelectableRoles(
+  { role, linkedStudentId }: AccountFormScreenProps['route']['params'],
+  account: AccountDetail | undefined
+): Role[] {
+  if (account && (account.lastSignInAt || account.students.length > 0)) return [account.role];
+  if (!linkedStudentId) return ROLES;
+  return role === 'parent' ? ['parent'] : ['korean_teacher', 'foreign_teacher'];
+}
+
+export function AccountFormScreen(props: AccountFormScreenProps) {
+  const { t } = useTranslation();
+  const { accountId } = props.route.params;
+  const query = useAccountDetail(accountId);
+  if (accountId && !query.data)
+    return <ScrollLayout title={t('office.accounts.edit')} query={query} />;
+  return <AccountForm {...props} account={query.data} />;
+}
+
+function AccountForm(props: AccountFormScreenProps & { account: AccountDetail | undefined }) {
+  const { route, navigation, account } = props;
+  const { t } = useTranslation();
+  const { role: newRole = 'parent', linkedStudentId } = route.params;
+  const invitation = useInvitation();
+  const { form, isSaving, saveValues, discardDraft } = useRecordForm<AccountValues, AccountDetail>({
+    draftKey: `office-account:${account?.id ?? `new:${newRole}:${linkedStudentId ?? ''}`}`,
+    schema: accountSchema,
+    defaultValues: {
+      displayName: account?.displayName ?? '',
+      email: account?.email ?? '',
+      role: account?.role ?? newRole,
+      locale: account?.locale ?? 'ko',
+      sendsInvitation: account === undefined,
+    },
+    save({ displayName, email, role, locale }, options) {
+      const input = { displayName, email, role, locale };
+      if (account) return editUser(account.id, input);
+      return createUser(
+        { ...input, studentIds: linkedStudentId ? [linkedStudentId] : [] },
+        options
+      );
+    },
+    fieldsByErrorCode: { email_taken: 'email', invalid_email: 'email', role_locked: 'role' },
+    onSaved(saved, { sendsInvitation }) {
+      if (sendsInvitation) invitation.mutate(saved.id);
+      navigation.goBack();
+    },
+  });
+  const { control } = form;
+  const role = useController({ control, name: 'role' });
+  const locale = useController({ control, name: 'locale' }).field;
+  const sendsInvitation = useController({ control, name: 'sendsInvitation' }).field;
+  const roles = listSelectableRoles(route.params, account);
+
+  function changeRole(value: Role) {
+    role.field.onChange(value);
+    if (!account) locale.onChange(value === 'foreign_teacher' ? 'en' : 'ko');
+  }
+
+  function submitAccount(values: AccountValues) {
+    if (!account || values.email === account.email) return saveValues(values);
+    showConfirmation({
+      title: t('office.accounts.changeEmailTitle'),
+      message: t('office.accounts.changeEmailHint', { email: values.email }),
+      confirmLabel: t('office.accounts.changeEmail'),
+      onConfirm: () => saveValues(values),
+    });
+  }
+
+  return (
+    <FormLayout
+      title={account ? t('office.accounts.edit') : t('office.accounts.new')}
+      trailing={<DiscardDraftButton onDiscard={discardDraft} />}
+      footer={
+        <ActionButton
+          label={t('common.save')}
+          isBusy={isSaving}
+          onPress={form.handleSubmit(submitAccount)}
+        />
+      }>
+      <Surface>
+        <FieldFrame
+          label={t('office.accounts.role')}
+          error={role.fieldState.error?.message}
+          hint={
+            account && roles.length === 1
+              ? t('office.errors.role_locked')
+              : t(`office.accounts.roleHints.${role.field.value}`)
+          }>
+          <Row wrap role="radiogroup">
+            {roles.map((value) => (
+              <ChoiceChip
+                key={value}
+                isOnCard
+                role="radio"
+                label={t(`common.roles.${value}`)}
+                isSelected={value === role.field.value}
+                onPress={() => changeRole(value)}
+              />
+            ))}
+          </Row>
+        </FieldFrame>
+      </Surface>
+      <Surface>
+        <FormTextField
+          control={control}
+          name="displayName"
+          label={t('office.name')}
+          autoCorrect={false}
+        />
+        <FormTextField
+          control={control}
+          name="email"
+          label={t('office.accounts.email')}
+          hint={t('office.accounts.emailHint')}
+          keyboardType="email-address"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+        <FieldFrame label={t('profile.language')}>
+          <SegmentedControl
+            isOnCard
+            options={LOCALES.map((value) => ({ value, label: t(`profile.languages.${value}`) }))}
+            value={locale.value}
+            onChange={locale.onChange}
+          />
+        </FieldFrame>
+      </Surface>
+      {!account && (
+        <RowGroup>
+          <ToggleRow
+            title={t('office.accounts.inviteNow')}
+            subtitle={t('office.invitations.hint')}
+            value={sendsInvitation.value}
+            onChange={sendsInvitation.onChange}
+          />
+        </RowGroup>
+      )}
+    </FormLayout>
+  );
+}
