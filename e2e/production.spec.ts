@@ -118,12 +118,9 @@ test('the production binary goes from empty to a linked parent, whom unlinking c
   await expect(parent.findText(parent.t('common.students.noneTitle'))).toBeVisible();
 
   await teacherApi.postUpdate(studentId, '바다에 갔어요.');
-  // Events arrive in order, so this one marks the end of any that the post could have caused.
-  await parentApi.sendRequest('post', '/alerts/read-all');
-  await expect.poll(() => parentEvents).toContain('alerts:read');
-  expect(parentEvents.slice(parentEvents.indexOf('access:changed'))).toEqual([
-    'access:changed',
-    'alerts:read',
-  ]);
-  socket.close();
+  // Sign-out closes the socket after any event that the post could have caused.
+  await parentApi.sendRequest('post', '/auth/sign-out');
+  await expect.poll(() => socket.connected).toBe(false);
+  const laterEvents = parentEvents.slice(parentEvents.indexOf('access:changed'));
+  expect(new Set(laterEvents)).toEqual(new Set(['access:changed']));
 });
