@@ -198,3 +198,49 @@ test('an ended session can be erased', async ({ server, openAppAs }) => {
   await expect(admin.findControl('button', /Ended$/)).toHaveCount(0);
   expect(await api.getStatus('/students/doyun')).toBe(404);
 });
+
+test("a parent's page links a second child", async ({ server, openAppAs }) => {
+  const admin = await openAppAs('admin');
+  await tapRow(admin, 'Parents who never signed in');
+  await tapRow(admin, '문정아');
+
+  await admin.tapButton('Link a child');
+  await admin.findControl('radio', /^Gunwoo Bae/).click();
+  await expect(admin.findText(/Student: Gunwoo Bae/)).toBeVisible();
+  await admin.tapButton('Link');
+
+  await expect(admin.findControl('button', 'Unlink Gunwoo Bae')).toBeVisible();
+  const parentApi = await server.signInAs('hayul-parent');
+  expect(await parentApi.listItems('/students')).toMatchObject([
+    { name: '문하율' },
+    { name: '배건우' },
+  ]);
+});
+
+test('a changed email receives the next invitation', async ({ server, openAppAs }) => {
+  const admin = await openAppAs('admin');
+  await tapRow(admin, 'Parents who never signed in');
+  await tapRow(admin, '문정아');
+
+  await admin.tapButton('Edit');
+  await admin.fillField('Email', 'Moon@Example.com');
+  await admin.tapButton('Save');
+  await admin.tapButton('Change email');
+  await admin.tapButton('Send invitation');
+
+  await expect.poll(async () => (await server.listMail())[0]?.to).toBe('moon@example.com');
+});
+
+test("a student's page opens the sections for that student", async ({ server, openAppAs }) => {
+  const teacherApi = await server.signInAs('korean-teacher');
+  await teacherApi.postUpdate('harin', 'Harin swam.');
+  await teacherApi.postUpdate('jiwoo', 'Jiwoo ran.');
+  const admin = await openAppAs('admin');
+  await openStudent(admin, 'Harin Yoo');
+  await expect(admin.findText("This student's records")).toBeVisible();
+
+  await admin.openSection('life');
+
+  await expect(admin.findText('Harin swam.')).toBeVisible();
+  await expect(admin.findText('Jiwoo ran.')).toHaveCount(0);
+});

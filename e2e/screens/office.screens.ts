@@ -22,6 +22,7 @@ describeInBothLanguages(() => {
     await tapRow(phone, t('office.audit.title'));
     await captureScreen(phone, 'office-audit-log');
     await phone.goBack();
+    await phone.findText(t('common.sections.map')).scrollIntoViewIfNeeded();
     await captureScreen(phone, 'office-home-end');
     phone.network.injectFault(/^GET \/users/, 'error');
     await tapRow(phone, t('office.accounts.title'));

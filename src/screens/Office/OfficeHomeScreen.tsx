@@ -16,6 +16,7 @@ import type { OfficeOverview } from '../../services/office';
 import { AttentionTiles } from './AttentionTiles';
 import { useOfficeOverview } from './queries';
 import { SessionRow } from './sessions/SessionRow';
+import { SessionSummary } from './sessions/SessionSummary';
 import { needsSetup, SetupGuide } from './SetupGuide';
 
 export function OfficeHomeScreen() {
@@ -44,10 +45,15 @@ function OverviewCards({ overview }: { overview: OfficeOverview }) {
   const { navigate } = useNavigation();
   const { sessions } = overview;
   const setupSession = sessions.find(needsSetup);
+  const leadSession = sessions.find(({ campStart, today }) => campStart <= today) ?? sessions[0];
   const hasStudents = sessions.some(({ counts }) => counts?.studentCount);
   return (
     <>
-      {(setupSession || sessions.length === 0) && <SetupGuide session={setupSession} />}
+      {setupSession || !leadSession ? (
+        <SetupGuide session={setupSession} />
+      ) : (
+        <SessionSummary session={leadSession} />
+      )}
       {hasStudents && <AttentionTiles overview={overview} />}
       {sessions.length > 0 && (
         <>

@@ -3,24 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Column,
   IconAction,
   IconTile,
-  Row,
   RowGroup,
   ScrollLayout,
   SummaryRow,
   Surface,
-  Tag,
-  Tappable,
-  Typography,
 } from '../../../components/ui';
 import { formatDate, formatPesos } from '../../../locales/format';
 import type { ScreenProps } from '../../../navigation/stack';
-import { computeSessionProgress } from '../../../rules/sessionProgress';
 import { buildSessionExportRoute, eraseSession } from '../../../services/sessions';
 import type { Session } from '../../../services/students';
-import { sizes } from '../../../theme/tokens';
 import { ErasureSheet } from '../ErasureSheet';
 import { FactList } from '../FactList';
 import { HistoryRow } from '../HistoryRow';
@@ -29,6 +22,7 @@ import { WorkbookRow } from '../WorkbookRow';
 import { InvitationCard } from './InvitationCard';
 import { formatCoordinates } from './sessionForm';
 import { formatCampDates } from './SessionRow';
+import { SessionSummary } from './SessionSummary';
 
 export function SessionDetailScreen({ route, navigation }: ScreenProps<'OfficeSession'>) {
   const { t } = useTranslation();
@@ -108,59 +102,5 @@ function SessionCards({ session }: { session: Session }) {
         />
       )}
     </>
-  );
-}
-
-function SessionSummary({ session }: { session: Session }) {
-  const { t } = useTranslation();
-  const { navigate } = useNavigation();
-  const { id: sessionId, counts } = session;
-  const figures = [
-    {
-      label: t('office.students.title'),
-      count: counts?.studentCount,
-      open: () => navigate('OfficeStudents', { sessionId }),
-    },
-    {
-      label: t('office.accounts.groups.parent'),
-      count: counts?.parentCount,
-      open: () => navigate('OfficeAccounts', { sessionId, group: 'parent' }),
-    },
-    {
-      label: t('office.accounts.groups.teacher'),
-      count: counts?.teacherCount,
-      open: () => navigate('OfficeAccounts', { sessionId, group: 'teacher' }),
-    },
-  ];
-  return (
-    <Surface variant="navy">
-      <Column gap="xs">
-        <Row spread align="flex-start">
-          <Typography color="inverseMuted" style={{ flexShrink: 1 }}>
-            {formatCampDates(session)}
-          </Typography>
-          <Tag tone="inverse" label={t(`common.phases.${computeSessionProgress(session).stage}`)} />
-        </Row>
-        <Typography role="heading" variant="heading" color="inverse">
-          {session.name}
-        </Typography>
-      </Column>
-      <Row align="flex-start">
-        {figures.map(({ label, count = 0, open }) => (
-          <Tappable
-            key={label}
-            aria-label={`${label}: ${count}`}
-            onPress={open}
-            style={{ flex: 1, minHeight: sizes.touchTarget }}>
-            <Typography variant="figure" color="inverse">
-              {count}
-            </Typography>
-            <Typography variant="small" color="inverseMuted">
-              {`${label} ›`}
-            </Typography>
-          </Tappable>
-        ))}
-      </Row>
-    </Surface>
   );
 }

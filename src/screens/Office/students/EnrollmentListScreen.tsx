@@ -37,11 +37,12 @@ export function EnrollmentListScreen({ route, navigation }: ScreenProps<'OfficeS
     const rowProps = {
       leading: <StudentPortrait student={student} />,
       title: joinDetails(formatStudentName(student), formatOtherStudentName(student)),
-      subtitle: joinDetails(
-        student.externalId,
+      subtitle: [
+        joinDetails(student.externalId, teacherNames.join(', ')),
         sessionId === undefined && student.session.name,
-        teacherNames.join(', ')
-      ),
+      ]
+        .filter(Boolean)
+        .join('\n'),
     };
     if (!selection) {
       return (
