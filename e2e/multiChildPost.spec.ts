@@ -6,8 +6,13 @@ import { expect, test } from './support/test';
 
 const MAX_TAP_COUNT = 8;
 
-// On the next day, all 15 children at camp wait for an update.
-test.beforeEach(({ server }) => server.setClock(addDays(new Date(), 1)));
+// Moves to the next day, when nobody has an update, and posts about all but 15 of the children.
+test.beforeEach(async ({ server }) => {
+  await server.setClock(addDays(new Date(), 1));
+  const teacherApi = await server.signInAs('korean-teacher');
+  const { children } = await teacherApi.sendRequest<Schemas['Today']>('get', '/today');
+  for (const { id } of children.slice(15)) await teacherApi.postUpdate(id, 'Up early today.');
+});
 
 test('feature: multi-child post: photos reach 15 families in at most 8 taps, with one upload for each', async ({
   server,
@@ -56,7 +61,7 @@ test("feature: multi-child post: an extra sentence reaches only that child's fam
 
   const parent = await openAppAs('leo-parent');
   await parent.openTab('Updates');
-  await expect(parent.page.getByRole('article').first()).toContainText(
+  await expect(parent.page.getByRole('article').filter({ hasText: 'sandcastles' })).toContainText(
     'We built sandcastles. Leo lost a tooth.'
   );
   const namesakeApi = await server.signInAs('hajun-parent');

@@ -14,8 +14,8 @@ test("feature: structured update: chips and ratings appear in each reader's lang
   await teacher.findControl('radio', 'Happy').click();
   await teacher.findControl('radio', 'Slept poorly').click();
   await teacher.tapButton('Post to 1 family');
-  await expect(teacher.page.getByRole('article').first()).toContainText(
-    /A quiet day\..*Happy.*Slept poorly/
+  await expect(teacher.page.getByRole('article').filter({ hasText: 'A quiet day.' })).toContainText(
+    /Happy.*Slept poorly/
   );
   await teacher.findControl('tab', 'Academic').click();
   await startPost(teacher, /Harin/, 'A good speech.');

@@ -10,9 +10,10 @@ import { useServerNow } from '../../hooks/useServerNow';
 import { useOutboxItems } from '../../offline/outbox';
 import { fetchToday, type Today, type TodayChild } from '../../services/today';
 import { sizes } from '../../theme/tokens';
-import { BacklogCards } from './BacklogCards';
+import { BacklogCounters } from './BacklogCounters';
 import { CampChildRow } from './CampChildRow';
 import { NextLessonCard } from './NextLessonCard';
+import { UnrecordedWeekList } from './UnrecordedWeekList';
 import { UpdateCoverageCard } from './UpdateCoverageCard';
 
 const CLOCK_INTERVAL_MS = 10_000;
@@ -94,7 +95,7 @@ function TodayCards({ today }: { today: Today }) {
         childCount={children.length}
         action={unaddressed.length > 0 ? postToWaiting : undefined}
       />
-      <BacklogCards today={today} />
+      <BacklogCounters today={today} />
       {nextLesson && <NextLessonCard lesson={nextLesson} now={now} />}
       <SectionTiles unreadCounts={today.unreadCounts} />
       {waiting.length > 0 && (
@@ -103,6 +104,7 @@ function TodayCards({ today }: { today: Today }) {
           <RowGroup>{waiting.map(renderRow)}</RowGroup>
         </>
       )}
+      <UnrecordedWeekList missingAllowance={today.missingAllowance} />
       {updated.length > 0 && (
         <>
           <GroupHeading
