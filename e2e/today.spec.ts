@@ -55,3 +55,30 @@ test('feature: teacher today: the oldest question is one tap away, and a reply l
 
   await expect(teacher.findControl('button', 'To answer: 2')).toBeVisible();
 });
+
+test('feature: teacher today: one tap opens the oldest answer, a health note or the lesson', async ({
+  openAppAs,
+}) => {
+  const teacher = await openAppAs('foreign-teacher');
+
+  await teacher.tapButton(/^To mark: [1-9]/);
+  await expect(teacher.findControl('button', 'Mark answer')).toBeVisible();
+  await teacher.goBack();
+  await teacher.tapButton(/^Hajun Lee · .*Health note$/);
+  await expect(teacher.findText(/peanuts, walnuts/)).toBeVisible();
+  await teacher.goBack();
+  await teacher.tapButton('Join');
+
+  await expect(teacher.findControl('button', 'Join now')).toBeVisible();
+});
+
+test('feature: teacher today: one tap opens the sheet of a missing allowance week', async ({
+  openAppAs,
+}) => {
+  const teacher = await openAppAs('korean-teacher');
+
+  await teacher.tapButton(/^Week of /);
+
+  await expect(teacher.findControl('heading', 'Class sheet')).toBeVisible();
+  await expect(teacher.findText(/^Jiwoo Choi/).last()).toBeVisible();
+});
