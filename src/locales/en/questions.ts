@@ -18,6 +18,7 @@ export const questions: Translation<typeof korean> = {
     closed: 'Nothing is closed',
   },
   emptyFilterHint: 'Other conversations are under All.',
+  unread: 'New',
   replyCount: '{{count}} replies',
   replyCount_one: '1 reply',
   seenAt: 'Seen · {{time}}',

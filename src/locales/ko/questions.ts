@@ -15,6 +15,7 @@ export const questions = {
     closed: '종료된 글이 없어요',
   },
   emptyFilterHint: '다른 상태의 글은 전체에서 볼 수 있어요.',
+  unread: '새 글',
   replyCount: '답글 {{count}}',
   seenAt: '선생님이 읽었어요 · {{time}}',
   notSeen: '아직 읽기 전이에요',

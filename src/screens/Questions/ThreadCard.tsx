@@ -29,7 +29,7 @@ export function ThreadCard({ thread }: { thread: Thread }) {
           <Row fill wrap gap="xs">
             <Tag {...threadStatusStyles[status]} label={t(`questions.statuses.${status}`)} />
             <Tag label={t(`questions.categories.${category}`)} />
-            {thread.hasUnread && <Tag tone="brand" label={t('alerts.unread')} />}
+            {thread.hasUnread && <Tag tone="brand" label={t('questions.unread')} />}
           </Row>
           <Typography variant="small" color="muted">
             {formatAge(shownTime, formatDay)}

@@ -4,7 +4,7 @@ import { ActionButton, Row, showConfirmation, showMenu, Tag } from '../../compon
 import { useApiMutation } from '../../hooks/useApiMutation';
 import type { ThreadPermissions } from '../../rules/threadPermissions';
 import { setThreadStatus, type Thread, type ThreadStatus } from '../../services/threads';
-import { spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 import { SeenNote } from './SeenNote';
 import { THREAD_STATUSES, threadStatusStyles } from './threadStatuses';
 
@@ -46,7 +46,7 @@ export function ThreadStatusBar({ thread, permissions }: ThreadStatusBarProps) {
 
   const hasAction = canSetStatus || canClose;
   return (
-    <Row spread>
+    <Row spread style={{ minHeight: sizes.touchTarget, marginVertical: -spacing.sm }}>
       <Row fill wrap style={{ rowGap: spacing.xs }}>
         <Tag
           {...threadStatusStyles[thread.status]}
@@ -61,7 +61,6 @@ export function ThreadStatusBar({ thread, permissions }: ThreadStatusBarProps) {
           label={canSetStatus ? t('questions.changeStatus') : t('questions.close')}
           isBusy={statusChange.isPending}
           onPress={canSetStatus ? chooseStatus : confirmClosing}
-          style={{ marginVertical: -spacing.md }}
         />
       )}
     </Row>
