@@ -22,11 +22,12 @@ export const today: Translation<typeof korean> = {
   lessonWith: 'Lesson with {{name}}',
   startsIn: 'Starts in {{count}} min',
   lessonStarted: 'Started',
-  duration: '{{count}} min',
+  duration: '{{count}}\u00a0min',
   join: 'Join',
   waitingGroup: 'Waiting for an update',
   updatedGroup: 'Updated today',
   lastUpdate: 'Last: {{time}}',
+  daysAgo: '{{count}} days ago',
   noUpdate: 'No update yet',
   healthNote: 'Health note',
 };

@@ -79,7 +79,7 @@ function ChildField({ control }: { control: Control<ThreadValues> }) {
         valueText={
           student
             ? joinDetails(formatStudentName(student), formatOtherStudentName(student))
-            : t('common.students.pick')
+            : t('common.choose')
         }
         error={fieldState.error?.message}
         onPress={() => setIsPickerOpen(true)}

@@ -89,5 +89,11 @@ function BacklogCounter({ section, name, count, onPress }: BacklogCounterProps) 
 
 const styles = StyleSheet.create({
   counter: { flex: 1 },
-  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingRight: spacing.xs,
+  },
 });

@@ -1,14 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
+import { differenceInCalendarDays } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
 import { useOutboxStatusText } from '../../components/OutboxCard';
 import { StudentPortrait } from '../../components/students/StudentPortrait';
 import { IconAction, IconTile, SummaryRow } from '../../components/ui';
+import { getServerNow } from '../../context/account';
+import { i18n } from '../../locales';
 import { formatAge, formatDay, joinDetails } from '../../locales/format';
 import { formatOtherStudentName, formatStudentName } from '../../locales/names';
 import type { OutboxItem } from '../../offline/outbox';
 import type { TodayChild } from '../../services/today';
 import { sectionStyles } from '../../theme/sections';
+
+function formatDaysAgo(instant: string | Date) {
+  const count = differenceInCalendarDays(getServerNow(), instant);
+  return count > 1 ? i18n.t('today.daysAgo', { count }) : formatDay(instant);
+}
 
 interface CampChildRowProps {
   child: TodayChild;
@@ -25,7 +33,7 @@ export function CampChildRow({ child, queuedPost, onPost }: CampChildRowProps) {
   const { hasHealthNote, hasUpdateToday, lastUpdateAt } = child;
   const name = formatStudentName(child);
   const lastUpdateText = lastUpdateAt
-    ? t('today.lastUpdate', { time: formatAge(lastUpdateAt, formatDay) })
+    ? t('today.lastUpdate', { time: formatAge(lastUpdateAt, formatDaysAgo) })
     : t('today.noUpdate');
   const subtitle = joinDetails(
     formatOtherStudentName(child),
