@@ -78,6 +78,7 @@ describeInBothLanguages(() => {
     await expect(findJoinButtons(teacher)).toHaveCount(2);
     await captureScreen(teacher, 'lessons-teacher');
     await findJoinButtons(teacher).first().click();
+    await expect(teacher.page.getByTestId('local-stream')).toBeVisible();
     await captureScreen(teacher, 'call-preview', { isMain: true });
     await teacher.tapButton(t('lessons.call.joinNow'));
     await captureScreen(teacher, 'call-waiting', { isMain: true });

@@ -63,7 +63,7 @@ export const lessons: Translation<typeof korean> = {
     add: 'Add recording',
     choose: 'Choose a video',
     replace: 'Replace video',
-    limit: 'An MP4 video of up to {{gigabytes}} GB. The family gets an alert.',
+    limit: 'An MP4 video of up to {{gigabytes}} GB.\nThe family gets an alert.',
     percent: '{{percent}}%',
     uploaded: 'Recording uploaded',
     stop: 'Stop uploading',

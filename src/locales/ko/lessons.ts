@@ -58,7 +58,7 @@ export const lessons = {
     add: '녹화 영상 올리기',
     choose: '영상 선택',
     replace: '다른 영상으로 바꾸기',
-    limit: 'MP4 영상을 {{gigabytes}}GB까지 올릴 수 있어요. 올리면 학부모님께 알림이 가요.',
+    limit: 'MP4 영상을 {{gigabytes}}GB까지 올릴 수 있어요.\n올리면 학부모님께 알림이 가요.',
     percent: '{{percent}}%',
     uploaded: '녹화 영상을 올렸어요',
     stop: '그만 올리기',
@@ -104,7 +104,7 @@ export const lessons = {
     },
     statuses: {
       connecting: { title: '연결하고 있어요', hint: '잠시만 기다려 주세요.' },
-      waiting: { title: '{{name}} 입장을 기다려요', hint: '입장하면 바로 연결돼요.' },
+      waiting: { title: '{{name}}의 입장을 기다려요', hint: '입장하면 바로 연결돼요.' },
       connected: { title: '{{name}}', hint: '카메라가 꺼져 있어요' },
       reconnecting: { title: '다시 연결하고 있어요', hint: '인터넷이 연결되면 바로 이어져요.' },
       peerDropped: { title: '{{name}} 쪽 연결이 끊겼어요', hint: '돌아오면 바로 이어져요.' },

@@ -10,6 +10,7 @@ import {
   FloatingButton,
   ListLayout,
   PagedList,
+  Row,
   ScrollLayout,
   SegmentedControl,
 } from '../../components/ui';
@@ -31,7 +32,7 @@ export function LessonListScreen({ route, navigation }: ScreenProps<'LessonList'
   const { t } = useTranslation();
   const lessonId = route.params?.lessonId;
   const query = useLesson(lessonId);
-  const [chosenPeriod, setChosenPeriod] = useState<LessonPeriod>('upcoming');
+  const [chosenPeriod, setChosenPeriod] = useState<LessonPeriod>();
   const linked = query.data;
   const linkedStudentId = linked?.studentId;
   // A link, unlike an alert, does not name the child.
@@ -46,7 +47,7 @@ export function LessonListScreen({ route, navigation }: ScreenProps<'LessonList'
       {() => (
         <LessonList
           linked={linked}
-          period={linkedPeriod ?? chosenPeriod}
+          requestedPeriod={linkedPeriod ?? chosenPeriod}
           onPeriodChange={(period) => {
             setChosenPeriod(period);
             navigation.setParams({ lessonId: undefined });
@@ -60,20 +61,22 @@ export function LessonListScreen({ route, navigation }: ScreenProps<'LessonList'
 interface LessonListProps {
   /** The lesson of the alert or link that opened the screen. */
   linked: Lesson | undefined;
-  period: LessonPeriod;
+  /** Absent until the user or the linked lesson has chosen one. */
+  requestedPeriod: LessonPeriod | undefined;
   onPeriodChange: (period: LessonPeriod) => void;
 }
 
-function LessonList({ linked, period, onPeriodChange }: LessonListProps) {
+function LessonList({ linked, requestedPeriod, onPeriodChange }: LessonListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useCurrentUser();
   const { filterStudent } = useSelectedStudent();
+  const isReadOnly = filterStudent?.session.phase === 'ended';
+  const period = requestedPeriod ?? (isReadOnly ? 'past' : 'upcoming');
   const { query, items } = useLessons(period, filterStudent?.id);
   const [movedLesson, setMovedLesson] = useState<Lesson>();
   useMarkSectionRead('lessons', filterStudent?.id);
 
-  const isReadOnly = filterStudent?.session.phase === 'ended';
   const canSchedule = (role === 'foreign_teacher' || role === 'admin') && !isReadOnly;
   const isLinkedShown = linked && (!filterStudent || filterStudent.id === linked.studentId);
   const featured = isLinkedShown
@@ -91,11 +94,14 @@ function LessonList({ linked, period, onPeriodChange }: LessonListProps) {
   const toolbar = (
     <>
       {isReadOnly && <ReadOnlyBanner />}
-      <SegmentedControl
-        options={PERIODS.map((value) => ({ value, label: t(`lessons.periods.${value}.label`) }))}
-        value={period}
-        onChange={onPeriodChange}
-      />
+      <Row spread wrap>
+        <SegmentedControl
+          options={PERIODS.map((value) => ({ value, label: t(`lessons.periods.${value}.label`) }))}
+          value={period}
+          onChange={onPeriodChange}
+        />
+        <ChildSwitcher allowsAll />
+      </Row>
     </>
   );
   const overlays = (
@@ -113,12 +119,7 @@ function LessonList({ linked, period, onPeriodChange }: LessonListProps) {
   );
 
   return (
-    <ListLayout
-      title={t('lessons.title')}
-      trailing={<ChildSwitcher allowsAll />}
-      query={query}
-      toolbar={toolbar}
-      overlays={overlays}>
+    <ListLayout title={t('lessons.title')} query={query} toolbar={toolbar} overlays={overlays}>
       <PagedList
         key={`${period}:${filterStudent?.id}:${linked?.id}`}
         query={query}
