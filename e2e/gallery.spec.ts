@@ -144,6 +144,20 @@ test('a parent saves the selected photos', async ({ openAppAs }) => {
   await expect.poll(() => fileNames.size).toBe(3);
 });
 
+test('selecting a date includes its photos on pages that have not loaded', async ({
+  server,
+  openAppAs,
+}) => {
+  await postPhotos(await server.signInAs('korean-teacher'), 70, { studentIds: ['harin'] });
+  const parent = await openAppAs('new-parent');
+  await parent.tapButton(parent.t('common.seeAll'));
+  await parent.tapButton('Select');
+
+  await parent.tapButton(/^Select all: /);
+
+  await expect(parent.findControl('button', 'Save 70 photos')).toBeVisible();
+});
+
 test('a denied photo permission is explained and keeps the selection', async ({ openAppAs }) => {
   const parent = await openAppAs('parent', { deny: ['photoLibrary'] });
   await parent.openSection('gallery');

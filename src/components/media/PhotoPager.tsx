@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
+import { useIsOffline } from '../../offline/connection';
 import { buildMediaPath } from '../../services/media';
 import { palette, sizes, spacing } from '../../theme/tokens';
 import { ActionButton, IconAction, Row, Typography } from '../ui';
@@ -38,7 +39,6 @@ export function PhotoPager({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
   const gallery = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
   const { savePhotos, progress } = useSavePhotos();
@@ -50,23 +50,6 @@ export function PhotoPager({
     reportIndex();
   }, [index]);
 
-  // The cached thumbnail shows at once, and offline; the full image covers it when it arrives.
-  function renderPhoto(imageKey: string) {
-    const path = buildMediaPath(imageKey);
-    return (
-      <View style={{ width, height }}>
-        <RemoteImage path={path} contentFit="contain" style={styles.photo} />
-        <RemoteImage
-          isFullSize
-          allowDownscaling={false}
-          path={path}
-          contentFit="contain"
-          style={styles.photo}
-        />
-      </View>
-    );
-  }
-
   return (
     <View style={styles.screen}>
       <StatusBar style="light" />
@@ -74,7 +57,7 @@ export function PhotoPager({
         ref={gallery}
         data={imageKeys}
         keyExtractor={(imageKey, position) => `${position}:${imageKey}`}
-        renderItem={renderPhoto}
+        renderItem={(imageKey) => <PagerPhoto imageKey={imageKey} />}
         initialIndex={initialIndex}
         windowSize={3}
         maxScale={MAX_ZOOM}
@@ -127,8 +110,38 @@ export function PhotoPager({
   );
 }
 
+/** The cached thumbnail shows at once, and offline; the full image covers it when it arrives. */
+function PagerPhoto({ imageKey }: { imageKey: string }) {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const [isThumbnailLoaded, setIsThumbnailLoaded] = useState(false);
+  const isOffline = useIsOffline();
+  const path = buildMediaPath(imageKey);
+  return (
+    <View style={[styles.page, { width, height }]}>
+      {!isThumbnailLoaded && isOffline && (
+        <Typography color="inverseMuted">{t('common.offlineTitle')}</Typography>
+      )}
+      <RemoteImage
+        path={path}
+        contentFit="contain"
+        style={styles.photo}
+        onLoad={() => setIsThumbnailLoaded(true)}
+      />
+      <RemoteImage
+        isFullSize
+        allowDownscaling={false}
+        path={path}
+        contentFit="contain"
+        style={styles.photo}
+      />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.viewer, overflow: 'hidden' },
+  page: { alignItems: 'center', justifyContent: 'center' },
   photo: { ...StyleSheet.absoluteFill, backgroundColor: 'transparent' },
   bar: {
     position: 'absolute',

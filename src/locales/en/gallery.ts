@@ -61,7 +61,7 @@ export const gallery: Translation<typeof korean> = {
     retryAll: 'Retry all',
     publish: 'Post {{count}} photos',
     publish_one: 'Post 1 photo',
-    publishEmpty: 'Add photos to post',
+    choosePhotos: 'Choose photos',
     publishRemainder: 'Add the last {{count}} photos',
     publishRemainder_one: 'Add the last photo',
     published: 'Posted {{count}} photos',

@@ -51,7 +51,7 @@ export const gallery = {
     progress: '올리는 중 {{done}}/{{count}}',
     retryAll: '모두 재시도',
     publish: '사진 {{count}}장 게시',
-    publishEmpty: '사진을 추가해 주세요',
+    choosePhotos: '사진 고르기',
     publishRemainder: '남은 {{count}}장 추가',
     published: '사진 {{count}}장을 게시했어요',
     remainderHint: '나머지는 게시됐어요. 남은 사진을 추가해도 알림은 다시 가지 않아요.',

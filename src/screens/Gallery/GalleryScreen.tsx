@@ -9,7 +9,7 @@ import { useCurrentUser } from '../../context/AccountContext';
 import { useMarkSectionRead } from '../../hooks/useReadState';
 import { formatFamiliarName } from '../../locales/names';
 import type { ScreenProps } from '../../navigation/stack';
-import { buildGridItems, type GridItem } from '../../rules/photoGrid';
+import { buildGridItems, type GridHeading, type GridItem } from '../../rules/photoGrid';
 import { canManagePhotos } from '../../rules/photoPermissions';
 import type { Photo } from '../../services/photos';
 import type { Student } from '../../services/students';
@@ -18,7 +18,7 @@ import { GalleryFilterBar, type GalleryFilter } from './GalleryFilterBar';
 import { PhotoCoverageCard } from './PhotoCoverageCard';
 import { PhotoDayHeading } from './PhotoDayHeading';
 import { PhotoRow } from './PhotoRow';
-import { usePhotos, type PhotoSource } from './queries';
+import { loadDayPhotos, usePhotos, type PhotoSource } from './queries';
 import { SaveSelectionBar } from './SaveSelectionBar';
 import { useSelection } from './useSelection';
 
@@ -64,10 +64,23 @@ function PhotoGrid({ student, filter, onFilterChange }: PhotoGridProps) {
   const showsCoverage = role !== 'parent' && session.phase === 'camp' && isWholeSession;
   const days = query.data?.pages.flatMap((page) => page.days) ?? [];
 
+  async function toggleDay({ date, photos: loadedPhotos }: GridHeading<Photo>) {
+    const isDeselection = selection.includesAll(loadedPhotos);
+    selection.toggleItems(loadedPhotos);
+    if (!isDeselection) selection.addItems(await loadDayPhotos(query, date));
+  }
+
   function renderItem(item: GridItem<Photo>) {
     if (item.kind === 'heading') {
       const day = days.find(({ date }) => date === item.date);
-      return <PhotoDayHeading heading={item} day={day} selection={selection} />;
+      return (
+        <PhotoDayHeading
+          heading={item}
+          day={day}
+          selection={selection}
+          onToggleAll={() => toggleDay(item)}
+        />
+      );
     }
     const openPhoto = (photoId: string) => navigate('GalleryViewer', { source, photoId });
     return <PhotoRow row={item} selection={selection} onOpen={openPhoto} />;

@@ -13,9 +13,10 @@ interface PhotoDayHeadingProps {
   /** The server's summary over all pages. A batch has none, because all of it is loaded. */
   day: PhotoDay | undefined;
   selection: Selection<Photo>;
+  onToggleAll: () => void;
 }
 
-export function PhotoDayHeading({ heading, day, selection }: PhotoDayHeadingProps) {
+export function PhotoDayHeading({ heading, day, selection, onToggleAll }: PhotoDayHeadingProps) {
   const { t } = useTranslation();
   const { date, photos } = heading;
   const title = formatDate(date, 'dateWithWeekday');
@@ -35,14 +36,14 @@ export function PhotoDayHeading({ heading, day, selection }: PhotoDayHeadingProp
           variant="text"
           label={toggleLabel}
           accessibilityLabel={`${toggleLabel}: ${title}`}
-          onPress={() => selection.toggleItems(photos)}
+          onPress={onToggleAll}
         />
       ) : (
-        <Row fill gap="xxs" style={styles.detail}>
+        <Row fill style={styles.detail}>
           <Typography variant="small" color="muted" numberOfLines={1} style={styles.shrinking}>
             {caption}
           </Typography>
-          <Typography variant="small" color="muted">
+          <Typography variant="small" color="muted" style={styles.count}>
             {caption ? ` · ${countText}` : countText}
           </Typography>
         </Row>
@@ -53,6 +54,7 @@ export function PhotoDayHeading({ heading, day, selection }: PhotoDayHeadingProp
 
 const styles = StyleSheet.create({
   heading: { minHeight: sizes.touchTarget },
-  detail: { justifyContent: 'flex-end', minWidth: 80 },
+  detail: { justifyContent: 'flex-end', minWidth: 80, gap: 0 },
+  count: { flexShrink: 0 },
   shrinking: { flexShrink: 1 },
 });

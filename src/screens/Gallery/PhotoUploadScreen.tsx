@@ -75,6 +75,7 @@ function UploadForm({ session }: { session: Session }) {
   const [taggedPhotoIds, setTaggedPhotoIds] = useState<string[]>([]);
   const [isPicking, setIsPicking] = useState(false);
   const isLocked = publisher.isPublishing || publisher.isUnconfirmed;
+  const isEmpty = attachments.length === 0 && !publisher.isUnconfirmed;
   // A photo that joins a published batch sends no alert, so only its failed photos may join it.
   const canAdd = !isPicking && !publisher.hasRemainder && attachments.length < MAX_BATCH_SIZE;
 
@@ -117,12 +118,12 @@ function UploadForm({ session }: { session: Session }) {
     selection.end();
   }
 
-  function getPublishLabel() {
+  function getMainActionLabel() {
     const count = attachments.length;
     if (isPicking) return t('gallery.upload.preparing');
     if (publisher.isUnconfirmed) return t('gallery.upload.resend');
     if (publisher.hasRemainder) return t('gallery.upload.publishRemainder', { count });
-    return count > 0 ? t('gallery.upload.publish', { count }) : t('gallery.upload.publishEmpty');
+    return isEmpty ? t('gallery.upload.choosePhotos') : t('gallery.upload.publish', { count });
   }
 
   const footer = selection.isActive ? (
@@ -137,10 +138,9 @@ function UploadForm({ session }: { session: Session }) {
       {tagsState.error?.message && <MessageBanner message={tagsState.error.message} />}
       <UploadStatus images={images} publisher={publisher} />
       <ActionButton
-        label={getPublishLabel()}
+        label={getMainActionLabel()}
         isBusy={publisher.isPublishing || isPicking}
-        disabled={attachments.length === 0 && !publisher.isUnconfirmed}
-        onPress={form.handleSubmit((values) => publishing.mutate(values))}
+        onPress={isEmpty ? chooseSource : form.handleSubmit((values) => publishing.mutate(values))}
       />
     </>
   );

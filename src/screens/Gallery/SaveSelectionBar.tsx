@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSavePhotos } from '../../components/media/useSavePhotos';
-import { ActionButton, Column, MeterBar } from '../../components/ui';
+import { ActionButton, Column, MeterBar, Typography } from '../../components/ui';
 import type { Photo } from '../../services/photos';
 import { palette, sizes, spacing } from '../../theme/tokens';
 import type { Selection } from './useSelection';
@@ -24,16 +24,21 @@ export function SaveSelectionBar({ selection }: { selection: Selection<Photo> })
     else selection.keepItems(photos.filter(({ imageKey }) => unsavedKeys.includes(imageKey)));
   }
 
-  const idleLabel =
+  const label =
     photos.length > 0 ? t('gallery.saveCount', { count: photos.length }) : t('gallery.selectHint');
   return (
     <Column gap="md" style={[styles.bar, { paddingBottom }]}>
       {progress && (
-        <MeterBar fraction={progress.done / progress.count} label={t('media.saveToDevice')} />
+        <Column gap="xs">
+          <Typography variant="smallLabel" color="navy">
+            {progressText}
+          </Typography>
+          <MeterBar fraction={progress.done / progress.count} label={t('media.saveToDevice')} />
+        </Column>
       )}
       <ActionButton
         icon="download-outline"
-        label={progressText ?? idleLabel}
+        label={label}
         isBusy={progress !== undefined}
         disabled={photos.length === 0}
         onPress={saveSelection}

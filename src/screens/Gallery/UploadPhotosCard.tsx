@@ -48,7 +48,7 @@ export function UploadPhotosCard(props: UploadPhotosCardProps) {
         <TagButton
           number={number}
           students={students.filter(({ id }) => tags[photo.id]?.includes(id))}
-          disabled={!isEditable}
+          disabled={isLocked}
           onPress={() => onTag(photo)}
         />
         {selection.isActive && (

@@ -4,6 +4,7 @@ import {
   fetchPhotoBatch,
   listPhotos,
   listStudentsWithoutPhotos,
+  type Photo,
   type PhotoPage,
 } from '../../services/photos';
 import { listStudents } from '../../services/students';
@@ -31,6 +32,19 @@ export function usePhotos(source: PhotoSource) {
   });
 }
 
+/** Returns the photos of `date`, after loading the pages onto which that date continues. */
+export async function loadDayPhotos(
+  query: ReturnType<typeof usePhotos>['query'],
+  date: string
+): Promise<Photo[]> {
+  const photos = query.data?.pages.flatMap((page) => page.items) ?? [];
+  if (query.hasNextPage && photos.at(-1)?.takenAt === date) {
+    const nextQuery = await query.fetchNextPage();
+    if (!nextQuery.isError) return loadDayPhotos(nextQuery, date);
+  }
+  return photos.filter(({ takenAt }) => takenAt === date);
+}
+
 export function useStudentsWithoutPhotos(sessionId: string) {
   return usePagedQuery({
     queryKey: ['students-without-photos', sessionId],
@@ -40,7 +54,7 @@ export function useStudentsWithoutPhotos(sessionId: string) {
   });
 }
 
-/** Uses the cached list of all children, unless the user has more than one page of it holds. */
+/** Uses the cached list of all children, unless the user has more children than one page holds. */
 export function useSessionStudents(sessionId: string) {
   const allStudents = useStudents();
   const needsOwnQuery = allStudents.query.hasNextPage;

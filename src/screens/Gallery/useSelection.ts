@@ -21,6 +21,11 @@ export function useSelection<Item extends { id: string }>(items: Item[]) {
       setSelectedIds(nextIds);
     },
 
+    /** Selects `group` too. It has no effect once the mode has ended. */
+    addItems(group: Item[]) {
+      setSelectedIds((current) => current && new Set([...current, ...group.map(({ id }) => id)]));
+    },
+
     /** Deselects all but `group`. It has no effect once the mode has ended. */
     keepItems(group: Item[]) {
       setSelectedIds((current) => current && new Set(group.map(({ id }) => id)));
