@@ -69,20 +69,31 @@ func (v Viewer) CanReadMedia(db *gorm.DB, media model.Media) (bool, error) {
 
 // FindReaders returns the active users who may read target at now.
 func FindReaders(db *gorm.DB, target model.Target, now model.Instant) ([]model.User, error) {
+	var readers []model.User
+	err := queryReaders(db, "reader.*", target, now).Scan(&readers).Error
+	return readers, err
+}
+
+// FindReaderIDs returns the ids of the users that FindReaders returns.
+func FindReaderIDs(db *gorm.DB, target model.Target, now model.Instant) ([]string, error) {
+	var readerIDs []string
+	err := queryReaders(db, "reader.id", target, now).Scan(&readerIDs).Error
+	return readerIDs, err
+}
+
+func queryReaders(db *gorm.DB, columns string, target model.Target, now model.Instant) *gorm.DB {
 	rule := readRules[target.Type]
 	var roleCases strings.Builder
 	for _, role := range model.Roles {
 		condition := strings.ReplaceAll(rule.getCondition(role), "@viewer", "reader.id")
 		roleCases.WriteString(" WHEN '" + string(role) + "' THEN " + condition)
 	}
-	var readers []model.User
-	err := db.Raw(`
-		SELECT reader.* FROM users reader
+	return db.Raw(`
+		SELECT `+columns+` FROM users reader
 		WHERE reader.id IN (`+rule.candidates+` UNION SELECT id FROM users WHERE role = 'admin')
 			AND reader.deactivated_at IS NULL
 			AND EXISTS (SELECT 1 FROM `+rule.table+` WHERE `+rule.table+`.id = @target
 				AND CASE reader.role`+roleCases.String()+` END)`,
 		sql.Named("target", target.ID), sql.Named("now", now),
-	).Scan(&readers).Error
-	return readers, err
+	)
 }

@@ -58,7 +58,8 @@ var readRules = map[model.TargetType]readRule{
 	model.TargetNotice: {
 		table:      "notices",
 		conditions: forAllRoles("notices.session_id IS NULL OR notices.session_id IN " + linkedSessions),
-		candidates: "SELECT id FROM users",
+		candidates: selectSessionMembers("notices", "session_id") + ` UNION
+			SELECT everyone.id FROM notices CROSS JOIN users everyone WHERE notices.id = @target AND notices.session_id IS NULL`,
 	},
 }
 
@@ -80,9 +81,13 @@ func newSessionRule(table, column string) readRule {
 	return readRule{
 		table:      table,
 		conditions: forAllRoles(table + "." + column + " IN " + linkedSessions),
-		candidates: "SELECT user_id FROM active_links JOIN students ON students.id = student_id WHERE session_id = " +
-			selectTargetColumn(table, column),
+		candidates: selectSessionMembers(table, column),
 	}
+}
+
+func selectSessionMembers(table, column string) string {
+	return "SELECT user_id FROM active_links JOIN students ON students.id = student_id WHERE session_id = " +
+		selectTargetColumn(table, column)
 }
 
 func selectTargetColumn(table, column string) string {

@@ -24,9 +24,11 @@ import (
 const FileName = "anbu.db"
 
 const (
+	// Each connection keeps its recent statements prepared. A negative _cache_size is in KiB; the
+	// writer's holds the pages that a notice to every user changes.
 	writerOptions = "_journal_mode=WAL&_synchronous=FULL&_foreign_keys=on&_busy_timeout=10000" +
-		"&_txlock=immediate&_secure_delete=on"
-	readerOptions = "_query_only=on&_busy_timeout=10000"
+		"&_txlock=immediate&_secure_delete=on&_stmt_cache_size=256&_cache_size=-65536"
+	readerOptions = "_query_only=on&_busy_timeout=10000&_stmt_cache_size=256&_cache_size=-8192"
 )
 
 //go:embed migrations/*.sql
@@ -47,14 +49,14 @@ func Open(ctx context.Context, dataDirectory string) (*Database, error) {
 	if err := createPrivateFile(path); err != nil {
 		return nil, err
 	}
-	writer, err := openPool(path, writerOptions, 1, false)
+	writer, err := openPool(path, writerOptions, 1)
 	if err != nil {
 		return nil, err
 	}
 	if err := applyMigrations(ctx, writer); err != nil {
 		return nil, errors.Join(fmt.Errorf("migrate %s: %w", path, err), closePool(writer))
 	}
-	reader, err := openPool(path, readerOptions, 2*runtime.NumCPU(), true)
+	reader, err := openPool(path, readerOptions, 2*runtime.NumCPU())
 	if err != nil {
 		return nil, errors.Join(err, closePool(writer))
 	}
@@ -92,16 +94,14 @@ func (d *Database) Close() error {
 	return errors.Join(closePool(d.Reader), closePool(d.Writer))
 }
 
-func openPool(path, options string, connectionCount int, cacheStatements bool) (*gorm.DB, error) {
+func openPool(path, options string, connectionCount int) (*gorm.DB, error) {
 	source := url.URL{Scheme: "file", Path: path, RawQuery: options}
 	db, err := gorm.Open(sqlite.Open(source.String()), &gorm.Config{
 		// GORM's logger prints bound values, which include message bodies.
 		Logger:                 logger.Discard,
-		PrepareStmt:            cacheStatements,
-		PrepareStmtMaxSize:     512,
 		SkipDefaultTransaction: true,
 		TranslateError:         true,
-		CreateBatchSize:        500,
+		CreateBatchSize:        100,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("open %s: %w", path, err)

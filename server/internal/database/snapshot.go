@@ -40,7 +40,7 @@ func withConnection(ctx context.Context, path, options string, run func(*gorm.DB
 	if err != nil {
 		return err
 	}
-	db, err := openPool(absolutePath, options, 1, false)
+	db, err := openPool(absolutePath, options, 1)
 	if err != nil {
 		return err
 	}

@@ -42,7 +42,7 @@ func (p *Portal) ListAuditEntries(ctx context.Context, user model.User, filter A
 		query = query.Where("entry.action = ?", filter.Action)
 	}
 	if filter.RecordID != "" {
-		query = query.Where("? IN (entry.target_id, entry.related_id)", filter.RecordID)
+		query = query.Where("(entry.target_id = ? OR entry.related_id = ?)", filter.RecordID, filter.RecordID)
 	}
 	return findPage(query, filter.PageRequest, auditNewestFirst)
 }

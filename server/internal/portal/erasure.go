@@ -71,11 +71,7 @@ func findErasable[T any](s scope, target model.Target) (T, error) {
 }
 
 func (tx *transaction) revalidateSessionReaders(sessionID string) error {
-	readers, err := access.FindReaders(tx.db, model.TargetSession.WithID(sessionID), tx.viewer.Now)
-	readerIDs := make([]string, len(readers))
-	for index, reader := range readers {
-		readerIDs[index] = reader.ID
-	}
+	readerIDs, err := access.FindReaderIDs(tx.db, model.TargetSession.WithID(sessionID), tx.viewer.Now)
 	tx.revalidateUsers(readerIDs...)
 	return err
 }

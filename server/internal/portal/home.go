@@ -37,7 +37,9 @@ func (p *Portal) GetHome(ctx context.Context, user model.User, studentID string)
 		return Home{}, err
 	}
 	home.LatestUpdate, err = findFirst[UpdateView](s.queryUpdateViews().
-		Where("updates.id = (SELECT id FROM updates WHERE student_id = ? ORDER BY created_at DESC, id DESC LIMIT 1)", student.ID))
+		// Naming the kinds lets SQLite read only the end of each one's index range.
+		Where("updates.id = (SELECT id FROM updates WHERE student_id = ? AND kind IN (?, ?) ORDER BY created_at DESC, id DESC LIMIT 1)",
+			student.ID, model.UpdateAcademic, model.UpdateLife))
 	if err != nil {
 		return Home{}, err
 	}

@@ -2,6 +2,7 @@ package portal
 
 import (
 	"context"
+	"time"
 
 	"gorm.io/gorm"
 
@@ -14,6 +15,8 @@ const (
 	lessonEndAt     = "lessons.start_at + lessons.duration_min * 60000"
 	lessonIsPending = "lessons.status IN ('scheduled', 'live')"
 )
+
+var maxLessonDuration = time.Duration(getLimit[LessonTime]("DurationMin", "maximum")) * time.Minute
 
 // LessonView is a Lesson with what its card shows.
 type LessonView struct {
@@ -61,6 +64,12 @@ func (p *Portal) ListLessons(ctx context.Context, user model.User, filter Lesson
 		query = query.Where(lessonEndAt+" <= ?", s.viewer.Now)
 	} else {
 		query = query.Where(lessonEndAt+" > ?", s.viewer.Now)
+	}
+	// No index has endAt. The first page starts from this bound on startAt, and later ones from the cursor.
+	if filter.Cursor == "" && isPast {
+		query = query.Where("lessons.start_at < ?", s.viewer.Now)
+	} else if filter.Cursor == "" {
+		query = query.Where("lessons.start_at > ?", s.viewer.Now.Add(-maxLessonDuration))
 	}
 	page, err := findPage(query, filter.PageRequest, ordering[LessonView]{
 		columns:    []string{"lessons.start_at", "lessons.id"},

@@ -1,6 +1,7 @@
 package portal
 
 import (
+	"cmp"
 	"encoding/base64"
 	"encoding/json"
 	"fmt"
@@ -37,6 +38,23 @@ type ordering[T any] struct {
 
 // findPage returns the rows of query that follow the request's cursor.
 func findPage[T any](query *gorm.DB, request PageRequest, order ordering[T]) (Page[T], error) {
+	query, err := limitToPage(query, request, order)
+	if err != nil {
+		return Page[T]{}, err
+	}
+	pageSize := request.getPageSize()
+	page := Page[T]{Items: make([]T, 0, pageSize+1)}
+	if err := query.Find(&page.Items).Error; err != nil || len(page.Items) <= pageSize {
+		return page, err
+	}
+	page.Items = page.Items[:pageSize]
+	page.NextCursor, err = formatCursor(order.getSortKey(page.Items[pageSize-1]))
+	return page, err
+}
+
+// limitToPage sorts query and keeps the page after the request's cursor, with one more row if
+// another page follows.
+func limitToPage[T any](query *gorm.DB, request PageRequest, order ordering[T]) (*gorm.DB, error) {
 	direction, comparison := " ASC", ">"
 	if order.descending {
 		direction, comparison = " DESC", "<"
@@ -44,23 +62,14 @@ func findPage[T any](query *gorm.DB, request PageRequest, order ordering[T]) (Pa
 	if request.Cursor != "" {
 		sortKey, err := parseCursor(request.Cursor, len(order.columns))
 		if err != nil {
-			return Page[T]{}, err
+			return nil, err
 		}
 		query = query.Where("("+strings.Join(order.columns, ", ")+") "+comparison+" ?", sortKey)
 	}
-	pageSize := request.Limit
-	if pageSize == 0 {
-		pageSize = defaultPageSize
-	}
-	page := Page[T]{Items: make([]T, 0, pageSize+1)}
-	err := query.Order(strings.Join(order.columns, direction+", ") + direction).Limit(pageSize + 1).Find(&page.Items).Error
-	if err != nil || len(page.Items) <= pageSize {
-		return page, err
-	}
-	page.Items = page.Items[:pageSize]
-	page.NextCursor, err = formatCursor(order.getSortKey(page.Items[pageSize-1]))
-	return page, err
+	return query.Order(strings.Join(order.columns, direction+", ") + direction).Limit(request.getPageSize() + 1), nil
 }
+
+func (r PageRequest) getPageSize() int { return cmp.Or(r.Limit, defaultPageSize) }
 
 // formatCursor writes every value as text. SQLite converts it back by the column's affinity.
 func formatCursor(sortKey []any) (string, error) {

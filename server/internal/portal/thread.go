@@ -1,6 +1,7 @@
 package portal
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"maps"
@@ -68,23 +69,39 @@ var threadsUnansweredFirst = ordering[ThreadView]{
 	},
 }
 
+// threadsLongestWaitingFirst equals threadsUnansweredFirst over the threads that need an answer, as
+// threadsByLatestActivity does over the others. Unlike it, each of the two has an index.
+var threadsLongestWaitingFirst = ordering[ThreadView]{
+	columns:    []string{fmt.Sprintf("CAST(%d - threads.opened_at AS INTEGER)", int64(math.MaxInt64)), "threads.id"},
+	descending: true,
+}
+
 // ListThreads returns a parent's threads by latest activity, or the inbox of a staff member.
 func (p *Portal) ListThreads(ctx context.Context, user model.User, filter ThreadFilter) (Page[ThreadView], error) {
 	s := p.openReader(ctx, user)
-	query, err := s.queryThreadViews()
+	sessions, err := s.findOngoingSessionsByID()
 	if err != nil {
 		return Page[ThreadView]{}, err
 	}
-	if query, err = s.filterByStudent(query, "threads.student_id", filter.StudentID); err != nil {
+	threads, err := s.filterByStudent(s.queryThreads(sessions), "threads.student_id", filter.StudentID)
+	if err != nil {
 		return Page[ThreadView]{}, err
 	}
 	if filter.Status != "" {
-		query = query.Where("threads.status = ?", filter.Status)
+		threads = threads.Where("threads.status = ?", filter.Status)
 	}
 	if user.Role == model.RoleParent {
-		return findPage(query, filter.PageRequest, threadsByLatestActivity)
+		return findPage(s.selectThreadViews(threads), filter.PageRequest, threadsByLatestActivity)
 	}
-	return findPage(query, filter.PageRequest, threadsUnansweredFirst)
+	// The inbox page is among the next page of each of its two parts, so only those rows are sorted.
+	threadIDs := threads.Select("threads.id").Session(&gorm.Session{})
+	waiting, waitingErr := limitToPage(threadIDs.Where(threadNeedsAnswer), filter.PageRequest, threadsLongestWaitingFirst)
+	others, othersErr := limitToPage(threadIDs.Where("NOT "+threadNeedsAnswer), filter.PageRequest, threadsByLatestActivity)
+	if err := cmp.Or(waitingErr, othersErr); err != nil {
+		return Page[ThreadView]{}, err
+	}
+	candidates := s.queryThreads(sessions).Where("threads.id IN (SELECT id FROM (?) UNION ALL SELECT id FROM (?))", waiting, others)
+	return findPage(s.selectThreadViews(candidates), filter.PageRequest, threadsUnansweredFirst)
 }
 
 // GetThread returns one thread. Its replies are comments.
@@ -98,15 +115,18 @@ func (p *Portal) GetThread(ctx context.Context, user model.User, id string) (Thr
 
 func (s scope) queryThreadViews() (*gorm.DB, error) {
 	sessions, err := s.findOngoingSessionsByID()
-	return s.queryThreads(sessions).
-		Select(threadViewColumns, s.viewer.ID).
-		Joins("JOIN users author ON author.id = threads.created_by"), err
+	return s.selectThreadViews(s.queryThreads(sessions)), err
+}
+
+func (s scope) selectThreadViews(threads *gorm.DB) *gorm.DB {
+	return threads.Select(threadViewColumns, s.viewer.ID).Joins("JOIN users author ON author.id = threads.created_by")
 }
 
 // queryThreads joins each readable thread to its student and, unless it has ended, to its session.
 func (s scope) queryThreads(sessions ongoingSessionsByID) *gorm.DB {
+	// CROSS JOIN makes SQLite start from an index of threads, and not from all students of the sessions.
 	return s.queryReadable(model.TargetThread).
-		Joins("JOIN students student ON student.id = threads.student_id").
+		Joins("CROSS JOIN students student ON student.id = threads.student_id").
 		Joins("LEFT JOIN sessions ongoing_session ON ongoing_session.id = student.session_id AND ongoing_session.id IN ?", sessions.listIDs())
 }
 

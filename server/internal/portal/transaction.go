@@ -76,11 +76,7 @@ func (tx *transaction) sendAlerts(event alert.Event) error {
 
 // publish emits event to everyone who may read target now.
 func (tx *transaction) publish(target model.Target, event string, payload any) error {
-	readers, err := access.FindReaders(tx.db, target, tx.viewer.Now)
-	readerIDs := make([]string, len(readers))
-	for index, reader := range readers {
-		readerIDs[index] = reader.ID
-	}
+	readerIDs, err := access.FindReaderIDs(tx.db, target, tx.viewer.Now)
 	tx.emit(readerIDs, event, payload)
 	return err
 }

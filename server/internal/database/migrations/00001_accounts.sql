@@ -18,6 +18,7 @@ CREATE TABLE users (
   erased_at       INTEGER
 ) STRICT;
 CREATE INDEX users_by_role ON users (role, display_name, id);
+CREATE INDEX users_by_name ON users (display_name, id);
 
 CREATE TABLE one_time_codes (
   id            TEXT PRIMARY KEY,
@@ -68,3 +69,5 @@ CREATE TABLE audit_entries (
   created_at  INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX audit_entries_by_time ON audit_entries (created_at, id);
+CREATE INDEX audit_entries_by_target ON audit_entries (target_id);
+CREATE INDEX audit_entries_by_related ON audit_entries (related_id) WHERE related_id IS NOT NULL;

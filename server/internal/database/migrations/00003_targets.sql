@@ -61,6 +61,8 @@ CREATE INDEX alerts_unread ON alerts (user_id, section, student_id, session_id) 
 CREATE INDEX alerts_by_target ON alerts (target_id, user_id);
 CREATE INDEX alerts_by_comment ON alerts (comment_id) WHERE comment_id IS NOT NULL;
 CREATE INDEX alerts_by_student ON alerts (student_id) WHERE student_id IS NOT NULL;
+CREATE INDEX alerts_by_session ON alerts (session_id) WHERE session_id IS NOT NULL;
+CREATE INDEX alerts_by_actor ON alerts (actor_id) WHERE actor_id IS NOT NULL;
 
 CREATE TABLE queued_pushes (
   alert_id      TEXT PRIMARY KEY REFERENCES alerts ON DELETE CASCADE,
@@ -77,6 +79,7 @@ CREATE TABLE receipts (
   acknowledged_at INTEGER,
   PRIMARY KEY (target_id, user_id)
 ) STRICT, WITHOUT ROWID;
+CREATE INDEX receipts_by_user ON receipts (user_id);
 
 -- SQLite has no procedures. Inserting an id into this view deletes the rows that refer to it; each
 -- target table does so from an AFTER DELETE trigger, which foreign key cascades also fire.

@@ -18,6 +18,10 @@ CREATE TABLE threads (
 ) STRICT;
 CREATE INDEX threads_by_student ON threads (student_id, last_activity_at, id);
 CREATE INDEX threads_by_status ON threads (status, opened_at, id);
+CREATE INDEX threads_by_activity ON threads (last_activity_at, id);
+CREATE INDEX threads_by_status_activity ON threads (status, last_activity_at, id);
+-- The expression is the sort key of a thread that needs an answer, as the inbox query spells it.
+CREATE INDEX threads_by_wait ON threads (status, CAST(9223372036854775807 - opened_at AS INTEGER), id);
 
 -- +goose StatementBegin
 CREATE TRIGGER threads_deleted AFTER DELETE ON threads BEGIN INSERT INTO deleted_targets VALUES (old.id); END;

@@ -20,6 +20,7 @@ CREATE TABLE receipt_reminders (
   reminded_at INTEGER NOT NULL,
   PRIMARY KEY (target_id, user_id)
 ) STRICT, WITHOUT ROWID;
+CREATE INDEX receipt_reminders_by_user ON receipt_reminders (user_id);
 
 -- +goose StatementBegin
 CREATE TRIGGER delete_target_reminders INSTEAD OF INSERT ON deleted_targets BEGIN

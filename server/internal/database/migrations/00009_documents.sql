@@ -10,6 +10,7 @@ CREATE TABLE documents (
   created_at  INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX documents_by_student ON documents (student_id, created_at, id);
+CREATE INDEX documents_by_time ON documents (created_at, id);
 
 -- +goose StatementBegin
 CREATE TRIGGER documents_deleted AFTER DELETE ON documents BEGIN INSERT INTO deleted_targets VALUES (old.id); END;

@@ -33,6 +33,7 @@ CREATE TABLE submissions (
   UNIQUE (mission_id, student_id)
 ) STRICT;
 CREATE INDEX submissions_by_student ON submissions (student_id, status);
+CREATE INDEX submissions_by_mission ON submissions (mission_id, status, student_id);
 CREATE INDEX submissions_to_review ON submissions (submitted_at, id) WHERE status = 'submitted';
 
 -- Every student has a submission for every mission of the session, so that comments and alerts have
