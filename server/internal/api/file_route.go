@@ -97,7 +97,7 @@ func handleUpload[Result any](
 		if header.Size > int64(limit.maxBytes) {
 			return media.NewTooLargeError(header.Size, int64(limit.maxBytes))
 		}
-		file, err := header.Open()
+		file, err := openUploadedFile(c, header)
 		if err != nil {
 			return err
 		}
