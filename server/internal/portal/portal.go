@@ -102,7 +102,8 @@ func convertEmptyToNil(text string) *string {
 
 // findFirst returns the first row of query, or nil if it has none.
 func findFirst[T any](query *gorm.DB) (*T, error) {
-	var records []T
+	// GORM would allocate 20 elements for a slice without capacity.
+	records := make([]T, 0, 1)
 	if err := query.Limit(1).Find(&records).Error; err != nil || len(records) == 0 {
 		return nil, err
 	}

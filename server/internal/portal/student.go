@@ -91,7 +91,7 @@ func (s scope) loadSessions(students []StudentView) error {
 	for _, student := range students {
 		sessionsByID[student.SessionID] = SessionView{}
 	}
-	var sessions []model.Session
+	sessions := make([]model.Session, 0, len(sessionsByID))
 	if err := s.db.Find(&sessions, "id IN ?", slices.Collect(maps.Keys(sessionsByID))).Error; err != nil {
 		return err
 	}
