@@ -5,6 +5,7 @@ import (
 	"context"
 	"image"
 	"image/color"
+	"runtime"
 	"slices"
 
 	"github.com/disintegration/imaging"
@@ -59,6 +60,11 @@ func (s *Store) convertImage(ctx context.Context, upload Upload) (convertedImage
 		return convertedImage{}, err
 	}
 	defer s.pixelBudget.Release(weight)
+	if pixelCount > maxImageEdge*maxImageEdge {
+		// An image of this size leaves tens of megabytes of garbage. Without a collection, a burst of them
+		// doubles the heap that pixelBudget allows. The app resizes its images, so they never come here.
+		runtime.GC()
+	}
 
 	decoded, err := imaging.Decode(upload.NewReader(), imaging.AutoOrientation(true))
 	if err != nil {
