@@ -16,6 +16,7 @@ const NATIVE_ONLY_MODULES = [
   'expo-notifications',
   'expo-secure-store',
   'expo-sharing',
+  'react-native-incall-manager',
   'react-native-maps',
   'react-native-webrtc',
 ];

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns';
 
 import type { Schemas } from '../src/services/client';
+import { DEMO_TIME } from './support/demoServer';
 import { attachPhotos } from './support/flows';
 import { expect, test } from './support/test';
 
@@ -8,7 +9,7 @@ const MAX_TAP_COUNT = 8;
 
 // Moves to the next day, when nobody has an update, and posts about all but 15 of the children.
 test.beforeEach(async ({ server }) => {
-  await server.setClock(addDays(new Date(), 1));
+  await server.setClock(addDays(DEMO_TIME, 1));
   const teacherApi = await server.signInAs('korean-teacher');
   const { children } = await teacherApi.sendRequest<Schemas['Today']>('get', '/today');
   for (const { id } of children.slice(15)) await teacherApi.postUpdate(id, 'Up early today.');

@@ -1,3 +1,4 @@
+import { DEMO_TIME } from '../support/demoServer';
 import {
   createRoster,
   openCampSession,
@@ -36,7 +37,7 @@ describeInBothLanguages(() => {
   });
 
   test('office setup', async ({ server, openAppAs }) => {
-    await server.setClock(new Date(Date.now() + 200 * DAY_MS));
+    await server.setClock(new Date(DEMO_TIME.getTime() + 200 * DAY_MS));
     const phone = await openAppAs('admin');
     const { t } = phone;
     await expect(phone.findText(t('office.setup.title'))).toBeVisible();

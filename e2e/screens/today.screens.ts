@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns';
 
+import { DEMO_TIME } from '../support/demoServer';
 import { waitForCachedQuery } from '../support/flows';
 import { captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { expect, test } from '../support/test';
@@ -33,7 +34,7 @@ describeInBothLanguages(() => {
   });
 
   test('today states', async ({ server, openAppAs }) => {
-    await server.setClock(addDays(new Date(), 20));
+    await server.setClock(addDays(DEMO_TIME, 20));
     const phone = await openAppAs('foreign-teacher');
     await expect(phone.findText(phone.t('today.noCampTitle'))).toBeVisible();
     await captureScreen(phone, 'today-no-camp');

@@ -2,13 +2,16 @@ import type { Schemas } from '../../src/services/client';
 import { createApiClient } from './api';
 import { startServerProcess } from './serverProcess';
 
+/** The server's clock starts here in every test: a Friday afternoon, on the twelfth day of camp. */
+export const DEMO_TIME = new Date('2027-01-15T16:00:00+08:00');
+
 export type DemoServer = Awaited<ReturnType<typeof startDemoServer>>;
 
 /** Starts the development server with fresh demo data. A demo user's id is the local part of the email. */
 export async function startDemoServer() {
   const { url, stop } = await startServerProcess(
     ['build/dev'],
-    { ANBU_ADDR: '127.0.0.1:0' },
+    { ANBU_ADDR: '127.0.0.1:0', ANBU_DEMO_TIME: DEMO_TIME.toISOString() },
     /API ready at http:\/\/(\S+)\n/
   );
   const { sendRequest } = createApiClient(url);

@@ -1,17 +1,17 @@
 import type { Schemas } from '../../src/services/client';
 import type { ApiClient } from './api';
-import type { DemoServer } from './demoServer';
+import { DEMO_TIME, type DemoServer } from './demoServer';
 import type { Phone } from './phone';
 import { expect } from './test';
 
 const MINUTE_MS = 60_000;
 
 /**
- * Sets the clock to 10:00 in Seoul, two days from now. The demo teacher is free then, whenever the
- * test runs. Returns a function that gives the instant some minutes later.
+ * Sets the clock to 10:00 in Seoul, two days after DEMO_TIME, when the demo teacher is
+ * free. Returns a function that gives the instant some minutes later.
  */
 export async function setMorningClock(server: DemoServer) {
-  const now = new Date(Date.now() + 2 * 24 * 60 * MINUTE_MS);
+  const now = new Date(DEMO_TIME.getTime() + 2 * 24 * 60 * MINUTE_MS);
   now.setUTCHours(1, 0, 0, 0);
   await server.setClock(now);
   return (minuteCount: number) => new Date(now.getTime() + minuteCount * MINUTE_MS);

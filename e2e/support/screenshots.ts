@@ -10,7 +10,7 @@ const SETTLE_TIME_MS = 700;
 
 /**
  * A browser has no text size setting, so this enlarges each text that is not an icon. A phone caps
- * the tab and tile labels lower. The handle is a function that undoes it.
+ * the tab labels lower. The handle is a function that undoes it.
  */
 function scaleText(page: Page) {
   return page.evaluateHandle((scale) => {

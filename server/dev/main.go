@@ -13,6 +13,7 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 
@@ -50,7 +51,12 @@ func runServer(ctx context.Context) error {
 		return err
 	}
 
-	controls := &controls{clock: &fake.Clock{}, pushes: &fake.PushGateway{}, mailbox: mailbox}
+	clock, err := createClock(os.Getenv("ANBU_DEMO_TIME"))
+	if err != nil {
+		return err
+	}
+
+	controls := &controls{clock: clock, pushes: &fake.PushGateway{}, mailbox: mailbox}
 	controls.server, err = server.New(ctx, server.Options{
 		Config:      settings,
 		Clock:       controls.clock,
@@ -70,6 +76,20 @@ func runServer(ctx context.Context) error {
 	}
 	fmt.Printf("API ready at http://%s\n", listener.Addr())
 	return controls.server.Serve(ctx, listener)
+}
+
+// createClock returns a clock that starts at startTime, or at the real time if that is empty.
+func createClock(startTime string) (*fake.Clock, error) {
+	clock := &fake.Clock{}
+	if startTime == "" {
+		return clock, nil
+	}
+	parsed, err := time.Parse(time.RFC3339, startTime)
+	if err != nil {
+		return nil, fmt.Errorf("ANBU_DEMO_TIME must be an RFC 3339 instant: %w", err)
+	}
+	clock.Set(parsed)
+	return clock, nil
 }
 
 func loadSettings(dataDirectory, smtpURL string) (config.Config, error) {

@@ -1,32 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCurrentUser } from '../context/AccountContext';
 import { openSection, type HomeSection } from '../navigation/destinations';
-import { canOpenSection } from '../rules/roles';
+import { canOpenSection, CONTENT_SECTIONS } from '../rules/roles';
 import { sectionStyles } from '../theme/sections';
 import { spacing } from '../theme/tokens';
 import { CountBubble, IconTile, Surface, Tappable, Typography } from './ui';
 
-const SECTIONS: HomeSection[] = [
-  'academic',
-  'life',
-  'questions',
-  'allowance',
-  'home_school',
-  'gallery',
-  'lessons',
-  'notices',
-  'documents',
-  'map',
-];
+const SECTIONS: HomeSection[] = [...CONTENT_SECTIONS, 'map'];
+
+const MIN_FIVE_COLUMN_WIDTH = 360;
 
 /** One tile for each section that the user's role may open. */
 export function SectionTiles({ unreadCounts = {} }: { unreadCounts?: Record<string, number> }) {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
   const sections = SECTIONS.filter((section) => canOpenSection(role, section));
-  const columnCount = Math.ceil(sections.length / 2);
+  const { width, fontScale } = useWindowDimensions();
+  const maxColumnCount = width < MIN_FIVE_COLUMN_WIDTH || fontScale > 1.1 ? 4 : 5;
+  const columnCount = Math.min(Math.ceil(sections.length / 2), maxColumnCount);
   return (
     <Surface style={styles.grid}>
       {sections.map((section) => {
@@ -42,7 +35,7 @@ export function SectionTiles({ unreadCounts = {} }: { unreadCounts?: Record<stri
               <IconTile {...sectionStyles[section]} size={46} />
               <CountBubble count={count} />
             </View>
-            <Typography variant="caption" align="center" maxFontSizeMultiplier={1.15}>
+            <Typography variant="caption" align="center" maxFontSizeMultiplier={1.3}>
               {name}
             </Typography>
           </Tappable>

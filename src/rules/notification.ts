@@ -3,7 +3,7 @@ import { format } from 'date-fns';
 
 import type { Role, User } from '../services/account';
 import type { Alert, Section } from '../services/alerts';
-import { canOpenSection, isTeacher } from './roles';
+import { canOpenSection, CONTENT_SECTIONS, isTeacher } from './roles';
 
 type Preferences = Pick<User, 'pushEnabled' | 'quietHours'>;
 
@@ -29,22 +29,8 @@ export function shouldNotify(
   );
 }
 
-const SECTIONS: Section[] = [
-  'academic',
-  'life',
-  'questions',
-  'allowance',
-  'home_school',
-  'gallery',
-  'lessons',
-  'notices',
-  'documents',
-  'health',
-];
-
 /** The sections that have a notification toggle for a role. Health notes alert teachers only. */
-export function listNotifiedSections(role: Role) {
-  return SECTIONS.filter((section) =>
-    section === 'health' ? isTeacher(role) : canOpenSection(role, section)
-  );
+export function listNotifiedSections(role: Role): Section[] {
+  const sections: Section[] = CONTENT_SECTIONS.filter((section) => canOpenSection(role, section));
+  return isTeacher(role) ? [...sections, 'health'] : sections;
 }

@@ -2,6 +2,19 @@ import type { Role } from '../services/account';
 import type { Section } from '../services/alerts';
 import type { UpdateKind } from '../services/updates';
 
+/** The sections that have their own screen, in the order in which they are listed. */
+export const CONTENT_SECTIONS = [
+  'academic',
+  'life',
+  'questions',
+  'allowance',
+  'home_school',
+  'gallery',
+  'lessons',
+  'notices',
+  'documents',
+] as const;
+
 // These decide which controls to show. The server decides what is allowed.
 
 export function isTeacher(role: Role) {

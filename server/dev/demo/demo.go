@@ -20,7 +20,7 @@ type seeder struct {
 	ctx    context.Context
 	portal *portal.Portal
 	clock  *fake.Clock
-	// startedAt is the real time, and today its date at the camp.
+	// startedAt is the clock's time when seeding began, and today its date at the camp.
 	startedAt time.Time
 	today     model.Date
 	location  *time.Location
@@ -29,7 +29,7 @@ type seeder struct {
 
 // Seed writes the demo data, dated relative to today. It panics if an operation is refused.
 func Seed(ctx context.Context, instance *server.Server, clock *fake.Clock) {
-	s := &seeder{ctx: ctx, portal: instance.Portal, clock: clock, startedAt: time.Now(), imageKeys: map[string]string{}}
+	s := &seeder{ctx: ctx, portal: instance.Portal, clock: clock, startedAt: clock.Now(), imageKeys: map[string]string{}}
 	s.location = must(model.LoadLocation(model.DefaultTimeZone))
 	s.today = model.NewDate(s.startedAt.In(s.location))
 
@@ -53,7 +53,7 @@ func Seed(ctx context.Context, instance *server.Server, clock *fake.Clock) {
 	s.seedNewFamily()
 }
 
-// setTimeAgo sets the clock to duration before the real time.
+// setTimeAgo sets the clock to duration before startedAt.
 func (s *seeder) setTimeAgo(duration time.Duration) { s.clock.Set(s.startedAt.Add(-duration)) }
 
 // setCampTime sets the clock to a time of day at the camp. date must be before today.

@@ -150,7 +150,9 @@ export function CommentThread({ target, header, placeholder, mode = 'open' }: Co
           contentContainerStyle: styles.content,
           ListHeaderComponent: listHeader,
           ListEmptyComponent: query.data ? (
-            <CenteredNote text={t('comments.empty')} />
+            <CenteredNote
+              text={t(target.targetType === 'thread' ? 'comments.noReplies' : 'comments.empty')}
+            />
           ) : (
             <QueryFallback query={query} />
           ),

@@ -5,6 +5,7 @@ export const comments: Translation<typeof korean> = {
   label: 'Comment',
   send: 'Send',
   showEarlier: 'Show earlier comments',
+  noReplies: 'No replies yet',
   empty: 'No comments yet',
   editTitle: 'Edit comment',
   deleteTitle: 'Delete this comment?',
