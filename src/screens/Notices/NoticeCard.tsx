@@ -22,7 +22,7 @@ export const NoticeCard = memo(function NoticeCard({ notice }: { notice: Notice 
   const awaitsAcknowledgement = role === 'parent' && notice.urgent && !notice.acknowledgedAt;
   return (
     <Tappable onPress={() => navigate('NoticeDetail', { noticeId: notice.id })}>
-      <Surface role="article">
+      <Surface>
         <Row gap="md">
           <NoticeIcon notice={notice} />
           <Column fill gap="xxs">
