@@ -168,3 +168,19 @@ test("a link to another family's document is not available", async ({ server, op
   await expect(parent.findText('Not available')).toBeVisible();
   await expect(parent.page.getByText('Choi passport')).toHaveCount(0);
 });
+
+test('a linked document that is removed while it is open becomes not available', async ({
+  server,
+  openAppAs,
+}) => {
+  const adminApi = await server.signInAs('admin');
+  const { id } = await addDocument(adminApi, 'harin', 'Misfiled contract');
+  const parent = await openAppAs('new-parent', { link: `anbu://document/${id}` });
+  await expect(parent.findControl('button', /^Misfiled contract/)).toBeVisible();
+  // The stale list still holds the document when its own query is refused.
+  parent.network.injectFault(/^GET \/documents\?/, 'error');
+
+  await adminApi.sendRequest('delete', `/documents/${id}`);
+
+  await expect(parent.findText('Not available')).toBeVisible();
+});
