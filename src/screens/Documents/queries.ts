@@ -1,8 +1,8 @@
 import { useCurrentUser } from '../../context/AccountContext';
 import { useApiQuery, usePagedQuery } from '../../hooks/useApiQuery';
 import { useStoredDocuments } from '../../hooks/useStoredDocuments';
-import { queryClient, readCachedItems } from '../../offline/queryCache';
-import { isUnavailable, isUnreachable } from '../../services/apiError';
+import { readCachedItems } from '../../offline/queryCache';
+import { isUnreachable } from '../../services/apiError';
 import { fetchDocument, listDocuments, type StudentDocument } from '../../services/documents';
 import { sortByType } from './documentTypes';
 
@@ -26,19 +26,13 @@ export function useDocuments(studentId: string) {
 
 export function useDocument(documentId: string | undefined) {
   const storedDocuments = useStoredDocuments(useCurrentUser().id);
-  const queryKey = ['document', documentId];
-
-  function findCachedDocument() {
-    // This runs again whenever the query has no data, and must not bring back a refused record.
-    if (isUnavailable(queryClient.getQueryState(queryKey)?.error)) return undefined;
-    const documents = [...readCachedItems<StudentDocument>(['documents']), ...storedDocuments];
-    return documents.find(({ id }) => id === documentId);
-  }
-
   return useApiQuery({
-    queryKey,
+    queryKey: ['document', documentId],
     fetchData: () => fetchDocument(documentId ?? ''),
-    findCachedData: findCachedDocument,
+    findCachedData: () =>
+      [...readCachedItems<StudentDocument>(['documents']), ...storedDocuments].find(
+        ({ id }) => id === documentId
+      ),
     refreshOn: ['document'],
     enabled: documentId !== undefined,
   });
