@@ -11,6 +11,7 @@ const NATIVE_ONLY_MODULES = [
   'expo-haptics',
   'expo-image-manipulator',
   'expo-image-picker',
+  'expo-intent-launcher',
   'expo-location',
   'expo-media-library',
   'expo-notifications',

@@ -23,7 +23,7 @@ async function writeFile(path: string, blob: Blob) {
   return blob.size;
 }
 
-/** Sharing a file and saving a photo both become a browser download. */
+/** Viewing, sharing and saving a file all become a browser download. */
 async function offerDownload(path: string) {
   const href = objectUrlsByPath.get(path);
   Object.assign(document.createElement('a'), { href, download: path.split('/').at(-1) }).click();
@@ -71,6 +71,7 @@ export const browserFiles: FileStore = {
     return { data: form };
   },
 
+  view: offerDownload,
   share: offerDownload,
 
   async saveToPhotoLibrary(path) {

@@ -61,7 +61,9 @@ export interface FileStore {
   clearCaches(): Promise<void>;
   /** Returns the axios options that send `file` as the multipart part "file". */
   prepareUpload(file: SourceFile): Promise<Pick<AxiosRequestConfig, 'data' | 'adapter'>>;
-  /** Opens the system sheet for viewing, saving or sending a file. */
+  /** Shows a file in the phone's viewer for its type. */
+  view(path: string, mime: string): Promise<void>;
+  /** Opens the system sheet for saving or sending a file. */
   share(path: string, mime: string): Promise<void>;
   /** Adds an image to the user's photo library. Throws PermissionDeniedError. */
   saveToPhotoLibrary(path: string): Promise<void>;

@@ -7,6 +7,7 @@ import { AccountContext } from '../context/AccountContext';
 import { closeLogin, getActiveToken } from '../context/login';
 import { useApiQuery } from '../hooks/useApiQuery';
 import { useUnreadCount } from '../hooks/useReadState';
+import { useStoredDocuments } from '../hooks/useStoredDocuments';
 import { i18n } from '../locales';
 import { useIsOffline } from '../offline/connection';
 import { getAdapters, type DevicePushToken } from '../platform/adapters';
@@ -67,6 +68,7 @@ export function SignedInProvider({
   useApiQuery({ queryKey: ['account'], fetchData: refreshAccount, refreshOn: ['user'] });
   useSocketConnection();
   useStudentListSync(account);
+  useStoredDocuments(account.user.id);
   usePushRegistration();
   useIconBadge();
   return (

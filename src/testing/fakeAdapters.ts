@@ -19,6 +19,7 @@ export function createFakeAdapters() {
         storedPaths.forEach((path) => path.startsWith(removed) && storedPaths.delete(path)),
       clearCaches: jest.fn(),
       prepareUpload: async () => ({ data: new FormData() }),
+      view: jest.fn(),
       share: jest.fn(),
       saveToPhotoLibrary: jest.fn(),
     },

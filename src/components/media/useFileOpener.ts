@@ -17,7 +17,7 @@ interface FileOpenerOptions {
   forcesDownload?: boolean;
 }
 
-/** Keeps a server file on the phone and opens it in the share sheet. Failures are shown as toasts. */
+/** Keeps a server file on the phone and opens or shares it. Failures are shown as toasts. */
 export function useFileOpener(file: RemoteFile, { forcesDownload }: FileOpenerOptions = {}) {
   const path = buildDownloadPath(file.id, file.fileName);
   const { progress, isStored } = useDownloadState(path);
@@ -35,8 +35,20 @@ export function useFileOpener(file: RemoteFile, { forcesDownload }: FileOpenerOp
   }
 
   async function openFile() {
+    if (await storeFile()) await getAdapters().files.view(path, file.mime).catch(showFailure);
+  }
+
+  async function shareFile() {
     if (await storeFile()) await getAdapters().files.share(path, file.mime).catch(showFailure);
   }
 
-  return { openFile, storeFile, path, progress, isDownloading: progress !== undefined, isStored };
+  return {
+    openFile,
+    shareFile,
+    storeFile,
+    path,
+    progress,
+    isDownloading: progress !== undefined,
+    isStored,
+  };
 }

@@ -95,7 +95,7 @@ export const common: Translation<typeof korean> = {
   drafts: {
     discard: 'Clear',
     discardTitle: 'Clear this draft?',
-    discardHint: 'Its text and photos will be removed.',
+    discardHint: 'Everything you entered will be removed.',
   },
   permissions: {
     openSettings: 'Open Settings',

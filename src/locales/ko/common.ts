@@ -92,7 +92,7 @@ export const common = {
   drafts: {
     discard: '비우기',
     discardTitle: '작성 중인 내용을 지울까요?',
-    discardHint: '글과 사진이 모두 지워져요.',
+    discardHint: '입력한 내용이 모두 지워져요.',
   },
   permissions: {
     openSettings: '설정 열기',

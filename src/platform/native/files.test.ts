@@ -1,5 +1,8 @@
 import { File } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { nativeFiles } from './files';
 
@@ -25,7 +28,8 @@ jest.mock('expo-media-library', () => ({
   Asset: { create: jest.fn() },
   requestPermissionsAsync: jest.fn(),
 }));
-jest.mock('expo-sharing', () => ({}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
 
 const download = {
   url: 'https://anbu.example.com/media/key',
@@ -67,6 +71,13 @@ test('a broken download leaves no file', async () => {
   await expect(nativeFiles.download(download)).rejects.toThrow('connection lost');
 
   expect(mockStoredUris.size).toBe(0);
+});
+
+test('a PDF opens in a viewer on Android and in the share sheet on iOS', async () => {
+  await nativeFiles.view('downloads/ticket.pdf', 'application/pdf');
+
+  expect(startActivityAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+  expect(shareAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
 });
 
 test('saving a photo asks only to add, not to read', async () => {

@@ -1,13 +1,17 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { PermissionDeniedError, type FileStore } from '../adapters';
 import { prepareUpload } from './upload';
 
 /** The directories of the cache in which Expo's pickers and converter put their copies. */
 const PICKER_DIRECTORIES = ['ImagePicker', 'ImageManipulator', 'DocumentPicker'];
+
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 // A segment is encoded, because it can be a user's file name with "#", "?" or "%" in it.
 function getUri(path: string) {
@@ -24,6 +28,10 @@ function prepareFile(path: string) {
 
 function deleteIfPresent(entry: File | Directory) {
   if (entry.exists) entry.delete();
+}
+
+function shareFile(path: string, mime: string) {
+  return shareAsync(getUri(path), { mimeType: mime });
 }
 
 export const nativeFiles: FileStore = {
@@ -64,7 +72,21 @@ export const nativeFiles: FileStore = {
 
   prepareUpload,
 
-  share: (path, mime) => shareAsync(getUri(path), { mimeType: mime }),
+  share: shareFile,
+
+  // iOS's share sheet has a preview. Android's lists only the apps that send or store a file.
+  async view(path, mime) {
+    if (Platform.OS !== 'android') return shareFile(path, mime);
+    const intent = {
+      data: new File(getUri(path)).contentUri,
+      type: mime,
+      flags: FLAG_GRANT_READ_URI_PERMISSION,
+    };
+    // The intent fails when no viewer is installed.
+    await startActivityAsync('android.intent.action.VIEW', intent).catch(() =>
+      shareFile(path, mime)
+    );
+  },
 
   async saveToPhotoLibrary(path) {
     const isWriteOnly = true;

@@ -13,7 +13,7 @@ export function useDocumentFile(document: StudentDocument) {
   const userId = useCurrentUser().id;
   const { fileKey, fileName, mime } = document;
   const file: RemoteFile = { id: fileKey, route: buildMediaPath(fileKey), fileName, mime };
-  const { openFile, storeFile, ...fileState } = useFileOpener(file);
+  const { openFile, shareFile, storeFile, ...fileState } = useFileOpener(file);
 
   function runRegistered(action: () => Promise<unknown>) {
     return registerStoredDocument(userId, document).then(action, showFailure);
@@ -27,8 +27,8 @@ export function useDocumentFile(document: StudentDocument) {
     ...fileState,
     file,
     downloadDocument: () => runRegistered(storeFile),
-    shareDocument: () => runRegistered(openFile),
-    /** An image opens in the app, and a PDF in the system's sheet. */
+    shareDocument: () => runRegistered(shareFile),
+    /** An image opens in the app, and a PDF in the phone's viewer. */
     openDocument: () => runRegistered(mime.startsWith('image/') ? openImage : openFile),
   };
 }
