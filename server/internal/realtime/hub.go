@@ -20,9 +20,11 @@ import (
 
 const (
 	maxMessageBytes = 64 << 10
-	pingInterval    = 15 * time.Second
-	pingTimeout     = 15 * time.Second
-	connectTimeout  = 15 * time.Second
+	// pingTimeout must exceed pingInterval. Engine.IO starts the timeout after it sends the ping, so a
+	// quick pong can leave it running, and then only the next ping keeps it from closing the socket.
+	pingInterval   = 13 * time.Second
+	pingTimeout    = 17 * time.Second
+	connectTimeout = 15 * time.Second
 
 	eventAccessChanged = "access:changed"
 )
