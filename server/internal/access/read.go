@@ -37,7 +37,31 @@ func (v Viewer) OwnAlerts(db *gorm.DB) *gorm.DB {
 }
 
 func (v Viewer) bindCondition(condition string) clause.Expression {
-	return clause.NamedExpr{SQL: condition, Vars: []any{sql.Named("viewer", v.ID), sql.Named("now", v.Now)}}
+	return boundCondition{sql: condition, viewerID: v.ID, now: v.Now}
+}
+
+// boundCondition is a rule's condition with the values of @viewer and @now. It replaces
+// clause.NamedExpr, which GORM copies byte by byte, twice, for every statement.
+type boundCondition struct {
+	sql      string
+	viewerID string
+	now      model.Instant
+}
+
+// Build implements clause.Expression.
+func (c boundCondition) Build(builder clause.Builder) {
+	_ = builder.WriteByte('(')
+	for part := range strings.SplitSeq(c.sql, "@") {
+		if rest, isViewer := strings.CutPrefix(part, "viewer"); isViewer {
+			builder.AddVar(builder, c.viewerID)
+			part = rest
+		} else if rest, isNow := strings.CutPrefix(part, "now"); isNow {
+			builder.AddVar(builder, c.now)
+			part = rest
+		}
+		_, _ = builder.WriteString(part)
+	}
+	_ = builder.WriteByte(')')
 }
 
 // CanRead reports whether target exists and the viewer may read it.
