@@ -16,7 +16,7 @@ test('feature: read receipt shows a teacher live that the parent opened an updat
 
   await expect(teacher.findText('Read')).toBeVisible();
   await expect(teacher.findControl('button', 'Remind 유선영')).toHaveCount(0);
-  await expect(parent.findText('Read by')).toHaveCount(0);
+  await expect(parent.findText('Read receipts')).toHaveCount(0);
 });
 
 test('feature: read receipt reminds only the parents who have not opened a notice', async ({

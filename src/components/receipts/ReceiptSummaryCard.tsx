@@ -36,16 +36,11 @@ export function ReceiptSummaryCard({
   const reminder = useReminder(target);
   const [isListOpen, setIsListOpen] = useState(false);
   const title = isUrgent ? t('receipts.acknowledgedTitle') : t('receipts.openedTitle');
-  const heading = (
-    <Typography role="heading" variant="smallLabel" color="muted">
-      {title}
-    </Typography>
-  );
 
   if (!counts) {
     return (
       <Surface>
-        {heading}
+        <CardHeading title={t('receipts.listTitle')} />
         <ReceiptFallback query={query} />
       </Surface>
     );
@@ -55,7 +50,7 @@ export function ReceiptSummaryCard({
   if (parentCount <= MAX_INLINE_PARENT_COUNT) {
     return (
       <Surface style={{ gap: 0, paddingBottom: spacing.xs }}>
-        {heading}
+        <CardHeading title={t('receipts.listTitle')} />
         {parentCount === 0 && (
           <Typography color="muted" style={{ paddingVertical: spacing.md }}>
             {t('receipts.noParents')}
@@ -80,7 +75,7 @@ export function ReceiptSummaryCard({
   return (
     <Surface>
       <Column gap="xxs">
-        {heading}
+        <CardHeading title={title} />
         <Row wrap align="baseline">
           <Typography variant="figure" color="navy">
             {completedCount}
@@ -120,6 +115,14 @@ export function ReceiptSummaryCard({
         />
       </ModalSheet>
     </Surface>
+  );
+}
+
+function CardHeading({ title }: { title: string }) {
+  return (
+    <Typography role="heading" variant="smallLabel" color="muted">
+      {title}
+    </Typography>
   );
 }
 
