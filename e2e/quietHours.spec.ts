@@ -1,13 +1,13 @@
-import { addDays, addHours } from 'date-fns';
+import { addHours } from 'date-fns';
 
 import type { Schemas } from '../src/services/client';
-import type { DemoServer } from './support/demoServer';
+import { DEMO_TIME, type DemoServer } from './support/demoServer';
 import { postNotice } from './support/notices';
 import type { Phone } from './support/phone';
 import { expect, test } from './support/test';
 
-/** 23:00 in Seoul, on a day after the server's start. */
-const NIGHT = new Date(addDays(new Date(), 1).setUTCHours(14, 0, 0, 0));
+/** 23:00 in Seoul. */
+const NIGHT = addHours(DEMO_TIME, 6);
 
 async function listPushedIds(server: DemoServer) {
   return (await server.listPushes('new-parent')).map(({ targetId }) => targetId);
