@@ -6,7 +6,8 @@ import { expect, test } from '../support/test';
 
 /** Waits until `text` is loaded, scrolls to it and takes the picture. */
 async function captureAt(phone: Phone, text: string | RegExp, name: string, isMain = false) {
-  await phone.findText(text).last().scrollIntoViewIfNeeded();
+  // A reload can replace the element during the scroll.
+  await expect(() => phone.findText(text).last().scrollIntoViewIfNeeded()).toPass();
   await captureScreen(phone, `home-school-${name}`, { isMain });
 }
 

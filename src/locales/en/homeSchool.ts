@@ -52,7 +52,6 @@ export const homeSchool: Translation<typeof korean> = {
   },
   mission: {
     title: 'Mission',
-    setOn: 'Mission · {{date}}',
     opens: 'Opens',
     due: 'Due',
     closes: 'Late answers until',
@@ -64,6 +63,7 @@ export const homeSchool: Translation<typeof korean> = {
     deleteHint: 'Its answers, scores and comments will be deleted too.',
   },
   answer: {
+    heading: "{{name}}'s answer",
     label: 'Answer',
     placeholder: 'Write in English, or add a photo of the notebook page.',
     autosaved: 'Saved on this phone as you write.',
@@ -79,8 +79,10 @@ export const homeSchool: Translation<typeof korean> = {
     staffCommentHint: 'Message the family',
   },
   review: {
+    heading: 'Review',
     title: 'Marking',
     queue: 'To mark',
+    allSessions: 'all sessions',
     openQueue: 'Open queue',
     start: 'Start marking',
     mark: 'Mark answer',

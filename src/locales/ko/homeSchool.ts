@@ -47,7 +47,6 @@ export const homeSchool = {
   },
   mission: {
     title: '미션',
-    setOn: '미션 · {{date}}',
     opens: '공개',
     due: '마감',
     closes: '늦은 제출 마감',
@@ -59,6 +58,7 @@ export const homeSchool = {
     deleteHint: '이 미션의 답안, 점수, 댓글도 함께 삭제돼요.',
   },
   answer: {
+    heading: '{{name}}의 답안',
     label: '답안',
     placeholder: '영어로 답을 써 보세요. 공책에 썼다면 사진으로 올려도 돼요.',
     autosaved: '쓰는 동안 이 휴대폰에 자동으로 저장돼요.',
@@ -74,8 +74,10 @@ export const homeSchool = {
     staffCommentHint: '가족에게 메시지 남기기',
   },
   review: {
+    heading: '선생님 피드백',
     title: '채점',
     queue: '채점할 답안',
+    allSessions: '전체 캠프',
     openQueue: '답안 보기',
     start: '채점 시작',
     mark: '채점하기',

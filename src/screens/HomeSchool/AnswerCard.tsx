@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ImageGrid } from '../../components/media/ImageGrid';
 import { StudentPortrait } from '../../components/students/StudentPortrait';
-import { Column, Row, Surface, Tag, Typography } from '../../components/ui';
+import { Surface, Tag, Typography } from '../../components/ui';
 import { formatDayAndTime } from '../../locales/format';
 import { formatStudentName } from '../../locales/names';
 import type { Submission } from '../../services/submissions';
+import { CardHeading } from './CardHeading';
 
 /** Shows nothing before the first submission. */
 export function AnswerCard({ submission }: { submission: Submission }) {
@@ -14,16 +15,12 @@ export function AnswerCard({ submission }: { submission: Submission }) {
   if (!submittedAt) return null;
   return (
     <Surface>
-      <Row gap="md">
-        <StudentPortrait student={student} />
-        <Column fill gap="xxs">
-          <Typography variant="label">{formatStudentName(student)}</Typography>
-          <Typography variant="small" color="muted">
-            {t('homeSchool.submittedOn', { date: formatDayAndTime(submittedAt) })}
-          </Typography>
-        </Column>
-        {isLate && <Tag tone="amber" icon="time" label={t('homeSchool.late')} />}
-      </Row>
+      <CardHeading
+        leading={<StudentPortrait student={student} />}
+        title={t('homeSchool.answer.heading', { name: formatStudentName(student) })}
+        detail={formatDayAndTime(submittedAt)}
+        trailing={isLate && <Tag tone="amber" icon="time" label={t('homeSchool.late')} />}
+      />
       {answer !== '' && (
         <Typography selectable variant="post">
           {answer}

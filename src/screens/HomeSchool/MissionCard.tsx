@@ -1,19 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-import { AuthorLine } from '../../components/AuthorLine';
 import { FileRow } from '../../components/media/FileRow';
 import { ImageGrid } from '../../components/media/ImageGrid';
-import { Column, Separator, Surface, Typography } from '../../components/ui';
-import { formatDay } from '../../locales/format';
+import { Column, IconTile, Separator, Surface, Typography } from '../../components/ui';
+import { joinDetails } from '../../locales/format';
+import { formatAuthorName } from '../../locales/names';
 import { buildMediaPath } from '../../services/media';
 import type { Mission } from '../../services/missions';
+import { sectionStyles } from '../../theme/sections';
 import { spacing } from '../../theme/tokens';
 import { splitAttachments } from './attachments';
+import { CardHeading } from './CardHeading';
 import { formatWeek } from './labels';
 
 interface MissionCardProps {
   mission: Mission;
-  /** The compact form that stands above an input, with the title in place of the author. */
+  /** The compact form for a screen with an input, which has no other place for the title. */
   isReference?: boolean;
 }
 
@@ -23,21 +25,11 @@ export function MissionCard({ mission, isReference }: MissionCardProps) {
   const { imageKeys, pdfs } = splitAttachments(mission.attachments);
   return (
     <Surface>
-      {isReference ? (
-        <Column gap="xxs">
-          <Typography variant="smallLabel" color="violet">
-            {formatWeek(mission.weekNo)}
-          </Typography>
-          <Typography role="heading" variant="subheading" color="navy">
-            {mission.title}
-          </Typography>
-        </Column>
-      ) : (
-        <AuthorLine
-          author={mission.author}
-          detail={t('homeSchool.mission.setOn', { date: formatDay(mission.opensAt) })}
-        />
-      )}
+      <CardHeading
+        leading={<IconTile {...sectionStyles.home_school} size={40} />}
+        title={isReference ? mission.title : t('homeSchool.form.body')}
+        detail={joinDetails(formatWeek(mission.weekNo), formatAuthorName(mission.author))}
+      />
       <Typography selectable variant={isReference ? 'body' : 'post'}>
         {mission.body}
       </Typography>

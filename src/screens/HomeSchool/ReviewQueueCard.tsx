@@ -15,9 +15,14 @@ export function ReviewQueueCard({ waitingCount, actionLabel, onPress }: ReviewQu
       <Row spread wrap>
         <Column>
           <Typography color="inverseMuted">{t('homeSchool.review.queue')}</Typography>
-          <Typography variant="figure" color="inverse">
-            {waitingCount}
-          </Typography>
+          <Row align="baseline">
+            <Typography variant="figure" color="inverse">
+              {waitingCount}
+            </Typography>
+            <Typography variant="small" color="inverseMuted">
+              {t('homeSchool.review.allSessions')}
+            </Typography>
+          </Row>
         </Column>
         <ActionButton isCompact variant="light" label={actionLabel} onPress={onPress} />
       </Row>
