@@ -2,13 +2,9 @@ import { addHours } from 'date-fns';
 
 import type { Schemas } from '../src/services/client';
 import type { DemoServer } from './support/demoServer';
-import { attachPhotos, sendComment } from './support/flows';
-import {
-  buildSubmissionLink,
-  fetchPlan,
-  findSubmission,
-  WORKSHEET_PDF,
-} from './support/homeSchool';
+import { createPdf, readSharedFileName } from './support/documents';
+import { attachPhotos, sendComment, switchChild } from './support/flows';
+import { buildSubmissionLink, fetchPlan, findSubmission } from './support/homeSchool';
 import type { Phone } from './support/phone';
 import { expect, test } from './support/test';
 
@@ -53,6 +49,44 @@ test('acceptance check 7: the parent submits week 1 and sees the score and feedb
   await expect(parent.findText('85 pts')).toBeVisible();
   await expect(parent.findText('Your past tense is correct.')).toBeVisible();
   await expect(parent.findControl('button', 'Edit answer')).toHaveCount(0);
+});
+
+test('acceptance check 8: an ended session hides Submit, and still opens notices and documents', async ({
+  server,
+  openAppAs,
+}) => {
+  // Its grace period would still be running, so only the session's end closes this mission.
+  const adminApi = await server.signInAs('admin');
+  const { homeSchoolEnd } = (await fetchPlan(adminApi, 'camp')).session;
+  await adminApi.sendRequest('post', '/missions', {
+    sessionId: 'camp',
+    weekNo: 17,
+    title: 'Goodbye',
+    body: 'Write about the last four months.',
+    opensAt: `${homeSchoolEnd}T00:00:00Z`,
+    dueAt: `${homeSchoolEnd}T13:00:00Z`,
+  });
+  await setClockAfter(server, 'homeSchoolEnd');
+  const parent = await openAppAs('parent');
+  await switchChild(parent, /Seoyeon/);
+
+  await parent.openSection('home_school');
+  await parent.tapButton(/Goodbye/);
+  await expect(parent.findText('Write about the last four months.')).toBeVisible();
+  await expect(parent.findText(parent.t('common.readOnly'))).toBeVisible();
+  await expect(parent.findControl('button', /^(Write answer|Submit)$/)).toHaveCount(0);
+  await parent.goBack();
+  await parent.goBack();
+
+  await parent.openSection('notices');
+  await parent.tapButton(/^하루 일과와 통화 시간 안내/);
+  await expect(parent.page.getByRole('article')).toHaveCount(0);
+  await expect(parent.findText(/21:30 취침/)).toBeVisible();
+  await parent.goBack();
+  await parent.goBack();
+
+  await parent.openSection('documents');
+  expect(await readSharedFileName(parent, /^캠프 참가 계약서/)).toBe('김서연 캠프 참가 계약서.pdf');
 });
 
 test('an alert opens its mission, where the parent can comment before answering', async ({
@@ -161,8 +195,8 @@ test("a new mission takes its week's dates in camp time, an image and a PDF", as
   await expect(teacher.findControl('button', 'Week: Week 3')).toBeVisible();
   await expect(teacher.findControl('button', 'Opening time: 8:00 AM')).toBeVisible();
   await attachPhotos(teacher, 1);
-  await teacher.pickFiles('Add a PDF', WORKSHEET_PDF);
-  await expect(teacher.findText(WORKSHEET_PDF.name)).toBeVisible();
+  await teacher.pickFiles('Add a PDF', createPdf('Worksheet.pdf'));
+  await expect(teacher.findText('Worksheet.pdf')).toBeVisible();
   await teacher.tapButton('Add mission');
 
   await teacher.tapButton(/My Pet/);

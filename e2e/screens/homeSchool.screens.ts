@@ -1,5 +1,6 @@
+import { createPdf } from '../support/documents';
 import { attachPhotos, switchChild } from '../support/flows';
-import { buildSubmissionLink, findSubmission, WORKSHEET_PDF } from '../support/homeSchool';
+import { buildSubmissionLink, findSubmission } from '../support/homeSchool';
 import type { Phone } from '../support/phone';
 import { captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { expect, test } from '../support/test';
@@ -96,8 +97,8 @@ describeInBothLanguages(() => {
     await phone.fillField(t('homeSchool.form.body'), 'Describe an animal that you love.');
     await captureScreen(phone, 'home-school-mission-form', { isMain: true });
     await attachPhotos(phone, 1);
-    await phone.pickFiles(t('homeSchool.form.addFile'), WORKSHEET_PDF);
-    await expect(phone.findText(WORKSHEET_PDF.name)).toBeVisible();
+    await phone.pickFiles(t('homeSchool.form.addFile'), createPdf('Worksheet.pdf'));
+    await expect(phone.findText('Worksheet.pdf')).toBeVisible();
     await captureAt(phone, t('homeSchool.form.addFile'), 'mission-form-files');
     await phone.goBack();
     await phone.findControl('tab', t('homeSchool.plan.childrenTab')).click();

@@ -14,9 +14,3 @@ export async function findSubmission(api: ApiClient, studentId: string, weekNo: 
 }
 
 export const buildSubmissionLink = ({ id }: { id: string }) => `anbu://submission/${id}`;
-
-export const WORKSHEET_PDF = {
-  name: 'Worksheet.pdf',
-  mimeType: 'application/pdf',
-  buffer: Buffer.from('%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n'),
-};
