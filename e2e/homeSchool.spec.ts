@@ -79,7 +79,7 @@ test('acceptance check 8: an ended session hides Submit, and still opens notices
   await parent.goBack();
 
   await parent.openSection('notices');
-  await parent.tapButton(/^하루 일과와 통화 시간 안내/);
+  await parent.page.getByRole('article').filter({ hasText: '하루 일과와 통화 시간 안내' }).click();
   await expect(parent.page.getByRole('article')).toHaveCount(0);
   await expect(parent.findText(/21:30 취침/)).toBeVisible();
   await parent.goBack();

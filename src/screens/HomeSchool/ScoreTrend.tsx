@@ -9,6 +9,8 @@ import { formatScore, formatWeek } from './labels';
 const CHART_HEIGHT = 76;
 const PLOT_TOP = 22;
 const PLOT_HEIGHT = 30;
+/** Leaves room for the first and the last label. */
+const PLOT_INSET = 8;
 /** Keeps a difference of a point or two from filling the chart's height. */
 const MIN_SCORE_RANGE = 10;
 const MIN_LABEL_SPACING = 32;
@@ -25,12 +27,12 @@ export function ScoreTrend({ scores }: { scores: { weekNo: number; score: number
   const values = scores.map(({ score }) => score);
   const highest = Math.max(...values);
   const range = Math.max(highest - Math.min(...values), MIN_SCORE_RANGE);
-  const columnWidth = width / scores.length;
+  const columnWidth = Math.max(width - 2 * PLOT_INSET, 0) / scores.length;
   const labelInterval = Math.ceil(MIN_LABEL_SPACING / columnWidth);
   const points = scores.map(({ weekNo, score }, index) => ({
     weekNo,
     score,
-    x: (index + 0.5) * columnWidth,
+    x: PLOT_INSET + (index + 0.5) * columnWidth,
     y: PLOT_TOP + ((highest - score) / range) * PLOT_HEIGHT,
     // Counted from the end, so that the latest score always has a label.
     hasLabel: (scores.length - 1 - index) % labelInterval === 0,
@@ -44,7 +46,7 @@ export function ScoreTrend({ scores }: { scores: { weekNo: number; score: number
       role="img"
       aria-label={[t('homeSchool.progress.trend'), ...descriptions].join(', ')}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <Svg width="100%" height={CHART_HEIGHT} style={{ overflow: 'visible' }}>
+      <Svg width="100%" height={CHART_HEIGHT}>
         <Polyline
           points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
           fill="none"
