@@ -6,8 +6,6 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { createProxyServer } from 'http-proxy-3';
 import sirv from 'sirv';
 
-export type Network = Awaited<ReturnType<typeof startNetwork>>;
-
 /** `drop` loses the request, `lose-response` lets the server handle it first, and `error` answers 500. */
 type Fault = 'drop' | 'lose-response' | 'error' | { delayMs: number };
 
