@@ -79,8 +79,9 @@ test('acceptance check 8: an ended session hides Submit, and still opens notices
   await parent.goBack();
 
   await parent.openSection('notices');
-  await parent.page.getByRole('article').filter({ hasText: '하루 일과와 통화 시간 안내' }).click();
-  await expect(parent.page.getByRole('article')).toHaveCount(0);
+  const noticeCard = parent.findControl('button', /하루 일과와 통화 시간 안내/);
+  await noticeCard.click();
+  await expect(noticeCard).toHaveCount(0);
   await expect(parent.findText(/21:30 취침/)).toBeVisible();
   await parent.goBack();
   await parent.goBack();
