@@ -55,7 +55,8 @@ func (s *Store) convertImage(ctx context.Context, upload Upload) (convertedImage
 		return convertedImage{}, model.NewError(model.KindTooLarge, "image_too_large",
 			"image is %d×%d pixels; the limit is %d pixels", header.Width, header.Height, maxPixelCount)
 	}
-	weight := max(pixelCount, minPixelWeight)
+	// Resizing takes about as much memory again as decoding.
+	weight := min(max(2*pixelCount, minPixelWeight), maxPixelCount)
 	if err := s.pixelBudget.Acquire(ctx, weight); err != nil {
 		return convertedImage{}, err
 	}
