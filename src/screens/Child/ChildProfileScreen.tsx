@@ -17,7 +17,7 @@ export function ChildProfileScreen({ route }: ScreenProps<'ChildProfile'>) {
   const { t } = useTranslation();
   const { studentId } = route.params;
   const isParent = useCurrentUser().role === 'parent';
-  const { data: student, error, dataUpdatedAt } = useStudent(studentId);
+  const { data: student, error, dataUpdatedAt, errorUpdatedAt } = useStudent(studentId);
   const noteQuery = useApiQuery({
     queryKey: ['health-note', studentId],
     fetchData: () => fetchHealthNote(studentId),
@@ -30,6 +30,7 @@ export function ChildProfileScreen({ route }: ScreenProps<'ChildProfile'>) {
     data: student,
     error: error ?? (noteQuery.data && noteQuery.error),
     dataUpdatedAt: noteQuery.dataUpdatedAt || dataUpdatedAt,
+    errorUpdatedAt,
     refetch: () => refreshTopics(['student']),
   };
   return (

@@ -12,12 +12,13 @@ import {
 } from '../../components/ui';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useSelectedStudent } from '../../hooks/useStudents';
+import { useSessions } from '../../hooks/useSessions';
 import { canOpenReviewQueue } from '../../rules/homeSchool';
 import type { MissionPlan } from '../../services/missions';
 import { sectionStyles } from '../../theme/sections';
 import { CopyMissionsRow } from './CopyMissionsRow';
 import { PlanWeekRow } from './PlanWeekRow';
-import { useMissionPlan, useMissionSessions, useReviewQueue } from './queries';
+import { useMissionPlan, useReviewQueue } from './queries';
 import { ReviewQueueCard } from './ReviewQueueCard';
 import { SessionSwitcher } from './SessionSwitcher';
 
@@ -25,7 +26,7 @@ import { SessionSwitcher } from './SessionSwitcher';
 export function MissionPlanView({ toolbar }: { toolbar: ReactNode }) {
   const { t } = useTranslation();
   const { filterStudent } = useSelectedStudent();
-  const { query, items: sessions } = useMissionSessions();
+  const { query, items: sessions } = useSessions();
   const [chosenId, setChosenId] = useState<string>();
   const session =
     sessions.find(({ id }) => id === (chosenId ?? filterStudent?.sessionId)) ??

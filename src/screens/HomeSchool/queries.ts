@@ -1,14 +1,11 @@
 import { useApiQuery, usePagedQuery } from '../../hooks/useApiQuery';
 import { fetchMission, fetchMissionPlan } from '../../services/missions';
-import { listSessions } from '../../services/students';
 import {
   fetchHomeSchool,
   fetchSubmission,
   listMissionSubmissions,
   listReviewQueue,
 } from '../../services/submissions';
-
-const SESSION_PAGE_SIZE = 200;
 
 /** A mission carries tallies of its submissions, and a submission carries its mission and child. */
 const refreshOn = ['mission', 'submission', 'student', 'session'] as const;
@@ -37,14 +34,6 @@ export function useReviewQueue({ enabled = true } = {}) {
     enabled,
   });
   return { query, items, waitingCount: query.data?.pages[0]?.waitingCount };
-}
-
-export function useMissionSessions() {
-  return usePagedQuery({
-    queryKey: ['mission-sessions'],
-    fetchPage: (cursor) => listSessions({ cursor, limit: SESSION_PAGE_SIZE }),
-    refreshOn: ['session'],
-  });
 }
 
 export function useMissionPlan(sessionId: string) {

@@ -14,19 +14,19 @@ import {
   ToggleRow,
 } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useSessions } from '../../hooks/useSessions';
 import type { ScreenProps } from '../../navigation/stack';
 import { createNotice } from '../../services/notices';
 import type { Session } from '../../services/students';
 import { NoticeContentFields } from './NoticeContentFields';
 import { noticeSchema, type NoticeValues } from './noticeForm';
-import { useAudienceSessions } from './queries';
 import { ALL_SESSIONS, describeSessionChoice, showSessionMenu } from './sessionMenu';
 
 export function NewNoticeScreen({ route }: ScreenProps<'NewNotice'>) {
   const { t } = useTranslation();
-  const query = useAudienceSessions();
+  const { query, items } = useSessions();
   return query.data ? (
-    <NewNoticeForm sessions={query.data} sessionId={route.params?.sessionId} />
+    <NewNoticeForm sessions={items} sessionId={route.params?.sessionId} />
   ) : (
     <ScrollLayout title={t('notices.newNotice')} query={query} />
   );

@@ -13,9 +13,10 @@ import {
 } from '../../components/ui';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useSelectedStudent } from '../../hooks/useStudents';
+import { useSessions } from '../../hooks/useSessions';
 import { sectionStyles } from '../../theme/sections';
 import { NoticeCard } from './NoticeCard';
-import { useAudienceSessions, useNotices, type NoticeFilter } from './queries';
+import { useNotices, type NoticeFilter } from './queries';
 import { ALL_SESSIONS, describeSessionChoice, showSessionMenu } from './sessionMenu';
 
 export function NoticeListScreen() {
@@ -38,7 +39,7 @@ function ReaderNoticeList() {
 function OfficeNoticeList() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const sessions = useAudienceSessions().data ?? [];
+  const sessions = useSessions().items;
   const [choice, setChoice] = useState(ALL_SESSIONS);
   const sessionId = choice === ALL_SESSIONS ? undefined : choice;
   const filterButton = (

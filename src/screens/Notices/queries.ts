@@ -1,9 +1,6 @@
 import { useApiQuery, usePagedQuery } from '../../hooks/useApiQuery';
 import { readCachedItems } from '../../offline/queryCache';
 import { fetchNotice, listNotices, type Notice } from '../../services/notices';
-import { listSessions } from '../../services/students';
-
-const SESSION_PAGE_SIZE = 200;
 
 /** Either id keeps the notices of one session, with those for everyone. */
 export interface NoticeFilter {
@@ -26,13 +23,5 @@ export function useNotice(noticeId: string) {
     fetchData: () => fetchNotice(noticeId),
     findCachedData: () => readCachedItems<Notice>(['notices']).find(({ id }) => id === noticeId),
     refreshOn: ['notice', 'session'],
-  });
-}
-
-export function useAudienceSessions() {
-  return useApiQuery({
-    queryKey: ['notice-sessions'],
-    fetchData: async () => (await listSessions({ limit: SESSION_PAGE_SIZE })).items,
-    refreshOn: ['session'],
   });
 }

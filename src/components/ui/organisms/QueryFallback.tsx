@@ -13,13 +13,21 @@ export interface QueryState {
   data: unknown;
   error: unknown;
   dataUpdatedAt: number;
+  errorUpdatedAt: number;
   refetch: () => Promise<unknown>;
+}
+
+/** A reload clears `query.error`. "Not available" must not turn into a skeleton meanwhile. */
+function useLastError({ error, errorUpdatedAt }: QueryState) {
+  const [refusal, setRefusal] = useState<{ error: unknown; errorUpdatedAt: number }>();
+  if (isUnavailable(error) && error !== refusal?.error) setRefusal({ error, errorUpdatedAt });
+  return error ?? (refusal?.errorUpdatedAt === errorUpdatedAt ? refusal.error : undefined);
 }
 
 /** What a screen shows while its query has no data: loading, offline, not available or failed. */
 export function QueryFallback({ query }: { query: QueryState }) {
   const { t } = useTranslation();
-  const { error } = query;
+  const error = useLastError(query);
   const retry = { label: t('common.retry'), onPress: () => void query.refetch() };
   if (!error) return <SkeletonCards />;
   if (isUnavailable(error)) {
