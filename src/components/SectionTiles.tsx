@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '../context/AccountContext';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { openSection, type HomeSection } from '../navigation/destinations';
 import { canOpenSection, CONTENT_SECTIONS } from '../rules/roles';
 import { sectionStyles } from '../theme/sections';
@@ -10,15 +11,12 @@ import { CountBubble, IconTile, Surface, Tappable, Typography } from './ui';
 
 const SECTIONS: HomeSection[] = [...CONTENT_SECTIONS, 'map'];
 
-const MIN_FIVE_COLUMN_WIDTH = 360;
-
 /** One tile for each section that the user's role may open. */
 export function SectionTiles({ unreadCounts = {} }: { unreadCounts?: Record<string, number> }) {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
   const sections = SECTIONS.filter((section) => canOpenSection(role, section));
-  const { width, fontScale } = useWindowDimensions();
-  const maxColumnCount = width < MIN_FIVE_COLUMN_WIDTH || fontScale > 1.1 ? 4 : 5;
+  const maxColumnCount = useIsNarrow() ? 4 : 5;
   const columnCount = Math.min(Math.ceil(sections.length / 2), maxColumnCount);
   return (
     <Surface style={styles.grid}>

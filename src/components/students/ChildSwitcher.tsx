@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { selectStudent } from '../../context/account';
 import { useCurrentUser } from '../../context/AccountContext';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useSelectedStudent } from '../../hooks/useStudents';
-import { formatStudentName } from '../../locales/names';
+import { extractGivenName, formatStudentName } from '../../locales/names';
 import { palette, radii, sizes, spacing } from '../../theme/tokens';
 import { CheckableRow, Glyph, IconTile, Tappable, Typography } from '../ui';
 import { StudentPickerSheet } from './StudentPickerSheet';
@@ -24,6 +25,7 @@ export function ChildSwitcher({ allowsAll }: ChildSwitcherProps) {
   const { role } = useCurrentUser();
   const { student, filterStudent, students } = useSelectedStudent();
   const [isOpen, setIsOpen] = useState(false);
+  const isNarrow = useIsNarrow();
   if (!student) return null;
 
   const shown = allowsAll ? filterStudent : student;
@@ -53,7 +55,7 @@ export function ChildSwitcher({ allowsAll }: ChildSwitcherProps) {
           <IconTile icon="people" tone="navy" size={PORTRAIT_SIZE} />
         )}
         <Typography variant="label" numberOfLines={1} style={styles.name}>
-          {name}
+          {shown && isNarrow ? extractGivenName(name) : name}
         </Typography>
         {students.length > 1 && <Glyph name="chevron-down" size={16} color={palette.muted} />}
       </Tappable>

@@ -2,7 +2,7 @@ import type { home as korean } from '../ko/home';
 import type { Translation } from '../translation';
 
 export const home: Translation<typeof korean> = {
-  campTime: 'Camp time {{time}}',
+  campTime: 'Camp {{time}}',
   daysToGo: '{{count}} days',
   daysToGo_one: '1 day',
   untilCamp: 'until camp starts',
