@@ -2,6 +2,7 @@ import type { Schemas } from '../src/services/client';
 import type { DemoServer } from './support/demoServer';
 import { attachPhotos } from './support/flows';
 import { findPhotoTiles, openPhotoUpload, pickTag, postPhotos } from './support/gallery';
+import { createPng } from './support/images';
 import { expect, test } from './support/test';
 
 async function listAlertTitles(server: DemoServer, userId: string) {
@@ -32,6 +33,23 @@ test('a batch of photos is one alert, which opens those photos', async ({ server
   await expect(findPhotoTiles(parent, 'Pool day')).toHaveCount(4);
   await expect(findPhotoTiles(parent, '')).toHaveCount(4);
   expect(await server.listPushes('new-parent')).toHaveLength(1);
+});
+
+test('a batch can hold 100 photos', async ({ server, openAppAs }) => {
+  const teacher = await openAppAs('korean-teacher');
+  await openPhotoUpload(teacher);
+
+  await teacher.tapButton('Add photo');
+  await teacher.pickFiles(
+    'Choose from library',
+    Array.from({ length: 100 }, () => createPng({ width: 16, height: 16 }))
+  );
+  await expect(teacher.findText('100 / 100')).toBeVisible({ timeout: 120_000 });
+  await teacher.tapButton('Post 100 photos');
+
+  await expect
+    .poll(() => listAlertTitles(server, 'new-parent'), { timeout: 120_000 })
+    .toEqual(['새 사진 100장']);
 });
 
 test("a batch of another family's child is not available", async ({ server, openAppAs }) => {
