@@ -1,4 +1,9 @@
-import { QueryCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
+import {
+  QueryCache,
+  QueryClient,
+  type InfiniteData,
+  type QueryFilters,
+} from '@tanstack/react-query';
 
 import type { TargetType } from '../services/alerts';
 import { isRetryable, isUnavailable } from '../services/apiError';
@@ -36,9 +41,24 @@ export const queryClient = new QueryClient({
   },
 });
 
+/**
+ * TanStack joins a first load that is in flight, whose response can predate the change. Those
+ * queries are loaded once more.
+ */
+export async function reloadQueries(filters: QueryFilters = {}) {
+  const firstLoads = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching' })
+    .filter((query) => query.state.data === undefined);
+  await queryClient.invalidateQueries(filters);
+  await queryClient.invalidateQueries({
+    predicate: (query) => firstLoads.includes(query) && query.state.status === 'success',
+  });
+}
+
 /** Reloads the visible queries that depend on any of `topics`, and marks the others stale. */
 export function refreshTopics(topics: readonly RefreshTopic[]) {
-  return queryClient.invalidateQueries({
+  return reloadQueries({
     predicate: (query) => query.meta?.refreshOn.some((topic) => topics.includes(topic)) ?? false,
   });
 }
@@ -46,7 +66,7 @@ export function refreshTopics(topics: readonly RefreshTopic[]) {
 /** After a change of access: drops what is off screen, and asks the server again for the rest. */
 export function discardUnverifiedData() {
   queryClient.removeQueries({ type: 'inactive' });
-  void queryClient.invalidateQueries();
+  void reloadQueries();
 }
 
 export function readCachedItems<Item>(queryKey: readonly unknown[]): Item[] {
@@ -54,11 +74,13 @@ export function readCachedItems<Item>(queryKey: readonly unknown[]): Item[] {
   return lists.flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? []);
 }
 
-/** Puts the items that a cached list lacks at its start. */
+/** Puts the items that a cached list lacks at its start. The caller then reloads the list. */
 export function prependCachedItems<Item extends { id: string }>(
   queryKey: readonly unknown[],
   items: Item[]
 ) {
+  // A reload that began earlier would remove the items again.
+  if (queryClient.getQueryData(queryKey)) void queryClient.cancelQueries({ queryKey });
   const cachedIds = new Set(readCachedItems<Item>(queryKey).map((item) => item.id));
   const newItems = items.filter((item) => !cachedIds.has(item.id));
   queryClient.setQueryData<InfiniteData<Page<Item>>>(queryKey, (list) => {

@@ -7,9 +7,9 @@ import {
   buildCommentListKey,
   discardUnverifiedData,
   prependCachedItems,
-  queryClient,
   readCachedItems,
   refreshTopics,
+  reloadQueries,
   type RefreshTopic,
 } from '../offline/queryCache';
 import { getAdapters } from '../platform/adapters';
@@ -51,7 +51,7 @@ async function fillGap() {
   const since = readCachedItems<Alert>(ALERT_LIST_KEY)[0]?.createdAt;
   const missed = since ? await listAlerts({ since, limit: 200 }).catch(() => undefined) : undefined;
   if (missed) prependCachedItems(ALERT_LIST_KEY, missed.items);
-  await queryClient.invalidateQueries();
+  await reloadQueries();
 }
 
 export function subscribeToEvents(socket: Socket) {
