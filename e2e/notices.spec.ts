@@ -9,6 +9,8 @@ async function startNotice(admin: Phone, audience: RegExp) {
   await admin.tapButton('New notice');
   await admin.tapButton('Send to: Choose');
   await admin.findControl('radio', audience).click();
+  // A menu applies its choice only after it has closed.
+  await expect(admin.findControl('button', 'Send to: Choose')).toHaveCount(0);
   await admin.fillField('Title', 'Flight change');
   await admin.fillField('Message', 'We land at 6 PM.');
 }
