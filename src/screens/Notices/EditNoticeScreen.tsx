@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { DiscardDraftButton } from '../../components/forms/DiscardDraftButton';
+import { EditFormLayout } from '../../components/forms/EditFormLayout';
 import { useDraftForm } from '../../components/forms/useDraftForm';
-import { ActionButton, FormLayout, MessageBanner, ScrollLayout } from '../../components/ui';
+import { MessageBanner, ScrollLayout } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import type { ScreenProps } from '../../navigation/stack';
 import { editNotice, type Notice } from '../../services/notices';
@@ -45,18 +45,13 @@ function EditNoticeForm({ notice }: { notice: Notice }) {
   });
 
   return (
-    <FormLayout
+    <EditFormLayout
       title={t('notices.editNotice')}
-      trailing={<DiscardDraftButton onDiscard={closeForm} />}
-      footer={
-        <ActionButton
-          label={t('common.save')}
-          isBusy={saving.isPending}
-          onPress={form.handleSubmit((values) => saving.mutate(values))}
-        />
-      }>
+      isSaving={saving.isPending}
+      onSave={form.handleSubmit((values) => saving.mutate(values))}
+      onDiscard={closeForm}>
       <NoticeContentFields control={form.control} />
       <MessageBanner tone="navy" icon="information-circle" message={t('notices.editHint')} />
-    </FormLayout>
+    </EditFormLayout>
   );
 }

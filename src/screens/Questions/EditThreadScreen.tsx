@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { DiscardDraftButton } from '../../components/forms/DiscardDraftButton';
+import { EditFormLayout } from '../../components/forms/EditFormLayout';
 import { useDraftForm } from '../../components/forms/useDraftForm';
 import { useAttachmentDraft } from '../../components/media/useAttachmentDraft';
-import { ActionButton, FormLayout, ScrollLayout } from '../../components/ui';
+import { ScrollLayout } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import type { ScreenProps } from '../../navigation/stack';
 import { createStoredAttachment } from '../../offline/attachments';
@@ -59,17 +59,12 @@ function EditThreadForm({ thread }: { thread: Thread }) {
   });
 
   return (
-    <FormLayout
+    <EditFormLayout
       title={t('questions.editTitle')}
-      trailing={<DiscardDraftButton onDiscard={closeForm} />}
-      footer={
-        <ActionButton
-          label={t('common.save')}
-          isBusy={saving.isPending}
-          onPress={form.handleSubmit((values) => saving.mutate(values))}
-        />
-      }>
+      isSaving={saving.isPending}
+      onSave={form.handleSubmit((values) => saving.mutate(values))}
+      onDiscard={closeForm}>
       <ThreadContentFields control={form.control} images={images} />
-    </FormLayout>
+    </EditFormLayout>
   );
 }

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { DiscardDraftButton } from '../../components/forms/DiscardDraftButton';
+import { EditFormLayout } from '../../components/forms/EditFormLayout';
 import { useDraftForm } from '../../components/forms/useDraftForm';
 import { useAttachmentDraft } from '../../components/media/useAttachmentDraft';
-import { ActionButton, FormLayout, ScrollLayout } from '../../components/ui';
+import { ScrollLayout } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import type { ScreenProps } from '../../navigation/stack';
 import { createStoredAttachment } from '../../offline/attachments';
@@ -49,17 +49,12 @@ function EditPostForm({ update }: { update: Update }) {
   });
 
   return (
-    <FormLayout
+    <EditFormLayout
       title={t('updates.editPost')}
-      trailing={<DiscardDraftButton onDiscard={closeForm} />}
-      footer={
-        <ActionButton
-          label={t('common.save')}
-          isBusy={saving.isPending}
-          onPress={form.handleSubmit((values) => saving.mutate(values))}
-        />
-      }>
+      isSaving={saving.isPending}
+      onSave={form.handleSubmit((values) => saving.mutate(values))}
+      onDiscard={closeForm}>
       <PostContentFields control={form.control} images={images} />
-    </FormLayout>
+    </EditFormLayout>
   );
 }
