@@ -1,5 +1,5 @@
 import { postNotice } from '../support/notices';
-import { captureScreen, describeInBothLanguages } from '../support/screenshots';
+import { captureLoadStates, captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
 describeInBothLanguages(() => {
@@ -76,14 +76,7 @@ describeInBothLanguages(() => {
     await expect(phone.findText(t('common.notAvailable'))).toBeVisible();
     await captureScreen(phone, 'notice-not-available');
     await phone.goBack();
-    phone.network.injectFault(/^GET \/notices/, 'error');
-    await phone.openSection('notices');
-    await expect(phone.findText(t('common.loadFailed'))).toBeVisible();
-    await captureScreen(phone, 'notices-error');
-    phone.network.restore();
-    phone.network.injectFault(/^GET \/notices/, { delayMs: 3000 });
-    await phone.tapButton(t('common.retry'));
-    await captureScreen(phone, 'notices-loading');
+    await captureLoadStates(phone, 'notices', /^GET \/notices/, () => phone.openSection('notices'));
     await expect(phone.findText(t('notices.emptyTitle'))).toBeVisible();
     await captureScreen(phone, 'notices-empty');
   });

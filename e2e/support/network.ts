@@ -16,6 +16,7 @@ export async function startNetwork(apiUrl: string) {
   const sockets = new Set<Duplex>();
   const requests: string[] = [];
   let faults: { pattern: RegExp; fault: Fault }[] = [];
+  let pause: { pattern: RegExp; resumed: Promise<void> } | undefined;
   let isConnected = true;
 
   proxy.on('error', (_error, request) => request.socket.destroy());
@@ -23,6 +24,7 @@ export async function startNetwork(apiUrl: string) {
   async function forwardRequest(request: IncomingMessage, response: ServerResponse) {
     const requestLine = `${request.method} ${request.url}`;
     requests.push(requestLine);
+    if (pause?.pattern.test(requestLine)) await pause.resumed;
     const fault = isConnected
       ? faults.find(({ pattern }) => pattern.test(requestLine))?.fault
       : 'drop';
@@ -64,6 +66,12 @@ export async function startNetwork(apiUrl: string) {
     /** Applies `fault` to the requests whose "METHOD /path" matches, until `restore`. */
     injectFault(pattern: RegExp, fault: Fault) {
       faults.push({ pattern, fault });
+    },
+    /** Keeps the matching requests pending until the returned function is called. */
+    pauseRequests(pattern: RegExp) {
+      let resumeRequests = () => {};
+      pause = { pattern, resumed: new Promise((resolve) => (resumeRequests = resolve)) };
+      return resumeRequests;
     },
     restore() {
       isConnected = true;

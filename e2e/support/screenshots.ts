@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { PHONE_SIZE, type Phone } from './phone';
-import { test } from './test';
+import { expect, test } from './test';
 
 const SMALL_PHONE_SIZE = { width: 320, height: 568 };
 const LARGE_TEXT_SCALE = 1.3;
@@ -60,4 +60,28 @@ export async function captureScreen(
   await page.setViewportSize(SMALL_PHONE_SIZE);
   await writeImage(`${name}-small`);
   await page.setViewportSize(PHONE_SIZE);
+}
+
+/**
+ * Captures <name>-loading and <name>-error for the screen that `openScreen` opens, and leaves it
+ * loaded. `requestPattern` matches the screen's request, whose response must not be cached yet.
+ */
+export async function captureLoadStates(
+  phone: Phone,
+  name: string,
+  requestPattern: RegExp,
+  openScreen: () => Promise<unknown>
+) {
+  const { network, t } = phone;
+  const resumeRequests = network.pauseRequests(requestPattern);
+  await openScreen();
+  await expect(phone.findControl('progressbar', t('common.loading')).last()).toBeVisible();
+  await captureScreen(phone, `${name}-loading`);
+  network.injectFault(requestPattern, 'error');
+  resumeRequests();
+  await expect(phone.findText(t('common.loadFailed')).last()).toBeVisible();
+  await captureScreen(phone, `${name}-error`);
+  network.restore();
+  await phone.tapButton(t('common.retry'));
+  await expect(phone.findText(t('common.loadFailed'))).toHaveCount(0);
 }
