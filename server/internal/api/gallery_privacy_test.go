@@ -132,6 +132,16 @@ func TestGalleryConsentIsSetOnlyByTheChildsParent(t *testing.T) {
 	}
 }
 
+func TestGalleryConsentRefusalIsReportedToTheParentAsDecided(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	require.False(t, DecodeItems[portal.StudentView](camp.Parent.Get("/students"))[0].ConsentSetByParent)
+
+	putPhotoConsent(camp.Parent, camp.Student, false).RequireSuccess()
+
+	assert.True(t, DecodeItems[portal.StudentView](camp.Parent.Get("/students"))[0].ConsentSetByParent)
+}
+
 func TestStudentAvatarIsVisibleOnlyToTheChildsReaders(t *testing.T) {
 	t.Parallel()
 	camp := StartCamp(t)

@@ -15,7 +15,9 @@ type Student struct {
 	Grade        string  `json:"grade"`
 	AvatarURL    *string `json:"avatarUrl,omitempty"`
 	PhotoConsent bool    `json:"photoConsent"`
-	CreatedAt    Instant `json:"createdAt"`
+	// A trigger sets ConsentSetByParent on any update of PhotoConsent.
+	ConsentSetByParent bool    `json:"consentSetByParent" doc:"Whether a parent has granted or refused photoConsent."`
+	CreatedAt          Instant `json:"createdAt"`
 }
 
 // FormatText returns a message about the child, whose name replaces

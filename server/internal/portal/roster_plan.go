@@ -18,7 +18,7 @@ type rosterPlan struct {
 	sessionID string
 	now       model.Instant
 
-	studentsByExternalID map[string]enrolledStudent
+	studentsByExternalID map[string]model.Student
 	// externalIDsByUnpaddedID finds an id whose leading zeros a spreadsheet has dropped.
 	externalIDsByUnpaddedID map[string]string
 	usersByEmail            map[string]model.User
@@ -39,7 +39,7 @@ func (s scope) planRoster(sessionID string, parsed roster.Roster) (*rosterPlan, 
 	}
 	plan := &rosterPlan{
 		sessionID: sessionID, now: s.viewer.Now, changes: []RosterChange{}, problems: parsed.Problems,
-		studentsByExternalID: map[string]enrolledStudent{}, externalIDsByUnpaddedID: map[string]string{},
+		studentsByExternalID: map[string]model.Student{}, externalIDsByUnpaddedID: map[string]string{},
 		usersByEmail: map[string]model.User{}, linkStates: map[[2]string]bool{},
 		linkedEmailDigests: map[string]bool{}, parentNamesByEmail: map[string]string{},
 	}
@@ -55,12 +55,12 @@ func (s scope) planRoster(sessionID string, parsed roster.Roster) (*rosterPlan, 
 func (plan *rosterPlan) loadEnrollment(s scope) error {
 	const inSession = "student_id IN (SELECT id FROM students WHERE session_id = ?)"
 	var (
-		students []enrolledStudent
+		students []model.Student
 		links    []model.StudentLink
 		digests  []string
 	)
 	err := errors.Join(
-		s.db.Table("students").Where("session_id = ? AND external_id IS NOT NULL", plan.sessionID).Find(&students).Error,
+		s.db.Where("session_id = ? AND external_id IS NOT NULL", plan.sessionID).Find(&students).Error,
 		s.db.Where(inSession, plan.sessionID).Find(&links).Error,
 		s.db.Table("linked_email_digests").Where(inSession, plan.sessionID).Pluck("digest", &digests).Error,
 	)
@@ -105,7 +105,7 @@ func (plan *rosterPlan) addRow(row roster.Row, idColumn string) {
 		if similarID, isSimilar := plan.externalIDsByUnpaddedID[strings.TrimLeft(row.ExternalID, "0")]; isSimilar {
 			plan.addProblem(row, idColumn, roster.CodeIDLeadingZeros, similarID)
 		}
-		stored.Student = model.Student{ID: model.NewID(), SessionID: plan.sessionID, ExternalID: &row.ExternalID, CreatedAt: plan.now}
+		stored = model.Student{ID: model.NewID(), SessionID: plan.sessionID, ExternalID: &row.ExternalID, CreatedAt: plan.now}
 	}
 	// A blank cell, like an absent column, keeps the stored value.
 	input := StudentInput{Name: row.Name, EnglishName: convertEmptyToNil(row.EnglishName), Grade: convertEmptyToNil(row.Grade)}
@@ -114,10 +114,10 @@ func (plan *rosterPlan) addRow(row roster.Row, idColumn string) {
 	} else {
 		input.PhotoConsent = row.PhotoConsent
 	}
-	student := input.applyTo(stored.Student)
+	student := input.applyTo(stored)
 	if !isEnrolled {
 		plan.writes = append(plan.writes, func(tx *transaction) error { return tx.insertStudent(student) })
-	} else if change.Fields = compareRosterFields(stored.Student, student); len(change.Fields) > 0 {
+	} else if change.Fields = compareRosterFields(stored, student); len(change.Fields) > 0 {
 		plan.writes = append(plan.writes, func(tx *transaction) error { return tx.updateStudent(stored, student) })
 	}
 	newParentLinkCount := plan.addLinks(&change, row, student.ID, parentLink, row.Parents)

@@ -163,7 +163,7 @@ func (s scope) loadEnrollments(students []StudentView) error {
 	enrollmentsByID := map[string]*StudentEnrollment{}
 	studentIDs := make([]string, len(students))
 	for index, student := range students {
-		students[index].Enrollment = &StudentEnrollment{Parents: []AccountSummary{}, Teachers: []AccountSummary{}}
+		students[index].Enrollment = &StudentEnrollment{Parents: []AccountSummary{}, Teachers: []AccountSummary{}, ConsentSetByParent: student.ConsentSetByParent}
 		studentIDs[index], enrollmentsByID[student.ID] = student.ID, students[index].Enrollment
 	}
 	var members []struct {
@@ -182,10 +182,5 @@ func (s scope) loadEnrollments(students []StudentView) error {
 			enrollment.Teachers = append(enrollment.Teachers, member.AccountSummary)
 		}
 	}
-	var decidedIDs []string
-	err = s.db.Table("students").Where("id IN ? AND consent_set_by_parent", studentIDs).Pluck("id", &decidedIDs).Error
-	for _, id := range decidedIDs {
-		enrollmentsByID[id].ConsentSetByParent = true
-	}
-	return err
+	return nil
 }

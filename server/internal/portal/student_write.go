@@ -32,12 +32,6 @@ type NewStudentInput struct {
 	TeacherIDs []string `json:"teacherIds,omitempty" maxItems:"10" uniqueItems:"true"`
 }
 
-// enrolledStudent is a Student with the column that only the office reads.
-type enrolledStudent struct {
-	model.Student
-	ConsentSetByParent bool
-}
-
 // CreateStudent adds a student to a session.
 func (p *Portal) CreateStudent(ctx context.Context, user model.User, request Idempotent[NewStudentInput]) (StudentView, error) {
 	input := request.Body
@@ -70,11 +64,11 @@ func (p *Portal) CreateStudent(ctx context.Context, user model.User, request Ide
 // EditStudent changes a student's details.
 func (p *Portal) EditStudent(ctx context.Context, user model.User, id string, input StudentInput) (StudentView, error) {
 	err := p.runOfficeTransaction(ctx, user, func(tx *transaction) error {
-		stored, err := findReadable[enrolledStudent](tx.scope, model.TargetStudent.WithID(id))
+		stored, err := findReadable[model.Student](tx.scope, model.TargetStudent.WithID(id))
 		if err != nil {
 			return err
 		}
-		edited := input.applyTo(stored.Student)
+		edited := input.applyTo(stored)
 		if err := tx.updateStudent(stored, edited); err != nil {
 			return err
 		}
@@ -107,7 +101,7 @@ func (tx *transaction) insertStudent(student model.Student) error {
 	return tx.logAudit("create_student", model.TargetStudent.WithID(student.ID), nil)
 }
 
-func (tx *transaction) updateStudent(stored enrolledStudent, edited model.Student) error {
+func (tx *transaction) updateStudent(stored, edited model.Student) error {
 	target := model.TargetStudent.WithID(stored.ID)
 	if err := tx.db.Select("name", "english_name", "grade", "external_id").Updates(&edited).Error; err != nil {
 		return convertStudentWriteError(err)
