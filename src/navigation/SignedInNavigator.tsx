@@ -16,7 +16,6 @@ import { OutboxScreen } from '../screens/Outbox/OutboxScreen';
 import { NotificationSettingsScreen } from '../screens/Preferences/NotificationSettingsScreen';
 import { privacyRoutes } from '../screens/Privacy/routes';
 import { questionRoutes } from '../screens/Questions/routes';
-import { rosterRoutes } from '../screens/Roster/routes';
 import { updateRoutes } from '../screens/Updates/routes';
 import { PhotoViewerScreen } from '../screens/Viewer/PhotoViewerScreen';
 import { palette } from '../theme/tokens';
@@ -60,7 +59,6 @@ export function SignedInNavigator() {
         {childRoutes}
         {privacyRoutes}
         {officeRoutes}
-        {rosterRoutes}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -15,7 +15,6 @@ import type { NoticesParams } from '../screens/Notices/routes';
 import type { OfficeParams } from '../screens/Office/routes';
 import type { PrivacyParams } from '../screens/Privacy/routes';
 import type { QuestionsParams } from '../screens/Questions/routes';
-import type { RosterParams } from '../screens/Roster/routes';
 import type { UpdatesParams } from '../screens/Updates/routes';
 import type { UpdateKind } from '../services/updates';
 
@@ -46,7 +45,6 @@ export type StackParams = SharedParams &
   OfficeParams &
   PrivacyParams &
   QuestionsParams &
-  RosterParams &
   UpdatesParams;
 
 declare global {

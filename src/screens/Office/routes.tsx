@@ -5,6 +5,7 @@ import { AccountFormScreen } from './accounts/AccountFormScreen';
 import { AccountListScreen, type AccountGroup } from './accounts/AccountListScreen';
 import { AuditLogScreen } from './AuditLogScreen';
 import { OverdueThreadsScreen } from './OverdueThreadsScreen';
+import { RosterImportScreen } from './roster/RosterImportScreen';
 import { SessionDetailScreen } from './sessions/SessionDetailScreen';
 import { SessionFormScreen } from './sessions/SessionFormScreen';
 import { SessionListScreen } from './sessions/SessionListScreen';
@@ -17,6 +18,7 @@ export type OfficeParams = {
   OfficeSessions: undefined;
   OfficeSession: { sessionId: string };
   OfficeSessionForm: { sessionId?: string };
+  RosterImport: { sessionId: string };
   OfficeStudents: { sessionId?: string; missing?: 'parent' | 'teacher' };
   OfficeStudent: { studentId: string };
   OfficeStudentForm: { studentId?: string; sessionId?: string };
@@ -31,6 +33,7 @@ export const officeRoutes = (
   <>
     <Stack.Screen name="OfficeSessions" component={SessionListScreen} />
     <Stack.Screen name="OfficeSession" component={SessionDetailScreen} />
+    <Stack.Screen name="RosterImport" component={RosterImportScreen} />
     <Stack.Screen name="OfficeStudents" component={EnrollmentListScreen} />
     <Stack.Screen name="OfficeStudent" component={EnrollmentScreen} />
     <Stack.Screen name="OfficeAccounts" component={AccountListScreen} />

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, Row, Tag, Typography } from '../../components/ui';
-import { joinDetails } from '../../locales/format';
-import type { RosterChange, RosterError, RosterRow } from '../../services/roster';
-import { spacing } from '../../theme/tokens';
+import { Column, Row, Tag, Typography } from '../../../components/ui';
+import { joinDetails } from '../../../locales/format';
+import type { RosterChange, RosterError, RosterRow } from '../../../services/roster';
+import { spacing } from '../../../theme/tokens';
 
 const ACTION_TONES = { create: 'green', update: 'blue', unchanged: 'neutral' } as const;
 

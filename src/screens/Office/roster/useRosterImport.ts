@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { showFailure } from '../../components/feedback';
-import { useApiMutation } from '../../hooks/useApiMutation';
-import { getAdapters, type SourceFile } from '../../platform/adapters';
-import { uploadRoster, WORKBOOK_MIME, type RosterResult } from '../../services/roster';
-import { OFFICE_TOPICS } from '../Office/queries';
+import { showFailure } from '../../../components/feedback';
+import { useApiMutation } from '../../../hooks/useApiMutation';
+import { getAdapters, type SourceFile } from '../../../platform/adapters';
+import { uploadRoster, WORKBOOK_MIME, type RosterResult } from '../../../services/roster';
+import { OFFICE_TOPICS } from '../queries';
 
 /** Android's file providers disagree on the type of a .csv file. The server checks the content. */
 const ROSTER_MIME_TYPES = [

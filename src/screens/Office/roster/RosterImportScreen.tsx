@@ -7,13 +7,13 @@ import {
   ListLayout,
   MessageBanner,
   ScrollLayout,
-} from '../../components/ui';
-import { describeError } from '../../locales/errorMessage';
-import type { ScreenProps } from '../../navigation/stack';
-import { isRetryable } from '../../services/apiError';
-import { BottomBar } from '../Office/BottomBar';
-import { useSessionDetail } from '../Office/queries';
-import { InvitationCard } from '../Office/sessions/InvitationCard';
+} from '../../../components/ui';
+import { describeError } from '../../../locales/errorMessage';
+import type { ScreenProps } from '../../../navigation/stack';
+import { isRetryable } from '../../../services/apiError';
+import { BottomBar } from '../BottomBar';
+import { useSessionDetail } from '../queries';
+import { InvitationCard } from '../sessions/InvitationCard';
 import { RosterInstructions } from './RosterInstructions';
 import { RosterPreview } from './RosterPreview';
 import { useRosterImport } from './useRosterImport';

@@ -10,9 +10,9 @@ import {
   Row,
   Surface,
   Typography,
-} from '../../components/ui';
-import type { RosterChange, RosterError, RosterResult, RosterRow } from '../../services/roster';
-import { sizes, spacing } from '../../theme/tokens';
+} from '../../../components/ui';
+import type { RosterChange, RosterError, RosterResult, RosterRow } from '../../../services/roster';
+import { sizes, spacing } from '../../../theme/tokens';
 import { ChangeRow, ErrorRow } from './PreviewRows';
 
 type PreviewItem = { error: RosterError } | { row: RosterRow; change: RosterChange };

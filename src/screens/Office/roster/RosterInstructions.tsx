@@ -8,12 +8,12 @@ import {
   RowGroup,
   Surface,
   Typography,
-} from '../../components/ui';
-import { MEGABYTE } from '../../services/media';
-import { MAX_ROSTER_BYTES, ROSTER_TEMPLATE_ROUTE } from '../../services/roster';
-import type { Session } from '../../services/students';
-import { palette } from '../../theme/tokens';
-import { WorkbookRow } from '../Office/WorkbookRow';
+} from '../../../components/ui';
+import { MEGABYTE } from '../../../services/media';
+import { MAX_ROSTER_BYTES, ROSTER_TEMPLATE_ROUTE } from '../../../services/roster';
+import type { Session } from '../../../services/students';
+import { palette } from '../../../theme/tokens';
+import { WorkbookRow } from '../WorkbookRow';
 
 const RULES = ['columns', 'students', 'parents', 'teachers', 'preview'] as const;
 
