@@ -7,6 +7,7 @@ import (
 	"net"
 	netmail "net/mail"
 	"slices"
+	"strings"
 	"sync"
 
 	"github.com/emersion/go-smtp"
@@ -52,9 +53,16 @@ type smtpSession struct {
 }
 
 func (smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
-func (smtpSession) Rcpt(string, *smtp.RcptOptions) error { return nil }
 func (smtpSession) Reset()                               {}
 func (smtpSession) Logout() error                        { return nil }
+
+// Rcpt refuses the reserved top-level domain .invalid, so that a failed delivery can be tried.
+func (smtpSession) Rcpt(address string, _ *smtp.RcptOptions) error {
+	if strings.HasSuffix(address, ".invalid") {
+		return &smtp.SMTPError{Code: 550, Message: "the recipient's domain does not exist"}
+	}
+	return nil
+}
 
 func (s smtpSession) Data(reader io.Reader) error {
 	parsed, err := netmail.ReadMessage(reader)

@@ -154,3 +154,14 @@ func TestFailedInvitationIsReportedAndNotRecorded(t *testing.T) {
 	assert.False(t, results[0].Sent || results[1].Sent)
 	assert.Zero(t, camp.CountRows("users WHERE invited_at IS NOT NULL"))
 }
+
+func TestRefusedAddressFailsOnlyItsOwnInvitation(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	createOfficeParent(camp, "mistyped@example.invalid", camp.Student)
+
+	results := DecodeItems[portal.InvitationResult](camp.Admin.Post("/sessions/"+camp.Session.ID+"/invitations", nil))
+
+	require.Len(t, results, 3)
+	assert.Equal(t, []bool{true, true, false}, []bool{results[0].Sent, results[1].Sent, results[2].Sent})
+}

@@ -8,7 +8,7 @@ import (
 
 var errLastAdminDeletion = model.NewError(model.KindConflict, "last_admin", "the last active admin cannot delete their account")
 
-var deletedAccountByline = model.LocalizedText{Korean: "탈퇴한 사용자", English: "Deleted account"}
+var deletedAccountByline = model.LocalizedText{Korean: "탈퇴한 사용자", English: "Deleted user"}
 
 // alertTypesWithoutByline have a second line that describes the record and names no user.
 var alertTypesWithoutByline = []model.AlertType{model.AlertAllowance, model.AlertLesson, model.AlertNotice, model.AlertPhoto}
