@@ -135,3 +135,22 @@ test('a parent closes and then deletes their own thread', async ({ server, openA
 
   await expect(parent.findText('No questions yet')).toBeVisible();
 });
+
+test('a save that finishes after the parent has left the form closes no other screen', async ({
+  server,
+  openAppAs,
+}) => {
+  const threadId = await createThread(await server.signInAs('new-parent'), 'harin', 'Laundry day');
+  const parent = await openAppAs('new-parent', { link: `anbu://thread/${threadId}` });
+  await parent.tapButton('More');
+  await parent.tapButton('Edit');
+  await parent.fillField('Title', 'Laundry days');
+  const resumeRequests = parent.network.pauseRequests(/^PUT \/threads/);
+  await parent.tapButton('Save');
+  await parent.goBack();
+
+  resumeRequests();
+
+  await expect(parent.findText('Saved')).toBeVisible();
+  await expect(parent.findControl('heading', 'Laundry days')).toBeVisible();
+});

@@ -1,22 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList } from 'react-native';
+import { FlatList } from 'react-native';
 
-import { describeError } from '../../locales/errorMessage';
-import { isUnreachable } from '../../services/apiError';
 import type { ReceiptTarget } from '../../services/receipts';
-import { palette, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import {
   ActionButton,
+  CardFallback,
   Column,
-  MessageBanner,
   MeterBar,
   ModalSheet,
   Row,
   Separator,
   Surface,
   Typography,
-  type QueryState,
 } from '../ui';
 import { useReceipts, useReminder } from './queries';
 import { ReceiptRow } from './ReceiptRow';
@@ -41,7 +38,7 @@ export function ReceiptSummaryCard({
     return (
       <Surface>
         <CardHeading title={t('receipts.listTitle')} />
-        <ReceiptFallback query={query} />
+        <CardFallback query={query} />
       </Surface>
     );
   }
@@ -123,19 +120,5 @@ function CardHeading({ title }: { title: string }) {
     <Typography role="heading" variant="smallLabel" color="muted">
       {title}
     </Typography>
-  );
-}
-
-function ReceiptFallback({ query }: { query: QueryState }) {
-  const { t } = useTranslation();
-  if (!query.error)
-    return <ActivityIndicator aria-label={t('common.loading')} color={palette.muted} />;
-  if (isUnreachable(query.error))
-    return <Typography color="muted">{t('common.offlineHint')}</Typography>;
-  return (
-    <MessageBanner
-      message={describeError(query.error)}
-      action={{ label: t('common.retry'), onPress: query.refetch }}
-    />
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +19,7 @@ import {
   type QueryState,
 } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { formatPesos, joinDetails } from '../../locales/format';
 import { formatOtherStudentName, formatStudentName } from '../../locales/names';
 import {
@@ -68,7 +68,7 @@ interface ClassSheetFormProps {
 
 export function ClassSheetForm({ sheet, rows, query, header, children }: ClassSheetFormProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { weekStart, session } = sheet;
   const { weeklyAllowance } = session;
   const students = rows.map((row) => row.student);
@@ -112,7 +112,7 @@ export function ClassSheetForm({ sheet, rows, query, header, children }: ClassSh
 
   function discardSheet() {
     clearDraft();
-    navigation.goBack();
+    closeScreen();
   }
 
   const footer = (

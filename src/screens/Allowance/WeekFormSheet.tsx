@@ -3,17 +3,9 @@ import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 
 import { DateTimeField } from '../../components/forms/DateTimeField';
-import { DiscardDraftButton } from '../../components/forms/DiscardDraftButton';
+import { SheetFormFooter } from '../../components/forms/SheetFormFooter';
 import { useDraftForm } from '../../components/forms/useDraftForm';
-import {
-  ActionButton,
-  Column,
-  MessageBanner,
-  ModalSheet,
-  Row,
-  Surface,
-  Typography,
-} from '../../components/ui';
+import { Column, MessageBanner, ModalSheet, Row, Surface, Typography } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { formatPesos, joinDetails } from '../../locales/format';
 import { formatStudentName } from '../../locales/names';
@@ -100,16 +92,12 @@ export function WeekFormSheet({ ledger, initialWeekStart, entry, onClose }: Week
       {saving.isError && (
         <MessageBanner message={describeAllowanceError(saving.error, [student])} />
       )}
-      <Row>
-        <DiscardDraftButton onDiscard={closeForm} />
-        <Column fill>
-          <ActionButton
-            label={t('common.save')}
-            isBusy={saving.isPending}
-            onPress={form.handleSubmit((values) => saving.mutate(values))}
-          />
-        </Column>
-      </Row>
+      <SheetFormFooter
+        submitLabel={t('common.save')}
+        isSaving={saving.isPending}
+        onSubmit={form.handleSubmit((values) => saving.mutate(values))}
+        onDiscard={closeForm}
+      />
     </>
   );
   const title = entry

@@ -3,11 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReadOnlyBanner } from '../../components/ReadOnlyBanner';
-import { ActionButton, IconAction, Surface, Typography } from '../../components/ui';
+import { ActionButton, CardFallback, IconAction, Surface, Typography } from '../../components/ui';
 import { useCurrentUser } from '../../context/AccountContext';
 import type { HealthNote } from '../../services/healthNotes';
 import { sectionStyles } from '../../theme/sections';
-import { CardFallback } from './CardFallback';
 import { CardHeading } from './CardHeading';
 import { HealthNoteSheet } from './HealthNoteSheet';
 import { HealthNoteText } from './HealthNoteText';

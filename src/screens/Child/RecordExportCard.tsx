@@ -1,12 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatByteCount } from '../../components/media/formatByteCount';
-import { ActionButton, Column, MeterBar, Row, Surface, Typography } from '../../components/ui';
+import {
+  ActionButton,
+  CardFallback,
+  Column,
+  MeterBar,
+  Row,
+  Surface,
+  Typography,
+} from '../../components/ui';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { formatFamiliarName } from '../../locales/names';
 import { fetchRecordExportSummary, type RecordExportSummary } from '../../services/recordExport';
 import type { Student } from '../../services/students';
-import { CardFallback } from './CardFallback';
 import { CardHeading } from './CardHeading';
 import { useRecordDownload } from './useRecordDownload';
 

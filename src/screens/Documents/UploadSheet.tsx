@@ -2,12 +2,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 
-import { DiscardDraftButton } from '../../components/forms/DiscardDraftButton';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { buildTextSchema } from '../../components/forms/schemas';
+import { SheetFormFooter } from '../../components/forms/SheetFormFooter';
 import { useDraftForm } from '../../components/forms/useDraftForm';
 import type { AttachmentDraft } from '../../components/media/useAttachmentDraft';
-import { ActionButton, ChoiceChip, Column, FieldFrame, ModalSheet, Row } from '../../components/ui';
+import { ChoiceChip, FieldFrame, ModalSheet, Row } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { formatStudentName } from '../../locales/names';
 import type { Attachment } from '../../offline/attachments';
@@ -67,17 +67,15 @@ export function UploadSheet(props: UploadSheetProps) {
     onSuccess: closeForm,
   });
 
+  const submitForm = form.handleSubmit((values) => saving.mutate(values));
+
   const footer = (
-    <Row>
-      {!saving.isPending && <DiscardDraftButton onDiscard={closeForm} />}
-      <Column fill>
-        <ActionButton
-          label={t('documents.submit')}
-          isBusy={saving.isPending}
-          onPress={form.handleSubmit((values) => saving.mutate(values))}
-        />
-      </Column>
-    </Row>
+    <SheetFormFooter
+      submitLabel={t('documents.submit')}
+      isSaving={saving.isPending}
+      onSubmit={submitForm}
+      onDiscard={closeForm}
+    />
   );
 
   return (

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PhotoPager } from '../../components/media/PhotoPager';
 import { EmptyPlaceholder, ScrollLayout } from '../../components/ui';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { findViewedIndex } from '../../rules/photoGrid';
 import type { Photo } from '../../services/photos';
@@ -48,7 +48,7 @@ interface LivePagerProps {
 
 /** Keeps the same photo on screen while photos are added to or removed from `photos`. */
 function LivePager({ photos, initialPhotoId, hasMore, onNearEnd }: LivePagerProps) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [editedPhoto, setEditedPhoto] = useState<Photo>();
   const [position, setPosition] = useState({ photoId: initialPhotoId, index: 0, pagerKey: 0 });
   const index = findViewedIndex(photos, position.photoId, position.index);
@@ -78,7 +78,7 @@ function LivePager({ photos, initialPhotoId, hasMore, onNearEnd }: LivePagerProp
           <PhotoMenuButton
             photo={photo}
             onEdit={() => setEditedPhoto(photo)}
-            onRemoved={() => navigation.isFocused() && navigation.goBack()}
+            onRemoved={closeScreen}
           />
         )}
       />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +22,7 @@ import {
 } from '../../components/ui';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { Attachment } from '../../offline/attachments';
 import { canManagePhotos } from '../../rules/photoPermissions';
 import { findSharedTags, replaceSharedTags } from '../../rules/photoTags';
@@ -55,7 +55,7 @@ export function PhotoUploadScreen() {
 
 function UploadForm({ session }: { session: Session }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const userId = useCurrentUser().id;
   const draftKey = `photo-upload:${session.id}`;
   const { form, clearDraft } = useDraftForm({
@@ -83,7 +83,7 @@ function UploadForm({ session }: { session: Session }) {
     clearDraft();
     publisher.clearBatch();
     images.discardAll();
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   const publishing = useApiMutation({

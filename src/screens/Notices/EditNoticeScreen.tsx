@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EditFormLayout } from '../../components/forms/EditFormLayout';
 import { useDraftForm } from '../../components/forms/useDraftForm';
 import { MessageBanner, ScrollLayout } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { editNotice, type Notice } from '../../services/notices';
 import { NoticeContentFields } from './NoticeContentFields';
@@ -24,7 +24,7 @@ export function EditNoticeScreen({ route }: ScreenProps<'EditNotice'>) {
 
 function EditNoticeForm({ notice }: { notice: Notice }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { id, sessionId, title, body, pinned, urgent } = notice;
   const { form, clearDraft } = useDraftForm<NoticeValues>({
     draftKey: `notice-edit:${id}`,
@@ -34,7 +34,7 @@ function EditNoticeForm({ notice }: { notice: Notice }) {
 
   function closeForm() {
     clearDraft();
-    navigation.goBack();
+    closeScreen();
   }
 
   const saving = useApiMutation({

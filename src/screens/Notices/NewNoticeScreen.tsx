@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +13,7 @@ import {
   ToggleRow,
 } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSessions } from '../../hooks/useSessions';
 import type { ScreenProps } from '../../navigation/stack';
 import { createNotice } from '../../services/notices';
@@ -34,7 +34,7 @@ export function NewNoticeScreen({ route }: ScreenProps<'NewNotice'>) {
 
 function NewNoticeForm({ sessions, sessionId }: { sessions: Session[]; sessionId?: string }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { form, clearDraft, getIdempotencyKey } = useDraftForm<NoticeValues>({
     draftKey: 'notice',
     schema: noticeSchema,
@@ -47,7 +47,7 @@ function NewNoticeForm({ sessions, sessionId }: { sessions: Session[]; sessionId
 
   function closeForm() {
     clearDraft();
-    navigation.goBack();
+    closeScreen();
   }
 
   const posting = useApiMutation({

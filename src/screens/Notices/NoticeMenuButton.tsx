@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { confirmDeletion, showSuccess } from '../../components/feedback';
 import { IconAction, showMenu } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { pinNotice, removeNotice, type Notice } from '../../services/notices';
 
 export function NoticeMenuButton({ notice }: { notice: Notice }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const pinning = useApiMutation({
     send: (pinned: boolean) => pinNotice(notice.id, pinned),
     refreshes: ['notice'],
@@ -18,7 +20,7 @@ export function NoticeMenuButton({ notice }: { notice: Notice }) {
     send: () => removeNotice(notice.id),
     refreshes: ['notice'],
     successMessage: t('common.deleted'),
-    onSuccess: () => navigation.goBack(),
+    onSuccess: closeScreen,
   });
 
   function openMenu() {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EditFormLayout } from '../../components/forms/EditFormLayout';
@@ -6,6 +5,7 @@ import { useDraftForm } from '../../components/forms/useDraftForm';
 import { useAttachmentDraft } from '../../components/media/useAttachmentDraft';
 import { ScrollLayout } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { createStoredAttachment } from '../../offline/attachments';
 import { editThread, type Thread } from '../../services/threads';
@@ -25,7 +25,7 @@ export function EditThreadScreen({ route }: ScreenProps<'EditThread'>) {
 
 function EditThreadForm({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const draftKey = `thread-edit:${thread.id}`;
   const { form, clearDraft } = useDraftForm<ThreadValues>({
     draftKey,
@@ -45,7 +45,7 @@ function EditThreadForm({ thread }: { thread: Thread }) {
   function closeForm() {
     clearDraft();
     images.discardAll();
-    navigation.goBack();
+    closeScreen();
   }
 
   const saving = useApiMutation({

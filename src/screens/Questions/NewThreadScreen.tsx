@@ -10,6 +10,7 @@ import { StudentPickerSheet } from '../../components/students/StudentPickerSheet
 import { ActionButton, FormLayout, PickerField, Surface } from '../../components/ui';
 import { selectStudent } from '../../context/account';
 import { useCurrentUser } from '../../context/AccountContext';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useStudent } from '../../hooks/useStudents';
 import { joinDetails } from '../../locales/format';
 import { formatOtherStudentName, formatStudentName } from '../../locales/names';
@@ -20,10 +21,11 @@ import { acceptsThreads } from '../../rules/threadPermissions';
 import { ThreadContentFields } from './ThreadContentFields';
 import { threadSchema, type ThreadValues } from './threadForm';
 
-export function NewThreadScreen({ route, navigation }: ScreenProps<'NewThread'>) {
+export function NewThreadScreen({ route }: ScreenProps<'NewThread'>) {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
   const isOffline = useIsOffline();
+  const closeScreen = useCloseScreen();
   const initialStudentId = route.params?.studentId;
   // Each child has a draft of their own, so that text about one child is never readdressed to another.
   const draftKey = `thread:${initialStudentId ?? 'unaddressed'}`;
@@ -40,13 +42,13 @@ export function NewThreadScreen({ route, navigation }: ScreenProps<'NewThread'>)
     showSuccess(isOffline ? t('questions.queuedOffline') : t('questions.queued'));
     // A list that shows one child follows the thread to its child.
     if (initialStudentId) selectStudent(input.studentId);
-    navigation.goBack();
+    closeScreen();
   }
 
   function discardThread() {
     clearDraft();
     images.discardAll();
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { confirmDeletion } from '../../components/feedback';
 import { IconAction, showMenu, type MenuOption } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { ThreadPermissions } from '../../rules/threadPermissions';
 import { removeThread, type Thread } from '../../services/threads';
 
@@ -16,11 +17,12 @@ interface ThreadMenuButtonProps {
 export function ThreadMenuButton({ thread, permissions }: ThreadMenuButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const removal = useApiMutation({
     send: () => removeThread(thread.id),
     refreshes: ['thread'],
     successMessage: t('common.deleted'),
-    onSuccess: () => navigation.goBack(),
+    onSuccess: closeScreen,
   });
 
   const options: (MenuOption | false)[] = [

@@ -1,3 +1,4 @@
+export * from './CardFallback';
 export * from './EmptyPlaceholder';
 export * from './FloatingButton';
 export * from './ModalSheet';

@@ -1,0 +1,22 @@
+import { ActionButton, Column, Row } from '../ui';
+import { DiscardDraftButton } from './DiscardDraftButton';
+
+interface SheetFormFooterProps {
+  submitLabel: string;
+  isSaving: boolean;
+  onSubmit: () => void;
+  onDiscard: () => void;
+}
+
+/** The footer of a form in a sheet: its main action, beside a button that discards the draft. */
+export function SheetFormFooter(props: SheetFormFooterProps) {
+  const { submitLabel, isSaving, onSubmit, onDiscard } = props;
+  return (
+    <Row>
+      {!isSaving && <DiscardDraftButton onDiscard={onDiscard} />}
+      <Column fill>
+        <ActionButton label={submitLabel} isBusy={isSaving} onPress={onSubmit} />
+      </Column>
+    </Row>
+  );
+}
