@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { listAccessibilityProblems } from './accessibility';
 import { PHONE_SIZE, type Phone } from './phone';
 import { expect, test } from './test';
 
@@ -39,7 +40,10 @@ export function describeInBothLanguages(declareTests: () => void) {
   }
 }
 
-/** Writes screenshots/<language>/<name>.png. A main screen is also captured with large text and on a small phone. */
+/**
+ * Writes screenshots/<language>/<name>.png and checks the screen's accessibility. A main screen is
+ * also captured with large text and on a small phone.
+ */
 export async function captureScreen(
   { page, locale }: Phone,
   name: string,
@@ -53,6 +57,7 @@ export async function captureScreen(
     });
   }
   await writeImage(name);
+  expect.soft(await listAccessibilityProblems(page), `accessibility of ${name}`).toEqual([]);
   if (!isMain) return;
   const scaledText = await scaleText(page);
   await writeImage(`${name}-large-text`);
