@@ -164,3 +164,16 @@ func TestWriteInFlightIsRefusedOnceItsUserIsDeactivated(t *testing.T) {
 
 	assert.ErrorIs(t, err, model.ErrUnauthenticated)
 }
+
+func TestAccountDeletionKeepsTheTitlesInSentAlerts(t *testing.T) {
+	t.Parallel()
+	f := startHomeSchool(t)
+	f.createMission(1)
+	createThreadAs(f.ForeignTeacher, f.Student, "Passport")
+
+	deleteOwnAccount(f.Camp, f.ForeignTeacher)
+
+	alerts := f.Parent.ListAlerts()
+	require.Len(t, alerts, 2)
+	assert.Equal(t, []string{"Passport", "1주차 · Back Home"}, []string{alerts[0].Detail, alerts[1].Detail})
+}

@@ -6,12 +6,12 @@ import (
 	"anbu/server/internal/model"
 )
 
-var errLastAdminDeletion = model.NewError(model.KindConflict, "last_admin", "the last active admin cannot delete their account")
-
 var deletedAccountByline = model.LocalizedText{Korean: "탈퇴한 사용자", English: "Deleted user"}
 
 // alertTypesWithoutByline have a second line that describes the record and names no user.
-var alertTypesWithoutByline = []model.AlertType{model.AlertAllowance, model.AlertLesson, model.AlertNotice, model.AlertPhoto}
+var alertTypesWithoutByline = []model.AlertType{
+	model.AlertAllowance, model.AlertLesson, model.AlertMission, model.AlertNotice, model.AlertPhoto, model.AlertThread,
+}
 
 // personalTables hold the rows that belong, by user_id, to one account and end with it.
 var personalTables = []string{
@@ -20,23 +20,17 @@ var personalTables = []string{
 
 // RequireDeletableAccount returns the error with which DeleteAccount would refuse user now.
 func (p *Portal) RequireDeletableAccount(ctx context.Context, user model.User) error {
-	return p.openReader(ctx, user).requireDeletableAccount()
+	return p.openReader(ctx, user).requireNotLastAdmin(user.ID)
 }
 
-func (s scope) requireDeletableAccount() error {
-	var adminIDs []string
-	err := s.db.Model(&model.User{}).Where("role = ? AND deactivated_at IS NULL", model.RoleAdmin).Limit(2).Pluck("id", &adminIDs).Error
-	if len(adminIDs) == 1 && adminIDs[0] == s.viewer.ID {
-		return errLastAdminDeletion
-	}
-	return err
-}
-
-// DeleteAccount removes the user's personal data. The users row stays as a tombstone, the
-// anonymous author of what the user wrote.
+// DeleteAccount removes the user's personal data and cancels a teacher's upcoming lessons. The users
+// row stays as a tombstone, the anonymous author of what the user wrote.
 func (p *Portal) DeleteAccount(ctx context.Context, user model.User) error {
 	return p.runErasure(ctx, user, func(tx *transaction) error {
-		if err := tx.requireDeletableAccount(); err != nil {
+		if err := tx.requireNotLastAdmin(user.ID); err != nil {
+			return err
+		}
+		if err := tx.cancelTeacherLessons(user.ID); err != nil {
 			return err
 		}
 		if err := tx.deletePersonalRows(); err != nil {

@@ -103,6 +103,11 @@ func (s scope) queryLessonViews() *gorm.DB {
 		Joins("LEFT JOIN media ON media.key = lessons.recording_key")
 }
 
+// queryUpcomingLessons selects the lessons that are neither cancelled nor over. It applies no access rule.
+func (s scope) queryUpcomingLessons() *gorm.DB {
+	return s.db.Model(&model.Lesson{}).Where(lessonIsPending+" AND "+lessonEndAt+" > ?", s.viewer.Now)
+}
+
 // deriveFields sets the fields that depend on the time and on the viewer.
 func (l *LessonView) deriveFields(viewer access.Viewer) {
 	l.Status, l.JoinOpensAt, l.EndAt = l.StatusAt(viewer.Now), l.GetJoinOpensAt(), l.GetEndAt()

@@ -37,6 +37,28 @@ func buildLessonsScheduledEvent(lessons []model.Lesson, student StudentView) ale
 	return event
 }
 
+// buildLessonsCancelledEvent returns the one event of a cancellation, which opens its first lesson.
+func buildLessonsCancelledEvent(lessons []model.Lesson, student StudentView) alert.Event {
+	if len(lessons) == 1 {
+		return buildLessonEvent(lessons[0], student, "%s의 화상 수업이 취소됐어요", "Video lesson for %s was cancelled")
+	}
+	event := buildLessonEvent(lessons[0], student, "%s의 화상 수업이 취소됐어요", "Video lessons for %s were cancelled")
+	event.Detail.Korean += fmt.Sprintf("부터 총 %d회", len(lessons))
+	event.Detail.English = fmt.Sprintf("%d lessons from %s", len(lessons), event.Detail.English)
+	return event
+}
+
+// findLessonStudent loads what an event needs of the lesson's student. It applies no access rule,
+// because the viewer may be a scheduled job.
+func (s scope) findLessonStudent(lesson model.Lesson) (StudentView, error) {
+	var student StudentView
+	if err := s.db.Take(&student.Student, "id = ?", lesson.StudentID).Error; err != nil {
+		return StudentView{}, err
+	}
+	err := s.db.Take(&student.Session.Session, "id = ?", student.SessionID).Error
+	return student, err
+}
+
 // formatLessonStart names its zone, because the server does not know the phone's: Korean text is
 // in Korean time, and English text in the camp's.
 func formatLessonStart(lesson model.Lesson, session model.Session) model.LocalizedText {

@@ -34,11 +34,8 @@ func (tx *transaction) advanceLesson(lesson model.Lesson) error {
 	if lesson.RemindedAt != nil {
 		return nil
 	}
-	var student StudentView
-	if err := tx.db.Take(&student.Student, "id = ?", lesson.StudentID).Error; err != nil {
-		return err
-	}
-	if err := tx.db.Take(&student.Session.Session, "id = ?", student.SessionID).Error; err != nil {
+	student, err := tx.findLessonStudent(lesson)
+	if err != nil {
 		return err
 	}
 	if err := tx.db.Model(&lesson).Update("reminded_at", &tx.viewer.Now).Error; err != nil {

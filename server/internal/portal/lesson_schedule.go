@@ -134,24 +134,6 @@ func (p *Portal) MoveLesson(ctx context.Context, user model.User, id string, inp
 	})
 }
 
-// CancelLesson cancels a pending lesson. Cancelling it again changes nothing.
-func (p *Portal) CancelLesson(ctx context.Context, user model.User, id string) (LessonView, error) {
-	return p.changeLesson(ctx, user, id, func(tx *transaction, lesson model.Lesson, student StudentView) error {
-		if lesson.Status == model.LessonCancelled {
-			return nil
-		}
-		if err := lesson.RequirePending(tx.viewer.Now); err != nil {
-			return err
-		}
-		lesson.Status = model.LessonCancelled
-		if err := tx.saveLesson(lesson); err != nil {
-			return err
-		}
-		tx.revalidateCalls()
-		return tx.sendAlerts(buildLessonEvent(lesson, student, "%s의 화상 수업이 취소됐어요", "Video lesson for %s was cancelled"))
-	})
-}
-
 // changeLesson runs change for the lesson's teacher or an admin, and returns the changed lesson.
 func (p *Portal) changeLesson(
 	ctx context.Context, user model.User, id string, change func(*transaction, model.Lesson, StudentView) error,

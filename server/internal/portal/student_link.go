@@ -67,7 +67,7 @@ func (p *Portal) AssignTeacher(ctx context.Context, user model.User, input Teach
 	})
 }
 
-// UnassignTeacher ends a teacher's access to students.
+// UnassignTeacher ends a teacher's access to students, and cancels their upcoming lessons.
 func (p *Portal) UnassignTeacher(ctx context.Context, user model.User, input TeacherAssignmentInput) error {
 	return p.runOfficeTransaction(ctx, user, func(tx *transaction) error {
 		return tx.unlinkStudents(teacherLink, input.TeacherID, input.StudentIDs...)
@@ -104,7 +104,12 @@ func (tx *transaction) unlinkStudents(kind *linkKind, userID string, studentIDs 
 		if err := tx.logAudit(kind.removeAction, model.TargetStudent.WithID(studentID), &userID); err != nil {
 			return err
 		}
-		if err := tx.refreshStudentPhotoAlerts(studentID); err != nil {
+		if kind == teacherLink {
+			err = tx.cancelLessonsBetween(userID, studentID)
+		} else {
+			err = tx.refreshStudentPhotoAlerts(studentID)
+		}
+		if err != nil {
 			return err
 		}
 	}

@@ -10,7 +10,10 @@ import (
 	"anbu/server/internal/model"
 )
 
-var errEmailTaken = model.NewError(model.KindConflict, "email_taken", "another account has this email")
+var (
+	errEmailTaken = model.NewError(model.KindConflict, "email_taken", "another account has this email")
+	errLastAdmin  = model.NewError(model.KindConflict, "last_admin", "the last active admin cannot be deactivated or deleted")
+)
 
 // CreateAdmin adds an admin account on behalf of the server's operator.
 func (p *Portal) CreateAdmin(ctx context.Context, email, displayName string) (model.User, error) {
@@ -35,4 +38,13 @@ func (tx *transaction) createUser(user model.User) error {
 		return err
 	}
 	return tx.logAudit("create_user", model.TargetUser.WithID(user.ID), nil)
+}
+
+func (s scope) requireNotLastAdmin(userID string) error {
+	var adminIDs []string
+	err := s.db.Model(&model.User{}).Where("role = ? AND deactivated_at IS NULL", model.RoleAdmin).Limit(2).Pluck("id", &adminIDs).Error
+	if len(adminIDs) == 1 && adminIDs[0] == userID {
+		return errLastAdmin
+	}
+	return err
 }

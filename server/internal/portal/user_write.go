@@ -11,9 +11,8 @@ import (
 )
 
 var (
-	errInvalidEmail          = model.NewError(model.KindInvalid, "invalid_email", "email is not a valid address")
-	errDeactivatingLastAdmin = model.NewError(model.KindConflict, "last_admin", "the last active admin cannot be deactivated")
-	errRoleLocked            = model.NewError(model.KindConflict, "role_locked", "role cannot change once the user has signed in or has students")
+	errInvalidEmail = model.NewError(model.KindInvalid, "invalid_email", "email is not a valid address")
+	errRoleLocked   = model.NewError(model.KindConflict, "role_locked", "role cannot change once the user has signed in or has students")
 )
 
 // AccountInput creates or edits an account.
@@ -69,19 +68,18 @@ func (p *Portal) EditUser(ctx context.Context, user model.User, id string, input
 	})
 }
 
-// DeactivateUser signs a user out everywhere and blocks sign-in. The user's links stay.
+// DeactivateUser signs a user out everywhere and blocks sign-in. The user's links stay. A teacher's
+// upcoming lessons are cancelled.
 func (p *Portal) DeactivateUser(ctx context.Context, user model.User, id string) (AccountDetail, error) {
 	return p.changeAccount(ctx, user, id, func(tx *transaction, account *model.User) error {
 		if account.DeactivatedAt != nil {
 			return nil
 		}
-		var otherAdminCount int64
-		err := tx.queryAccounts().Where("role = ? AND deactivated_at IS NULL AND id != ?", model.RoleAdmin, id).Count(&otherAdminCount).Error
-		if err != nil {
+		if err := tx.requireNotLastAdmin(id); err != nil {
 			return err
 		}
-		if otherAdminCount == 0 {
-			return errDeactivatingLastAdmin
+		if err := tx.cancelTeacherLessons(id); err != nil {
+			return err
 		}
 		account.DeactivatedAt = &tx.viewer.Now
 		return tx.revokeCredentials(account, "deactivate_user")
