@@ -176,6 +176,14 @@ func TestGalleryBatchWithAnInvalidPhotoStoresNothing(t *testing.T) {
 	assert.Zero(t, camp.CountRows("photo_batches"))
 }
 
+func TestGalleryRefusesAMistypedYear(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+
+	postPhotoBatch(camp, camp.Admin, portal.PhotoInput{ImageKey: camp.Admin.UploadImage(), TakenAt: "0027-01-15"}).
+		RequireProblem(http.StatusUnprocessableEntity, "invalid_input")
+}
+
 func TestGalleryCaptionIsEditedByItsUploaderWithinADay(t *testing.T) {
 	t.Parallel()
 	camp := StartCamp(t)

@@ -86,6 +86,7 @@ func TestInvalidMissionIsRefused(t *testing.T) {
 		{"invalid_input", func(input *portal.MissionInput) { input.WeekNo = 0 }},
 		{"invalid_input", func(input *portal.MissionInput) { input.WeekNo = 18 }},
 		{"invalid_input", func(input *portal.MissionInput) { input.Title = strings.Repeat("가", 101) }},
+		{"invalid_input", func(input *portal.MissionInput) { input.OpensAt = 0 }},
 		{"mission_due_before_opening", func(input *portal.MissionInput) { input.DueAt = input.OpensAt }},
 		{"mission_due_after_session", func(input *portal.MissionInput) { input.DueAt = f.Session.LastHomeSchoolInstant() + 1 }},
 		{"invalid_media_key", func(input *portal.MissionInput) { input.AttachmentKeys = []string{f.Parent.UploadImage()} }},
@@ -259,4 +260,30 @@ func TestPostponedMissionWithdrawsItsAlertsUntilItOpens(t *testing.T) {
 
 	assert.Empty(t, f.runJobsAt(content.OpensAt-1))
 	assert.Equal(t, []string{expectedMissionOpenedTitle}, f.runJobsAt(content.OpensAt))
+}
+
+func TestEditedMissionTitleReplacesTheAlertDetail(t *testing.T) {
+	t.Parallel()
+	f := startHomeSchool(t)
+	mission, _ := f.createMission(1)
+	content := f.buildMission(1).MissionContent
+	content.Title = "My Weekend"
+
+	f.ForeignTeacher.Put("/missions/"+mission.ID, content).RequireSuccess()
+
+	assert.Equal(t, "1주차 · My Weekend", f.Parent.ListAlerts()[0].Detail)
+}
+
+func TestExtendedMissionGetsAnotherReminder(t *testing.T) {
+	t.Parallel()
+	f := startHomeSchool(t)
+	mission, _ := f.createMission(1)
+	require.Len(t, f.runJobsAt(mission.DueAt-1), 2)
+	content := f.buildMission(1).MissionContent
+	content.DueAt = content.DueAt.Add(72 * time.Hour)
+
+	f.ForeignTeacher.Put("/missions/"+mission.ID, content).RequireSuccess()
+
+	assert.Len(t, f.runJobsAt(content.GetReminderAt()-1), 2)
+	assert.Len(t, f.runJobsAt(content.GetReminderAt()), 3)
 }

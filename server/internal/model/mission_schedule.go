@@ -35,9 +35,7 @@ func (s Session) HomeSchoolWeekAt(now Instant) int {
 }
 
 // LastHomeSchoolInstant returns the last millisecond of HomeSchoolEnd.
-func (s Session) LastHomeSchoolInstant() Instant {
-	return NewInstant(s.HomeSchoolEnd.AddDays(1).StartIn(s.Location())).Add(-time.Millisecond)
-}
+func (s Session) LastHomeSchoolInstant() Instant { return s.GetEndAt().Add(-time.Millisecond) }
 
 // DefaultMissionSchedule returns the dates with which a week's mission is prefilled.
 func (s Session) DefaultMissionSchedule(weekNo int) MissionSchedule {
@@ -50,6 +48,9 @@ func (s Session) DefaultMissionSchedule(weekNo int) MissionSchedule {
 
 // Validate returns an error unless the mission opens before it is due, and is due within session.
 func (m MissionSchedule) Validate(session Session) error {
+	if m.OpensAt < NewInstant(EarliestDate.StartIn(time.UTC)) {
+		return NewValidationError("opensAt must not be before %s", EarliestDate)
+	}
 	if m.DueAt <= m.OpensAt {
 		return NewError(KindInvalid, "mission_due_before_opening", "dueAt must be after opensAt")
 	}
@@ -59,6 +60,9 @@ func (m MissionSchedule) Validate(session Session) error {
 	}
 	return nil
 }
+
+// GetReminderAt returns the instant from which the reminder is due.
+func (m MissionSchedule) GetReminderAt() Instant { return m.DueAt.Add(-MissionReminderLeadTime) }
 
 // ClosesAt returns the last instant at which an answer is accepted.
 func (m MissionSchedule) ClosesAt(session Session) Instant {
@@ -75,8 +79,8 @@ func (m MissionSchedule) IsLate(submittedAt *Instant) bool {
 	return submittedAt != nil && *submittedAt > m.DueAt
 }
 
-// ShiftSchedule returns the dates of the mission's copy in destination: the same number of days after
-// CampEnd, at the same time of day. Dates that do not fit destination give the week's default.
+// ShiftSchedule returns the mission's dates in the calendar of destination: the same number of days
+// after CampEnd, at the same time of day. Dates that do not fit destination give the week's default.
 func (m Mission) ShiftSchedule(source, destination Session) MissionSchedule {
 	shiftInstant := func(instant Instant) Instant {
 		local := instant.Time().In(source.Location())

@@ -67,6 +67,11 @@ func (s Session) Location() *time.Location {
 // DateAt returns the calendar date at the camp at now.
 func (s Session) DateAt(now Instant) Date { return NewDate(now.Time().In(s.Location())) }
 
+// GetEndAt returns the first instant of PhaseEnded.
+func (s Session) GetEndAt() Instant {
+	return NewInstant(s.HomeSchoolEnd.AddDays(1).StartIn(s.Location()))
+}
+
 // PhaseAt returns the phase at now. The days before CampStart belong to PhaseCamp.
 func (s Session) PhaseAt(now Instant) Phase {
 	switch today := s.DateAt(now); {

@@ -47,6 +47,12 @@ func (i *Instant) UnmarshalJSON(data []byte) error {
 // The API validates the format, so the methods assume it.
 type Date string
 
+// The dates that users enter lie in this range. A year outside it is a typing error.
+const (
+	EarliestDate Date = "2000-01-01"
+	LatestDate   Date = "2099-12-31"
+)
+
 // NewDate returns the calendar date of t in t's location.
 func NewDate(t time.Time) Date { return Date(t.Format(time.DateOnly)) }
 

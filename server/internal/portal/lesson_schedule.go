@@ -93,7 +93,7 @@ func (s scope) checkLessonSlot(lesson model.Lesson, session model.Session) error
 		return errLessonTeacher
 	case lesson.StartAt < s.viewer.Now:
 		return errLessonInPast
-	case lesson.GetEndAt() > model.NewInstant(session.HomeSchoolEnd.AddDays(1).StartIn(session.Location())):
+	case lesson.GetEndAt() > session.GetEndAt():
 		return errLessonAfterSession.WithParams(map[string]string{"date": string(session.HomeSchoolEnd)})
 	}
 	overlapping, err := findFirst[model.Lesson](s.db.

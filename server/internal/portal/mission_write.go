@@ -60,7 +60,7 @@ func (p *Portal) CreateMission(ctx context.Context, user model.User, request Ide
 	return p.GetMission(ctx, user, id)
 }
 
-// EditMission replaces the content of a mission.
+// EditMission replaces the content of a mission, in the alerts that quote its week and title too.
 func (p *Portal) EditMission(ctx context.Context, user model.User, id string, content MissionContent) (MissionDetail, error) {
 	err := p.runTransaction(ctx, user, func(tx *transaction) error {
 		mission, session, err := tx.findManagedMission(id)
@@ -72,7 +72,14 @@ func (p *Portal) EditMission(ctx context.Context, user model.User, id string, co
 				return err
 			}
 		}
+		// A deadline that is extended after its reminder gets another.
+		if tx.viewer.Now < content.GetReminderAt() {
+			mission.ReminderDone = false
+		}
 		if err := tx.saveMission(&mission, session, content); err != nil {
+			return err
+		}
+		if err := tx.refreshMissionAlerts(mission); err != nil {
 			return err
 		}
 		return tx.finishMissionWrite(mission, session)

@@ -113,6 +113,9 @@ func (tx *transaction) insertPhoto(batch model.PhotoBatch, today model.Date, inp
 	if input.TakenAt > today {
 		return model.NewError(model.KindInvalid, "photo_date_in_future", "takenAt %s is after %s, the date at the camp", input.TakenAt, today)
 	}
+	if input.TakenAt != "" && input.TakenAt < model.EarliestDate {
+		return model.NewValidationError("takenAt must not be before %s", model.EarliestDate)
+	}
 	photo := model.Photo{
 		ID: model.NewID(), SessionID: batch.SessionID, BatchID: batch.ID, ImageKey: input.ImageKey,
 		Caption: convertEmptyToNil(input.Caption), TakenAt: cmp.Or(input.TakenAt, today),

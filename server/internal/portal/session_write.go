@@ -7,14 +7,8 @@ import (
 	"anbu/server/internal/model"
 )
 
-// The dates of a camp lie in this range. A year outside it is a typing error.
-const (
-	earliestCampDate model.Date = "2000-01-01"
-	latestCampDate   model.Date = "2099-12-31"
-)
-
 var errInvalidCampDates = model.NewError(model.KindInvalid, "invalid_camp_dates",
-	"campStart must not be after campEnd, and both must lie between %s and %s", earliestCampDate, latestCampDate)
+	"campStart must not be after campEnd, and both must lie between %s and %s", model.EarliestDate, model.LatestDate)
 
 // SessionInput creates or edits a session. An edit keeps the optional fields that it omits.
 type SessionInput struct {
@@ -50,18 +44,22 @@ func (p *Portal) CreateSession(ctx context.Context, user model.User, request Ide
 	return p.GetSession(ctx, user, id)
 }
 
-// EditSession changes a session, and its homeSchoolEnd with its campEnd.
+// EditSession changes a session, and with its campEnd its homeSchoolEnd and its unopened missions.
 func (p *Portal) EditSession(ctx context.Context, user model.User, id string, input SessionInput) (SessionView, error) {
 	err := p.runOfficeTransaction(ctx, user, func(tx *transaction) error {
 		target := model.TargetSession.WithID(id)
-		session, err := findReadable[model.Session](tx.scope, target)
+		stored, err := findReadable[model.Session](tx.scope, target)
 		if err != nil {
 			return err
 		}
-		if err := input.applyTo(&session); err != nil {
+		edited := stored
+		if err := input.applyTo(&edited); err != nil {
 			return err
 		}
-		if err := tx.db.Save(&session).Error; err != nil {
+		if err := tx.db.Save(&edited).Error; err != nil {
+			return err
+		}
+		if err := tx.applySessionDates(stored, edited); err != nil {
 			return err
 		}
 		if err := tx.logAudit("edit_session", target, nil); err != nil {
@@ -76,7 +74,7 @@ func (p *Portal) EditSession(ctx context.Context, user model.User, id string, in
 }
 
 func (input SessionInput) applyTo(session *model.Session) error {
-	if input.CampStart < earliestCampDate || input.CampEnd < input.CampStart || latestCampDate < input.CampEnd {
+	if input.CampStart < model.EarliestDate || input.CampEnd < input.CampStart || model.LatestDate < input.CampEnd {
 		return errInvalidCampDates
 	}
 	session.Name, session.CampLat, session.CampLng = input.Name, input.CampLat, input.CampLng

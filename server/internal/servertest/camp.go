@@ -46,9 +46,7 @@ func StartCamp(t testing.TB, configure ...func(*server.Options)) Camp {
 }
 
 // EndSession sets the clock to the first instant at which Session has ended.
-func (c Camp) EndSession() {
-	c.Clock.Set(c.Session.HomeSchoolEnd.AddDays(1).StartIn(c.Session.Location()))
-}
+func (c Camp) EndSession() { c.Clock.Set(c.Session.GetEndAt().Time()) }
 
 // PostUpdate posts a life update about Student as KoreanTeacher.
 func (c Camp) PostUpdate(body string, imageKeys ...string) portal.UpdateView {

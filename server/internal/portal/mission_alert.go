@@ -50,7 +50,7 @@ func (tx *transaction) sendDueMissionAlert(mission model.Mission, session model.
 	if now < mission.OpensAt || mission.ReminderDone {
 		return nil
 	}
-	isReminderDue := now >= mission.DueAt.Add(-model.MissionReminderLeadTime)
+	isReminderDue := now >= mission.Schedule().GetReminderAt()
 	err := tx.db.Table("missions").Where("id = ?", mission.ID).
 		Updates(map[string]any{"opening_alert_done": true, "reminder_done": isReminderDue}).Error
 	switch {
@@ -90,15 +90,25 @@ func buildMissionEvent(
 	mission model.Mission, student model.Student, submissionID string, title model.LocalizedText, recipientRole model.Role,
 ) alert.Event {
 	return alert.Event{
-		Type:      model.AlertMission,
-		Section:   model.SectionHomeSchool,
-		Target:    model.TargetSubmission.WithID(submissionID),
-		StudentID: &student.ID,
-		Title:     student.FormatText(title.Korean, title.English),
-		Detail: model.LocalizedText{
-			Korean:  fmt.Sprintf("%d주차 · %s", mission.WeekNo, mission.Title),
-			English: fmt.Sprintf("Week %d · %s", mission.WeekNo, mission.Title),
-		},
+		Type:             model.AlertMission,
+		Section:          model.SectionHomeSchool,
+		Target:           model.TargetSubmission.WithID(submissionID),
+		StudentID:        &student.ID,
+		Title:            student.FormatText(title.Korean, title.English),
+		Detail:           formatMissionDetail(mission),
 		SelectRecipients: alert.ToRoles(recipientRole),
 	}
+}
+
+func formatMissionDetail(mission model.Mission) model.LocalizedText {
+	return model.LocalizedText{
+		Korean:  fmt.Sprintf("%d주차 · %s", mission.WeekNo, mission.Title),
+		English: fmt.Sprintf("Week %d · %s", mission.WeekNo, mission.Title),
+	}
+}
+
+// refreshMissionAlerts rewrites the second line of the mission's alerts. It sends no push.
+func (tx *transaction) refreshMissionAlerts(mission model.Mission) error {
+	return tx.db.Where("type = ? AND target_id IN (SELECT id FROM submissions WHERE mission_id = ?)", model.AlertMission, mission.ID).
+		Updates(&model.Alert{Details: formatMissionDetail(mission)}).Error
 }
