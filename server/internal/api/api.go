@@ -3,7 +3,9 @@
 package api
 
 import (
+	"cmp"
 	"log/slog"
+	"net"
 	"net/http"
 	"time"
 
@@ -22,6 +24,8 @@ const (
 	maxJSONBytes = 256 << 10
 	readTimeout  = time.Minute
 	idleTimeout  = 2 * time.Minute
+	// defaultWriteTimeout is long because a slow client frees the kernel's send buffer megabytes at a time.
+	defaultWriteTimeout = 5 * time.Minute
 )
 
 // Options holds the dependencies of the API.
@@ -31,15 +35,28 @@ type Options struct {
 	Auth    *auth.Service
 	Sockets http.Handler
 	Logger  *slog.Logger
+	// WriteTimeout, if set, replaces the time after which a client that reads nothing is disconnected.
+	WriteTimeout time.Duration
 	// Mount, if set, adds middleware and routes in front of authentication.
 	Mount func(app *fiber.App)
 }
 
 // API is the HTTP application and its OpenAPI document.
 type API struct {
-	App     *fiber.App
 	OpenAPI *huma.OpenAPI
+
+	app    *fiber.App
+	logger *slog.Logger
 }
+
+// Serve handles requests on listener until Shutdown is called.
+func (a API) Serve(listener net.Listener) error {
+	wrapped := downloadListener{Listener: listener, writeTimeout: a.app.Config().WriteTimeout, logger: a.logger}
+	return a.app.Listener(wrapped, fiber.ListenConfig{DisableStartupMessage: true})
+}
+
+// Shutdown stops accepting requests, and waits up to timeout for the running ones.
+func (a API) Shutdown(timeout time.Duration) error { return a.app.ShutdownWithTimeout(timeout) }
 
 type router struct {
 	app          *fiber.App
@@ -60,6 +77,7 @@ func New(options Options) API {
 		StrictRouting:      true,
 		BodyLimit:          maxJSONBytes,
 		ReadTimeout:        readTimeout,
+		WriteTimeout:       cmp.Or(options.WriteTimeout, defaultWriteTimeout),
 		IdleTimeout:        idleTimeout,
 		ErrorHandler:       r.writeError,
 		TrustProxy:         true,
@@ -98,5 +116,5 @@ func New(options Options) API {
 	r.registerOfficeRoutes()
 	r.registerRosterRoutes()
 	r.registerErasureRoutes()
-	return API{App: r.app, OpenAPI: r.huma.OpenAPI()}
+	return API{OpenAPI: r.huma.OpenAPI(), app: r.app, logger: r.logger}
 }

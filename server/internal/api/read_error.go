@@ -3,7 +3,6 @@ package api
 import (
 	"errors"
 	"io"
-	"net"
 	"time"
 
 	"github.com/gofiber/fiber/v3"
@@ -43,7 +42,7 @@ func (r *router) explainBodyLimit(header *fasthttp.RequestHeader) error {
 // sendAndLinger sends the response and discards input until the client closes. Closing a connection
 // with unread input resets it, and the client would see a network error in place of the response.
 func sendAndLinger(request *fasthttp.RequestCtx) {
-	connection, isTCP := request.Conn().(*net.TCPConn)
+	connection, isTCP := request.Conn().(*downloadConn)
 	if !isTCP {
 		return
 	}

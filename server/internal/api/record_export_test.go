@@ -6,7 +6,6 @@ import (
 	"io"
 	"maps"
 	"mime"
-	"net/http"
 	"os"
 	"slices"
 	"strconv"
@@ -67,18 +66,6 @@ func (f homeSchoolFixture) insertExportedDocument(student model.Student, title, 
 	}
 	f.InsertRecord(&document)
 	f.InsertRecord(&model.Attachment{MediaKey: file.Key, TargetType: model.TargetDocument, TargetID: document.ID})
-}
-
-// openExport starts Parent's download and leaves its body unread.
-func (f homeSchoolFixture) openExport(t *testing.T) *http.Response {
-	t.Helper()
-	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, f.URL+f.getExportPath(), nil)
-	require.NoError(t, err)
-	request.Header.Set("Authorization", "Bearer "+f.Parent.Token)
-	request.Close = true
-	response, err := http.DefaultClient.Do(request)
-	require.NoError(t, err)
-	return response
 }
 
 func TestRecordExportHoldsTheWholeRecordAfterTheSessionEnded(t *testing.T) {
@@ -196,9 +183,7 @@ func TestFailedRecordExportIsNotAnArchive(t *testing.T) {
 	f.insertExportedDocument(f.Student, "Contract", "contract.pdf", 200_000)
 	require.NoError(t, os.Truncate(f.Portal.Files.GetPath(f.insertExportedPhoto("Damaged")), 10))
 
-	response := f.openExport(t)
-	defer response.Body.Close()
-	content, err := io.ReadAll(response.Body)
+	content, err := io.ReadAll(f.Parent.StartDownload(f.getExportPath()))
 
 	require.ErrorIs(t, err, io.ErrUnexpectedEOF)
 	_, err = zip.NewReader(bytes.NewReader(content), int64(len(content)))

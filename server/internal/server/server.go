@@ -34,6 +34,8 @@ type Options struct {
 	Clock       model.Clock
 	PushGateway alert.PushGateway
 	Logger      *slog.Logger
+	// WriteTimeout, if set, replaces the time after which a client that reads nothing is disconnected.
+	WriteTimeout time.Duration
 	// Mount, if set, adds middleware and routes in front of authentication.
 	Mount func(app *fiber.App)
 }
@@ -45,7 +47,7 @@ type Server struct {
 	Scheduler *jobs.Scheduler
 	Relay     *relay.Relay
 
-	app *fiber.App
+	api api.API
 	hub *realtime.Hub
 }
 
@@ -82,9 +84,10 @@ func New(ctx context.Context, options Options) (*Server, error) {
 		return nil, errors.Join(err, db.Close())
 	}
 	application := api.New(api.Options{
-		Config: settings, Portal: operations, Auth: authService, Sockets: hub, Logger: logger, Mount: options.Mount,
+		Config: settings, Portal: operations, Auth: authService, Sockets: hub, Logger: logger,
+		WriteTimeout: options.WriteTimeout, Mount: options.Mount,
 	})
-	return &Server{Portal: operations, Auth: authService, Scheduler: scheduler, Relay: callRelay, app: application.App, hub: hub}, nil
+	return &Server{Portal: operations, Auth: authService, Scheduler: scheduler, Relay: callRelay, api: application, hub: hub}, nil
 }
 
 // Serve handles requests on listener until ctx is cancelled, then lets running requests finish.
@@ -101,14 +104,14 @@ func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
 	workers.Go(func() { s.Scheduler.Run(ctx) })
 
 	listenResult := make(chan error, 1)
-	go func() { listenResult <- s.app.Listener(listener, fiber.ListenConfig{DisableStartupMessage: true}) }()
+	go func() { listenResult <- s.api.Serve(listener) }()
 	select {
 	case err := <-listenResult:
 		return err
 	case <-ctx.Done():
 	}
 	s.hub.Close()
-	shutdownErr := s.app.ShutdownWithTimeout(shutdownTimeout)
+	shutdownErr := s.api.Shutdown(shutdownTimeout)
 	// Shutdown closes the listener only if serving had begun.
 	_ = listener.Close()
 	return errors.Join(shutdownErr, <-listenResult)

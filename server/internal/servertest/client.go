@@ -88,6 +88,22 @@ func (c Client) Upload(path, fileName string, content []byte) Response {
 
 // SendRaw sends any request.
 func (c Client) SendRaw(method, path, contentType string, body io.Reader) Response {
+	response := c.startRequest(method, path, contentType, body)
+	defer response.Body.Close()
+	content, err := io.ReadAll(response.Body)
+	require.NoError(c.server.t, err)
+	return Response{Status: response.StatusCode, Header: response.Header, Body: content, t: c.server.t}
+}
+
+// StartDownload sends a GET request and returns the unread body of its successful response.
+func (c Client) StartDownload(path string) io.Reader {
+	response := c.startRequest(http.MethodGet, path, "", nil)
+	c.server.t.Cleanup(func() { _ = response.Body.Close() })
+	require.Equal(c.server.t, http.StatusOK, response.StatusCode)
+	return response.Body
+}
+
+func (c Client) startRequest(method, path, contentType string, body io.Reader) *http.Response {
 	t := c.server.t
 	request, err := http.NewRequestWithContext(t.Context(), method, c.server.URL+path, body)
 	require.NoError(t, err)
@@ -100,10 +116,7 @@ func (c Client) SendRaw(method, path, contentType string, body io.Reader) Respon
 	}
 	response, err := httpClient.Do(request)
 	require.NoError(t, err)
-	defer response.Body.Close()
-	content, err := io.ReadAll(response.Body)
-	require.NoError(t, err)
-	return Response{Status: response.StatusCode, Header: response.Header, Body: content, t: t}
+	return response
 }
 
 // RequireSuccess fails the test unless the status is 2xx.

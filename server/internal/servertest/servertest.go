@@ -6,6 +6,7 @@ import (
 	"context"
 	"log/slog"
 	"net"
+	"strings"
 	"sync"
 	"testing"
 	"time"
@@ -111,6 +112,12 @@ func (s *Server) WaitUntil(description string, condition func() bool) {
 func (s *Server) WaitForEmptyPushQueue() {
 	s.t.Helper()
 	s.WaitUntil("the push queue is empty", func() bool { return s.CountRows("queued_pushes") == 0 })
+}
+
+// WaitForLog returns once the server has logged text.
+func (s *Server) WaitForLog(text string) {
+	s.t.Helper()
+	s.WaitUntil("the log holds "+text, func() bool { return strings.Contains(s.ReadLogs(), text) })
 }
 
 // ReadLogs returns everything that the server has logged.
