@@ -16,9 +16,11 @@ import { getAdapters } from '../platform/adapters';
 import { shouldNotify } from '../rules/notification';
 import { listAlerts, type Alert, type Target } from '../services/alerts';
 import type { Comment } from '../services/comments';
+import { getSocket } from './socket';
 
 /** One post to a class arrives as many events, which then cause one reload. */
 const REFRESH_BATCH_DELAY_MS = 80;
+const MAX_MISSED_ALERT_COUNT = 200;
 
 const batchedTopics = new Set<RefreshTopic>();
 
@@ -45,17 +47,24 @@ function handleComment(comment: Comment) {
   scheduleRefresh(comment.targetType);
 }
 
-/** Fetches the alerts that were missed first, then everything else that is on screen. */
-async function fillGap() {
+/**
+ * Fetches the missed alerts first, then everything else that is on screen. The first connection
+ * needs it too: a change between a response and the handshake reaches the app by neither.
+ */
+async function reloadAfterConnect(socket: Socket) {
   void flushOutbox();
   const since = readCachedItems<Alert>(ALERT_LIST_KEY)[0]?.createdAt;
-  const missed = since ? await listAlerts({ since, limit: 200 }).catch(() => undefined) : undefined;
-  if (missed) prependCachedItems(ALERT_LIST_KEY, missed.items);
+  const missedPage = since
+    ? await listAlerts({ since, limit: MAX_MISSED_ALERT_COUNT }).catch(() => undefined)
+    : undefined;
+  // After a sign-out, the cache may belong to the next user.
+  if (socket !== getSocket()) return;
+  if (missedPage) prependCachedItems(ALERT_LIST_KEY, missedPage.items);
   await reloadQueries();
 }
 
 export function subscribeToEvents(socket: Socket) {
-  socket.on('connect', fillGap);
+  socket.on('connect', () => reloadAfterConnect(socket));
   socket.on('alert:new', handleAlert);
   socket.on('alerts:read', () => scheduleRefresh('alert'));
   socket.on('comment:new', handleComment);

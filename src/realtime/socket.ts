@@ -6,6 +6,8 @@ import { buildApiUrl } from '../services/client';
 const RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 10_000;
 const CONNECT_TIMEOUT_MS = 10_000;
+/** The socket closes whenever the app is suspended. A reconnection within this time shows no "Offline". */
+export const OFFLINE_GRACE_PERIOD_MS = 3000;
 
 let activeSocket: Socket | undefined;
 
@@ -25,23 +27,32 @@ export function openSocket(token: string, onTokenRejected: () => void) {
     reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
   });
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let graceTimer: ReturnType<typeof setTimeout> | undefined;
 
   // The client reconnects by itself after a network failure, but not after the server's refusal.
-  function handleFailure() {
-    reportSocketState(true);
+  function reconnectAfterRefusal() {
     if (!socket.active) reconnectTimer = setTimeout(() => socket.connect(), RECONNECT_DELAY_MS);
   }
 
-  socket.on('connect', () => reportSocketState(false));
-  socket.on('disconnect', handleFailure);
-  socket.on('connect_error', (error) =>
-    error.message === 'unauthenticated' ? onTokenRejected() : handleFailure()
-  );
+  socket.on('connect', () => {
+    clearTimeout(graceTimer);
+    reportSocketState(false);
+  });
+  socket.on('disconnect', () => {
+    graceTimer = setTimeout(() => reportSocketState(true), OFFLINE_GRACE_PERIOD_MS);
+    reconnectAfterRefusal();
+  });
+  socket.on('connect_error', (error) => {
+    if (error.message === 'unauthenticated') return onTokenRejected();
+    reportSocketState(true);
+    reconnectAfterRefusal();
+  });
   activeSocket = socket;
 
   function closeSocket() {
     socket.removeAllListeners().disconnect();
     clearTimeout(reconnectTimer);
+    clearTimeout(graceTimer);
     reportSocketState(false);
     activeSocket = undefined;
   }
