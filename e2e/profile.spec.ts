@@ -61,3 +61,26 @@ test('"Mark all read" clears the tab and the icon badge', async ({ openAppAs }) 
   await expect(phone.findControl('tab', 'Alerts')).toBeVisible();
   await expect.poll(readBadgeCount).toBe(0);
 });
+
+test('a user removes the profile photo after confirming', async ({ server, openAppAs }) => {
+  const parentApi = await server.signInAs('parent');
+  await parentApi.sendRequest('patch', '/me', { avatarKey: await parentApi.uploadImage() });
+  const phone = await openAppAs('parent');
+  const photo = phone.findControl('button', 'Change profile photo').locator('img');
+  await phone.openTab('Profile');
+  await expect(photo).toBeVisible();
+
+  await phone.tapButton('Change profile photo');
+  await phone.tapButton('Remove photo');
+  await phone.tapButton('Delete');
+
+  await expect(photo).toHaveCount(0);
+});
+
+test("Profile says so when the phone's notifications are off", async ({ openAppAs }) => {
+  const phone = await openAppAs('parent', { deny: ['notifications'] });
+
+  await phone.openTab('Profile');
+
+  await expect(phone.findText(phone.t('common.permissions.notifications.title'))).toBeVisible();
+});

@@ -23,12 +23,12 @@ interface Login {
   userId: string;
 }
 
-let active: (Login & { stopCachePersistence: () => void }) | undefined;
+let activeLogin: (Login & { stopCachePersistence: () => void }) | undefined;
 
 const openLocalStorage = (userId: string) => openUserStorage<boolean>(userId, 'local');
 
 export function getActiveToken() {
-  return active?.token;
+  return activeLogin?.token;
 }
 
 export async function storeLogin(secrets: SecretStore, { token, user }: SignInResult) {
@@ -47,17 +47,19 @@ export async function restoreLogin() {
       startCachePersistence(login.userId),
       openDrafts(login.userId),
     ]);
-    active = { ...login, stopCachePersistence };
+    activeLogin = { ...login, stopCachePersistence };
     setCredentials({ token: login.token, onRejected: closeLogin });
     await openOutbox(login.userId);
     changeLocale(account.user.locale);
     // Offline, the next launch resolves it.
     resolvePendingDeletion(login.userId).catch(() => undefined);
   }
-  useAccountStore.setState({ isRestored: true, account: active && account });
+  useAccountStore.setState({ isRestored: true, account: activeLogin && account });
 }
 
 export async function signIn(result: SignInResult) {
+  // One unrevoked token is stored, and this user's sign-out would overwrite it.
+  void finishSignOut();
   await storeLogin(getAdapters().secrets, result);
   await restoreLogin();
 }
@@ -75,9 +77,9 @@ function discardUnsentWork(userId: string) {
  * ends because the account was deleted.
  */
 export async function closeLogin() {
-  const login = active;
+  const login = activeLogin;
   if (!login) return;
-  active = undefined;
+  activeLogin = undefined;
   setCredentials(undefined);
   login.stopCachePersistence();
   closeOutbox();
@@ -101,8 +103,8 @@ export async function closeLogin() {
 
 /** Signs out at the user's request, which also discards unsent work. */
 export async function signOut() {
-  if (!active) return;
-  const { token, userId } = active;
+  if (!activeLogin) return;
+  const { token, userId } = activeLogin;
   await getAdapters().secrets.write(UNREVOKED_TOKEN_KEY, token);
   await closeLogin();
   await Promise.all([discardUnsentWork(userId), finishSignOut()]);
@@ -118,7 +120,8 @@ export async function finishSignOut() {
   } catch (error) {
     if (!hasErrorCode(error, 'unauthenticated')) return;
   }
-  await secrets.remove(UNREVOKED_TOKEN_KEY);
+  if ((await secrets.read(UNREVOKED_TOKEN_KEY)) === token)
+    await secrets.remove(UNREVOKED_TOKEN_KEY);
 }
 
 /**
@@ -126,8 +129,8 @@ export async function finishSignOut() {
  * so a rejected socket or request can close the login first.
  */
 export async function deleteAccount(code: string) {
-  if (!active) return;
-  const storage = openLocalStorage(active.userId);
+  if (!activeLogin) return;
+  const storage = openLocalStorage(activeLogin.userId);
   await storage.write(PENDING_DELETION_KEY, true);
   try {
     await confirmAccountDeletion(code);

@@ -1,9 +1,33 @@
+import { refreshTopics, reloadQueries } from '../offline/queryCache';
+import { editProfile, fetchAccount, type ProfileInput, type User } from '../services/account';
+import { clearQuietHours, setQuietHours, type QuietHours } from '../services/quietHours';
 import { changeAccount } from './account';
-import { refreshTopics } from '../offline/queryCache';
-import { editProfile, type ProfileInput } from '../services/account';
 
-export async function saveProfile(input: ProfileInput) {
+export async function refreshAccount() {
+  const account = await fetchAccount();
+  const { user, serverTime, privacyUrl, contactEmail } = account;
+  const clockOffsetMs = Date.parse(serverTime) - Date.now();
+  changeAccount({ user, privacyUrl, contactEmail, clockOffsetMs });
+  return account;
+}
+
+/** The responses to two quick changes can arrive out of order, so the account is reloaded too. */
+function applySavedSettings(user: User) {
+  changeAccount({ user });
+  void refreshTopics(['user']);
+}
+
+/** Reloads every query, because posts carry the name and photo, and alerts are in the user's language. */
+export async function saveProfile(input: Omit<ProfileInput, 'pushEnabled'>) {
   changeAccount({ user: await editProfile(input) });
-  // The server words alerts in the user's language.
-  if (input.locale) void refreshTopics(['alert']);
+  void reloadQueries();
+}
+
+export async function savePushEnabled(pushEnabled: ProfileInput['pushEnabled']) {
+  applySavedSettings(await editProfile({ pushEnabled }));
+}
+
+/** Undefined turns quiet hours off. */
+export async function saveQuietHours(quietHours: QuietHours | undefined) {
+  applySavedSettings(await (quietHours ? setQuietHours(quietHours) : clearQuietHours()));
 }

@@ -2,9 +2,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { StatusBanners } from '../components/StatusBanners';
 import { BannerRendererContext, type QueryState } from '../components/ui';
-import { changeAccount, type AccountState } from '../context/account';
+import type { AccountState } from '../context/account';
 import { AccountContext } from '../context/AccountContext';
 import { closeLogin, getActiveToken } from '../context/login';
+import { refreshAccount } from '../context/profile';
 import { useApiQuery } from '../hooks/useApiQuery';
 import { useUnreadCount } from '../hooks/useReadState';
 import { useStoredDocuments } from '../hooks/useStoredDocuments';
@@ -13,22 +14,10 @@ import { useIsOffline } from '../offline/connection';
 import { getAdapters, type DevicePushToken } from '../platform/adapters';
 import { subscribeToEvents } from '../realtime/events';
 import { openSocket } from '../realtime/socket';
-import { fetchAccount, registerDeviceToken } from '../services/account';
+import { registerDeviceToken } from '../services/account';
 import { useStudentListSync } from './useStudentListSync';
 
 const renderBanners = (query: QueryState | undefined) => <StatusBanners query={query} />;
-
-async function refreshAccount() {
-  const account = await fetchAccount();
-  const { user, serverTime, privacyUrl, contactEmail } = account;
-  changeAccount({
-    user,
-    privacyUrl,
-    contactEmail,
-    clockOffsetMs: Date.parse(serverTime) - Date.now(),
-  });
-  return account;
-}
 
 function useSocketConnection() {
   useEffect(() => {

@@ -2,6 +2,8 @@ import type { preferences as korean } from '../ko/preferences';
 import type { Translation } from '../translation';
 
 export const preferences: Translation<typeof korean> = {
+  sections: 'Notify me about',
+  sectionsHint: 'Alerts still appear in the list when a section is off.',
   quietHours: 'Quiet hours',
   quietHoursHint: 'Hold notifications until they end',
   urgentException: 'Urgent news still comes through',

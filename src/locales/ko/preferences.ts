@@ -1,6 +1,8 @@
 export const preferences = {
+  sections: '받을 알림',
+  sectionsHint: '꺼 두어도 알림 목록에는 남아요.',
   quietHours: '방해 금지 시간',
-  quietHoursHint: '푸시를 모아 두었다가 끝나면 보내요',
+  quietHoursHint: '알림을 모아 두었다가 끝나면 보내요',
   urgentException: '긴급한 소식은 바로 알려 드려요',
   start: '시작',
   end: '종료',

@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -8,26 +7,17 @@ import {
   RowGroup,
   ScrollLayout,
   ToggleRow,
+  Typography,
 } from '../../components/ui';
 import { useCurrentUser } from '../../context/AccountContext';
-import { saveProfile } from '../../context/profile';
+import { savePushEnabled } from '../../context/profile';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { useIsScreenVisible } from '../../hooks/useReadState';
 import { getAdapters } from '../../platform/adapters';
 import { isSectionEnabled, listNotifiedSections } from '../../rules/notification';
 import type { Section } from '../../services/alerts';
 import { sectionStyles } from '../../theme/sections';
 import { QuietHoursCard } from './QuietHoursCard';
-
-/** Checked again when the user returns from the system's settings. */
-function useIsNotificationPermitted() {
-  const [isPermitted, setIsPermitted] = useState(true);
-  const isVisible = useIsScreenVisible();
-  useEffect(() => {
-    if (isVisible) void getAdapters().notifier.isPermitted().then(setIsPermitted);
-  }, [isVisible]);
-  return isPermitted;
-}
+import { useIsNotificationPermitted } from './useIsNotificationPermitted';
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();
@@ -47,12 +37,15 @@ export function NotificationSettingsScreen() {
         />
       )}
       <QuietHoursCard />
-      <GroupHeading isSubtle title={t('profile.notificationsHint')} />
+      <GroupHeading isSubtle title={t('preferences.sections')} />
       <RowGroup>
         {listNotifiedSections(role).map((section) => (
           <SectionToggle key={section} section={section} />
         ))}
       </RowGroup>
+      <Typography variant="small" color="muted">
+        {t('preferences.sectionsHint')}
+      </Typography>
     </ScrollLayout>
   );
 }
@@ -61,7 +54,7 @@ function SectionToggle({ section }: { section: Section }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const saving = useApiMutation({
-    send: (isEnabled: boolean) => saveProfile({ pushEnabled: { [section]: isEnabled } }),
+    send: (isEnabled: boolean) => savePushEnabled({ [section]: isEnabled }),
   });
   return (
     <ToggleRow

@@ -12,11 +12,11 @@ import {
   SummaryRow,
   ToggleRow,
 } from '../../components/ui';
-import { changeAccount } from '../../context/account';
 import { useCurrentUser } from '../../context/AccountContext';
+import { saveQuietHours } from '../../context/profile';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { formatTimeOfDay } from '../../locales/format';
-import { clearQuietHours, setQuietHours, type QuietHours } from '../../services/quietHours';
+import type { QuietHours } from '../../services/quietHours';
 
 type Period = Pick<QuietHours, 'start' | 'end'>;
 
@@ -25,11 +25,8 @@ const DEFAULT_PERIOD: Period = { start: '22:00', end: '07:00' };
 const getPhoneTimeZone = () => getCalendars()[0]?.timeZone ?? 'UTC';
 
 /** Stores `period` in the phone's time zone. Undefined turns quiet hours off. */
-async function savePeriod(period: Period | undefined) {
-  const user = period
-    ? await setQuietHours({ start: period.start, end: period.end, timeZone: getPhoneTimeZone() })
-    : await clearQuietHours();
-  changeAccount({ user });
+function savePeriod(period: Period | undefined) {
+  return saveQuietHours(period && { ...period, timeZone: getPhoneTimeZone() });
 }
 
 export function QuietHoursCard() {

@@ -19,6 +19,7 @@ import { sortByPhase, useStudents } from '../../hooks/useStudents';
 import { formatStudentName } from '../../locales/names';
 import { useOutboxItems } from '../../offline/outbox';
 import { isSectionEnabled, listNotifiedSections } from '../../rules/notification';
+import { useIsNotificationPermitted } from '../Preferences/useIsNotificationPermitted';
 import { IdentityCard } from './IdentityCard';
 
 const LOCALES = ['ko', 'en'] as const;
@@ -28,6 +29,7 @@ export function AccountScreen() {
   const { navigate } = useNavigation();
   const user = useCurrentUser();
   const unsentCount = useOutboxItems().length;
+  const isNotificationPermitted = useIsNotificationPermitted();
   const saving = useApiMutation({ send: saveProfile });
   const sections = listNotifiedSections(user.role);
   const enabledCount = sections.filter((section) => isSectionEnabled(user, section)).length;
@@ -64,13 +66,19 @@ export function AccountScreen() {
         <SummaryRow
           leading={<IconTile icon="notifications" tone="brand" size={40} />}
           title={t('profile.notifications')}
-          subtitle={t('profile.enabledCount', { count: enabledCount, total: sections.length })}
+          subtitle={
+            isNotificationPermitted
+              ? t('profile.enabledCount', { count: enabledCount, total: sections.length })
+              : t('common.permissions.notifications.title')
+          }
           onPress={() => navigate('NotificationSettings')}
         />
         <SummaryRow
           leading={<IconTile icon="globe" tone="blue" size={40} />}
           title={t('profile.language')}
-          subtitle={t(`profile.languages.${user.locale}`)}
+          subtitle={
+            saving.isPending ? t('profile.changingLanguage') : t(`profile.languages.${user.locale}`)
+          }
           onPress={chooseLanguage}
         />
         <SummaryRow
@@ -82,6 +90,7 @@ export function AccountScreen() {
           <SummaryRow
             leading={<IconTile icon="paper-plane" tone="amber" size={40} />}
             title={t('common.outbox.title')}
+            subtitle={t('profile.unsentCount', { count: unsentCount })}
             onPress={() => navigate('Outbox')}
           />
         )}

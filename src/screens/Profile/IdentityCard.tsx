@@ -30,25 +30,25 @@ export function IdentityCard() {
           save={(avatarKey) => saveProfile({ avatarKey })}>
           <AuthorPortrait author={user} size={68} />
         </AvatarPicker>
-        <Column fill gap="xxs" align="flex-start">
-          <RoleTag role={user.role} />
-          <Typography variant="heading" color="navy">
-            {user.displayName}
-          </Typography>
-          <Typography
-            variant="small"
-            color="muted"
-            numberOfLines={1}
-            style={{ alignSelf: 'stretch' }}>
+        <Column fill gap="xxs">
+          <Row gap="xs">
+            <Column fill gap="xxs" align="flex-start">
+              <RoleTag role={user.role} />
+              <Typography variant="heading" color="navy">
+                {user.displayName}
+              </Typography>
+            </Column>
+            <IconAction
+              variant="plain"
+              icon="pencil"
+              label={t('profile.editName')}
+              onPress={() => setIsEditing(true)}
+            />
+          </Row>
+          <Typography variant="small" color="muted">
             {user.email}
           </Typography>
         </Column>
-        <IconAction
-          variant="plain"
-          icon="pencil"
-          label={t('profile.editName')}
-          onPress={() => setIsEditing(true)}
-        />
       </Row>
       {isEditing && <TextEditSheet edit={nameEdit} onClose={() => setIsEditing(false)} />}
     </Surface>
