@@ -25,20 +25,49 @@ test('an unknown email is told to ask the office', async ({ server, openPhoneAt 
   await expect(phone.findText('Ask the office to register you')).toBeVisible();
 });
 
-test('a wrong code can be corrected by pasting the whole email', async ({
+test('a wrong code is cleared, so that the whole email can be pasted next', async ({
   server,
   openPhoneAt,
 }) => {
   const phone = await openPhoneAt(server.url);
   await requestCode(phone, 'foreign-teacher@example.com');
-  await expect(phone.findControl('button', /^Resend in \d+s$/)).toBeDisabled();
+  await expect(phone.findText(/^Resend in \d+s$/)).toBeVisible();
   const body = (await server.listMail())[0]?.body ?? '';
 
   await phone.fillField('6-digit code', body.includes('000000') ? '111111' : '000000');
   await expect(phone.findText(phone.t('signIn.errors.code_incorrect'))).toBeVisible();
+  await expect(phone.findControl('textbox', '6-digit code')).toHaveValue('');
   await phone.fillField('6-digit code', body);
 
   await expect(phone.findControl('tab', 'Home')).toBeVisible();
+});
+
+test('"Change" returns to the email that was entered', async ({ server, openPhoneAt }) => {
+  const phone = await openPhoneAt(server.url);
+  await requestCode(phone, 'parent@example.com');
+
+  await phone.tapButton('Change');
+
+  await expect(phone.findControl('textbox', 'Email')).toHaveValue('parent@example.com');
+});
+
+test('a second code can be requested after 30 seconds', async ({ server, openPhoneAt }) => {
+  const phone = await openPhoneAt(server.url);
+  await requestCode(phone, 'parent@example.com');
+  await expect(phone.findText(/^Resend in/)).toBeVisible();
+
+  await phone.page.clock.setSystemTime(Date.now() + 30_000);
+  await phone.tapButton('Resend code');
+
+  await expect.poll(server.listMail).toHaveLength(2);
+});
+
+test('the language can be changed before signing in', async ({ server, openPhoneAt }) => {
+  const phone = await openPhoneAt(server.url);
+
+  await phone.tapButton('한국어');
+
+  await expect(phone.findControl('button', '코드 받기')).toBeVisible();
 });
 
 test('signing out leaves nothing of the user on the phone', async ({ openAppAs }) => {

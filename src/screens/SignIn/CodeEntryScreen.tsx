@@ -2,14 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CODE_LENGTH, CodeInput } from '../../components/forms/CodeInput';
-import { ActionButton, Column, MessageBanner, Row, Typography } from '../../components/ui';
+import { ActionButton, Column, Row, Typography } from '../../components/ui';
 import { signIn } from '../../context/login';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useServerNow } from '../../hooks/useServerNow';
 import { describeError } from '../../locales/errorMessage';
 import { formatCountdown } from '../../locales/format';
 import { verifySignInCode } from '../../services/account';
-import { spacing } from '../../theme/tokens';
+import { isRetryable } from '../../services/apiError';
+import { sizes, spacing } from '../../theme/tokens';
 import { sendCode, type SentCode } from './sendCode';
 import { SignInLayout } from './SignInLayout';
 
@@ -41,10 +42,15 @@ export function CodeEntryScreen({ sentCode, onCodeSent, onChangeEmail }: CodeEnt
     },
   });
 
+  // A refused code is cleared, because a full input ignores typed and autofilled digits.
+  function submitCode(enteredCode: string) {
+    verification.mutate(enteredCode, { onError: (error) => isRetryable(error) || setCode('') });
+  }
+
   function handleCodeChange(nextCode: string) {
     if (nextCode === code || verification.isPending) return;
     setCode(nextCode);
-    if (nextCode.length === CODE_LENGTH) verification.mutate(nextCode);
+    if (nextCode.length === CODE_LENGTH) submitCode(nextCode);
     else verification.reset();
   }
 
@@ -53,7 +59,7 @@ export function CodeEntryScreen({ sentCode, onCodeSent, onChangeEmail }: CodeEnt
       label={t('signIn.submit')}
       disabled={code.length < CODE_LENGTH}
       isBusy={verification.isPending}
-      onPress={() => verification.mutate(code)}
+      onPress={() => submitCode(code)}
     />
   );
   return (
@@ -76,26 +82,31 @@ export function CodeEntryScreen({ sentCode, onCodeSent, onChangeEmail }: CodeEnt
           isInvalid={verification.isError}
           onChange={handleCodeChange}
         />
-        <Row spread>
+        {verification.error && (
+          <Typography role="alert" variant="small" color="red" style={{ marginTop: spacing.xs }}>
+            {describeError(verification.error)}
+          </Typography>
+        )}
+        <Row spread style={{ minHeight: sizes.touchTarget }}>
           <Typography variant="small" color="muted">
             {secondsUntilExpiry > 0
               ? t('signIn.expiresIn', { time: formatCountdown(secondsUntilExpiry) })
               : t('signIn.expired')}
           </Typography>
-          <ActionButton
-            isCompact
-            variant="text"
-            label={
-              secondsUntilResend > 0
-                ? t('signIn.resendIn', { count: secondsUntilResend })
-                : t('signIn.resend')
-            }
-            disabled={secondsUntilResend > 0}
-            isBusy={resending.isPending}
-            onPress={() => resending.mutate(sentCode.email)}
-          />
+          {secondsUntilResend > 0 ? (
+            <Typography variant="small" color="muted">
+              {t('signIn.resendIn', { count: secondsUntilResend })}
+            </Typography>
+          ) : (
+            <ActionButton
+              isCompact
+              variant="text"
+              label={t('signIn.resend')}
+              isBusy={resending.isPending}
+              onPress={() => resending.mutate(sentCode.email)}
+            />
+          )}
         </Row>
-        {verification.error && <MessageBanner message={describeError(verification.error)} />}
       </Column>
     </SignInLayout>
   );
