@@ -2,6 +2,7 @@ import type { Schemas } from '../src/services/client';
 import { attachPhotos, sendComment, startPost } from './support/flows';
 import { createPng } from './support/images';
 import { expect, test } from './support/test';
+import { postAboutHarin } from './support/updates';
 
 test('acceptance check 2: a life update with two images pushes and alerts the parent', async ({
   server,
@@ -169,4 +170,14 @@ test('a deleted update is not shown again from a cached feed', async ({ server, 
 
   await expect(parent.findText('Not available')).toBeVisible();
   await expect(parent.findText('Posted to the wrong family.')).toHaveCount(0);
+});
+
+test('an update that stays in view in the feed counts as read', async ({ server, openAppAs }) => {
+  await postAboutHarin(server, 'Slept well.');
+  const parent = await openAppAs('new-parent');
+  await expect(parent.findControl('tab', 'Alerts, 1 unread')).toBeVisible();
+
+  await parent.openTab('Updates');
+
+  await expect(parent.findControl('tab', 'Alerts')).toBeVisible();
 });

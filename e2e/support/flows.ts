@@ -61,3 +61,14 @@ export async function waitForCachedQuery(phone: Phone, name: string) {
     phone.page.evaluate(() => Object.values(localStorage).join().replaceAll('\\', ''));
   await expect.poll(readStorage).toContain(`"queryKey":["${name}"`);
 }
+
+/** Restarts the app without its cached queries, for a screen that loads at launch. */
+export async function restartWithoutCache(phone: Phone) {
+  await expect(phone.findControl('tab', /./).first()).toBeVisible();
+  await phone.page.addInitScript(() =>
+    Object.keys(localStorage)
+      .filter((key) => key.endsWith(':queries'))
+      .forEach((key) => localStorage.removeItem(key))
+  );
+  await phone.launchApp();
+}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { selectStudent } from '../context/account';
 import { useCurrentUser } from '../context/AccountContext';
 import { useIsNarrow } from '../hooks/useIsNarrow';
 import { openSection, type HomeSection } from '../navigation/destinations';
@@ -11,8 +12,14 @@ import { CountBubble, IconTile, Surface, Tappable, Typography } from './ui';
 
 const SECTIONS: HomeSection[] = [...CONTENT_SECTIONS, 'map'];
 
+interface SectionTilesProps {
+  unreadCounts?: Record<string, number>;
+  /** The child to select when a section is opened. */
+  studentId?: string;
+}
+
 /** One tile for each section that the user's role may open. */
-export function SectionTiles({ unreadCounts = {} }: { unreadCounts?: Record<string, number> }) {
+export function SectionTiles({ unreadCounts = {}, studentId }: SectionTilesProps) {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
   const sections = SECTIONS.filter((section) => canOpenSection(role, section));
@@ -27,7 +34,10 @@ export function SectionTiles({ unreadCounts = {} }: { unreadCounts?: Record<stri
           <Tappable
             key={section}
             aria-label={count > 0 ? t('common.unreadLabel', { name, count }) : name}
-            onPress={() => openSection(section)}
+            onPress={() => {
+              if (studentId) selectStudent(studentId);
+              openSection(section);
+            }}
             style={[styles.tile, { width: `${100 / columnCount}%` }]}>
             <View>
               <IconTile {...sectionStyles[section]} size={46} />

@@ -1,7 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { isToday } from 'date-fns';
+import { isSameDay } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
+import { getServerNow } from '../context/account';
+import { useAccount } from '../context/AccountContext';
 import { describeError } from '../locales/errorMessage';
 import { formatDayAndTime, formatTime } from '../locales/format';
 import { useIsOffline } from '../offline/connection';
@@ -15,14 +17,17 @@ export function StatusBanners({ query }: { query: QueryState | undefined }) {
   const navigation = useNavigation();
   const isOutboxScreen = useRoute().name === 'Outbox';
   const isOffline = useIsOffline();
+  const { clockOffsetMs } = useAccount();
   const rejectedCount = useOutboxItems().filter((item) => item.rejection).length;
   const loadedAt =
     query?.data !== undefined && query.dataUpdatedAt > 0
-      ? new Date(query.dataUpdatedAt)
+      ? new Date(query.dataUpdatedAt + clockOffsetMs)
       : undefined;
   const offlineMessage = loadedAt
     ? t('common.offlineSince', {
-        time: isToday(loadedAt) ? formatTime(loadedAt) : formatDayAndTime(loadedAt),
+        time: isSameDay(loadedAt, getServerNow())
+          ? formatTime(loadedAt)
+          : formatDayAndTime(loadedAt),
       })
     : t('common.offline');
   const didReloadFail =

@@ -7,7 +7,7 @@ import type { TextEdit } from './forms/TextEditSheet';
 import { Glyph, Row, Surface, Typography, type MenuOption } from './ui';
 
 /** A teacher's translation, shown under the original text. */
-export function TranslationNote({ text }: { text: string }) {
+export function TranslationNote({ text, maxLineCount }: { text: string; maxLineCount?: number }) {
   const { t } = useTranslation();
   return (
     <Surface variant="inset">
@@ -17,7 +17,7 @@ export function TranslationNote({ text }: { text: string }) {
           {t('comments.translation')}
         </Typography>
       </Row>
-      <Typography>{text}</Typography>
+      <Typography numberOfLines={maxLineCount}>{text}</Typography>
     </Surface>
   );
 }

@@ -14,6 +14,7 @@ function showToast(type: 'success' | 'error', message: string) {
   Toast.show({ type, text1: message, visibilityTime: TOAST_DURATIONS_MS[type] });
 }
 
+export const playSelectionHaptic = () => getAdapters().system.playHaptic('selection');
 export const showSuccess = (message: string) => showToast('success', message);
 export const showErrorMessage = (message: string) => showToast('error', message);
 

@@ -20,8 +20,8 @@ export type UploadState =
 
 const useUploadStore = create<Record<string, UploadState | undefined>>(() => ({}));
 const uploadsById = new Map<string, Promise<string>>();
-/** Each lane runs its uploads in turn, so that a slow link finishes some and not none. */
-let lanes: Promise<unknown>[] = [];
+/** The last upload of each serial queue. With few at a time, some finish even on a slow link. */
+let queueTails: Promise<unknown>[] = [];
 let controller = new AbortController();
 
 export const buildUnsentDirectory = (userId: string) => `unsent/${userId}`;
@@ -68,9 +68,10 @@ export function uploadAttachment(attachment: Attachment): Promise<string> {
 
   useUploadStore.setState({ [attachment.id]: { status: 'uploading', fraction: 0 } });
   const { signal } = controller;
-  const lane = lanes.length < MAX_CONCURRENT_UPLOADS ? undefined : lanes.shift();
-  const upload = Promise.resolve(lane).then(() => runUpload(attachment, signal));
-  lanes.push(upload.catch(() => undefined));
+  const previousUpload =
+    queueTails.length < MAX_CONCURRENT_UPLOADS ? undefined : queueTails.shift();
+  const upload = Promise.resolve(previousUpload).then(() => runUpload(attachment, signal));
+  queueTails.push(upload.catch(() => undefined));
   uploadsById.set(attachment.id, upload);
   return upload;
 }
@@ -94,7 +95,7 @@ export function cancelAllUploads() {
   controller.abort();
   controller = new AbortController();
   uploadsById.clear();
-  lanes = [];
+  queueTails = [];
   useUploadStore.setState({}, true);
 }
 

@@ -22,6 +22,13 @@ export function didLastRequestFail() {
   return useConnectionStore.getState().didLastRequestFail;
 }
 
+const isOffline = (state: ConnectionState) => state.isSocketDown || state.didLastRequestFail;
+
 export function useIsOffline() {
-  return useConnectionStore((state) => state.isSocketDown || state.didLastRequestFail);
+  return useConnectionStore(isOffline);
+}
+
+/** Calls `listener` on each response or socket connection that leaves the app online. */
+export function subscribeToServerContact(listener: () => void) {
+  return useConnectionStore.subscribe((state) => isOffline(state) || listener());
 }

@@ -83,7 +83,7 @@ test('an image that the server has since deleted is uploaded again', async () =>
   const keys = ['expired', 'fresh'];
   const postUpdates = jest.fn(({ body }) =>
     body.imageKeys[0] === 'fresh'
-      ? {}
+      ? { updates: [] }
       : Promise.reject(new ProblemResponse(422, 'invalid_media_key'))
   );
   installFakeApi({ 'POST /media': () => ({ key: keys.shift() }), 'POST /updates': postUpdates });
@@ -146,7 +146,7 @@ function installUnreliableServer(random) {
   };
   installFakeApi({
     'POST /comments': makeUnreliable(storeWrite),
-    'POST /updates': makeUnreliable(storeWrite),
+    'POST /updates': makeUnreliable((request) => storeWrite(request) && { updates: [] }),
     'POST /media': makeUnreliable(() => ({ key: String(random()) })),
   });
   return server;

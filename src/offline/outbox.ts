@@ -88,7 +88,7 @@ async function sendItemWithFreshUploads(worker: Worker, item: OutboxItem) {
 }
 
 /** Returns false if the item must be tried again later. */
-async function settleItem(worker: Worker, item: OutboxItem) {
+async function processItem(worker: Worker, item: OutboxItem) {
   try {
     await sendItemWithFreshUploads(worker, item);
   } catch (error) {
@@ -106,7 +106,7 @@ async function sendWaitingItems(worker: Worker) {
   while (worker === activeWorker) {
     const item = getOutboxItems().find(({ rejection }) => !rejection);
     if (!item) return true;
-    if (!(await settleItem(worker, item))) return false;
+    if (!(await processItem(worker, item))) return false;
     worker.failureCount = 0;
   }
   return true;

@@ -7,6 +7,7 @@ import {
 
 import type { TargetType } from '../services/alerts';
 import { isRetryable, isUnavailable } from '../services/apiError';
+import type { UpdateKind } from '../services/updates';
 
 /** What a query's data depends on: records of a type, or the user's alerts. */
 export type RefreshTopic = TargetType | 'alert';
@@ -81,11 +82,11 @@ export function prependCachedItems<Item extends { id: string }>(
 ) {
   // A reload that began earlier would remove the items again.
   if (queryClient.getQueryData(queryKey)) void queryClient.cancelQueries({ queryKey });
-  const cachedIds = new Set(readCachedItems<Item>(queryKey).map((item) => item.id));
-  const newItems = items.filter((item) => !cachedIds.has(item.id));
   queryClient.setQueryData<InfiniteData<Page<Item>>>(queryKey, (list) => {
     const [firstPage, ...laterPages] = list?.pages ?? [];
     if (!list || !firstPage) return list;
+    const cachedIds = new Set(list.pages.flatMap((page) => page.items.map(({ id }) => id)));
+    const newItems = items.filter(({ id }) => !cachedIds.has(id));
     return {
       ...list,
       pages: [{ ...firstPage, items: [...newItems, ...firstPage.items] }, ...laterPages],
@@ -93,6 +94,9 @@ export function prependCachedItems<Item extends { id: string }>(
   });
 }
 
-/** The keys of the lists that receive items from outside their screen. */
+/** The keys of the queries that receive data from outside their screen. */
 export const ALERT_LIST_KEY = ['alerts'] as const;
+export const TODAY_KEY = ['today'] as const;
+export const buildUpdateFeedKey = (kind: UpdateKind, studentId: string | undefined) =>
+  ['updates', kind, studentId] as const;
 export const buildCommentListKey = (targetId: string) => ['comments', targetId] as const;

@@ -40,7 +40,11 @@ export function CommentBubble({ comment, isOwn, onPress }: CommentBubbleProps) {
     <Row align="flex-end" style={[styles.line, isOwn && styles.ownLine]}>
       {!isOwn && <AuthorPortrait author={comment.author} size={30} />}
       {onPress ? (
-        <Tappable onPress={onPress} onLongPress={onPress} style={bubbleStyle}>
+        <Tappable
+          accessibilityHint={t('comments.menuHint')}
+          onPress={onPress}
+          onLongPress={onPress}
+          style={bubbleStyle}>
           {content}
         </Tappable>
       ) : (

@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 
 import { removeDraft, saveDraft, useDraftValue } from '../../offline/drafts';
 import { enqueueRequest } from '../../offline/outbox';
@@ -16,11 +16,12 @@ const { maxLength } = fieldLimits.CommentInput.body;
 interface CommentComposerProps {
   target: CommentTarget;
   placeholder: string;
-  onQueued: () => void;
+  /** Called after a send, and when the keyboard opens over the end of the list. */
+  scrollToNewest: () => void;
 }
 
 /** Holds the text itself, so that typing does not render the comment list again. */
-export function CommentComposer({ target, placeholder, onQueued }: CommentComposerProps) {
+export function CommentComposer({ target, placeholder, scrollToNewest }: CommentComposerProps) {
   const { t } = useTranslation();
   const draftKey = `comment:${target.targetId}`;
   const text = useDraftValue<string>(draftKey) ?? '';
@@ -29,6 +30,13 @@ export function CommentComposer({ target, placeholder, onQueued }: CommentCompos
   const characterCount = countCharacters(text);
   const isTooLong = characterCount > maxLength;
 
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (input.current?.isFocused()) scrollToNewest();
+    });
+    return () => subscription.remove();
+  }, [scrollToNewest]);
+
   async function queueComment() {
     setIsQueuing(true);
     try {
@@ -36,7 +44,7 @@ export function CommentComposer({ target, placeholder, onQueued }: CommentCompos
       // Without a native clear, a Korean keyboard puts the last syllable back.
       input.current?.clear();
       removeDraft(draftKey);
-      onQueued();
+      scrollToNewest();
     } catch (error) {
       showFailure(error);
     }

@@ -2,6 +2,7 @@ import { useMemo, useRef, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { disableMaintenanceNotice, GiftedChat, type IMessage } from 'react-native-gifted-chat';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAccount } from '../../context/AccountContext';
@@ -78,7 +79,9 @@ export function CommentThread({ target, header, placeholder, mode = 'open' }: Co
   const { query, messages } = useMessages(target);
   const menu = useCommentMenu(target, mode === 'ended');
   const list = useRef(null) as unknown as MessageListRef;
-  const scrollToNewest = () => setTimeout(() => list.current?.scrollToEnd(), SCROLL_DELAY_MS);
+  const animated = !useReducedMotion();
+  const scrollToNewest = () =>
+    setTimeout(() => list.current?.scrollToEnd({ animated }), SCROLL_DELAY_MS);
 
   function renderMessage(message: Message) {
     if ('queued' in message) {
@@ -107,7 +110,11 @@ export function CommentThread({ target, header, placeholder, mode = 'open' }: Co
         {mode === 'ended' ? (
           <ReadOnlyBanner />
         ) : (
-          <CommentComposer target={target} placeholder={placeholder} onQueued={scrollToNewest} />
+          <CommentComposer
+            target={target}
+            placeholder={placeholder}
+            scrollToNewest={scrollToNewest}
+          />
         )}
       </View>
     );

@@ -26,7 +26,12 @@ export function AttachmentField({ draft, maxCount }: AttachmentFieldProps) {
   function chooseSource() {
     showMenu(
       t('media.addPhoto'),
-      buildImageSourceOptions({ userId, maxCount: remainingCount, onPicked: draft.addAttachment })
+      buildImageSourceOptions({
+        userId,
+        maxCount: remainingCount,
+        onPicked: draft.addAttachment,
+        onStarted: draft.trackPick,
+      })
     );
   }
 
@@ -35,6 +40,7 @@ export function AttachmentField({ draft, maxCount }: AttachmentFieldProps) {
       <FieldFrame label={t('media.photos')} counter={`${attachments.length} / ${maxCount}`}>
         <AttachmentGrid
           attachments={attachments}
+          isAdding={draft.isPicking}
           onAdd={remainingCount > 0 ? chooseSource : undefined}
           onRemove={draft.removeAttachment}
           onRetry={draft.startUpload}

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useUploadState, type Attachment } from '../../offline/attachments';
 import { getAdapters } from '../../platform/adapters';
@@ -13,6 +13,8 @@ import { RemoteImage } from './RemoteImage';
 interface AttachmentGridProps {
   attachments: Attachment[];
   onAdd?: () => void;
+  /** Picked images are still being converted. A spinner replaces the add button. */
+  isAdding?: boolean;
   onRemove?: (attachment: Attachment) => void;
   onRetry?: (attachment: Attachment) => void;
   /** Controls of the form's own, mounted in the attachment's cell after its tile. */
@@ -23,6 +25,7 @@ interface AttachmentGridProps {
 export function AttachmentGrid({
   attachments,
   onAdd,
+  isAdding,
   renderControls,
   ...tileProps
 }: AttachmentGridProps) {
@@ -38,10 +41,15 @@ export function AttachmentGrid({
       {onAdd && (
         <View style={styles.cell}>
           <Tappable
-            aria-label={t('media.addPhoto')}
+            aria-label={isAdding ? t('media.preparing') : t('media.addPhoto')}
+            disabled={isAdding}
             onPress={onAdd}
             style={[styles.tile, styles.centered]}>
-            <Glyph name="camera-outline" size={26} color={palette.muted} />
+            {isAdding ? (
+              <ActivityIndicator aria-hidden color={palette.navy} />
+            ) : (
+              <Glyph name="camera-outline" size={26} color={palette.muted} />
+            )}
           </Tappable>
         </View>
       )}
@@ -78,7 +86,7 @@ export function AttachmentTile({ attachment, number, onRemove, onRetry }: Attach
       {upload?.status === 'failed' && onRetry && (
         <Tappable onPress={() => onRetry(attachment)} style={[styles.centered, styles.scrim]}>
           <Glyph name="refresh" color={palette.inverse} />
-          <Typography variant="smallLabel" color="inverse">
+          <Typography variant="smallLabel" color="inverse" align="center">
             {t('common.retry')}
           </Typography>
         </Tappable>

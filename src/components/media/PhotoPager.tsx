@@ -2,15 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
-import { useIsOffline } from '../../offline/connection';
-import { buildMediaPath } from '../../services/media';
-import { palette, sizes, spacing } from '../../theme/tokens';
+import { palette, radii, sizes, spacing } from '../../theme/tokens';
 import { ActionButton, IconAction, Row, Typography } from '../ui';
-import { RemoteImage } from './RemoteImage';
+import { PagerPhoto } from './PagerPhoto';
 import { useSavePhotos } from './useSavePhotos';
 
 const MAX_ZOOM = 4;
@@ -56,7 +54,7 @@ export function PhotoPager({
       <Gallery
         ref={gallery}
         data={imageKeys}
-        keyExtractor={(imageKey, position) => `${position}:${imageKey}`}
+        keyExtractor={(imageKey, imageIndex) => `${imageIndex}:${imageKey}`}
         renderItem={(imageKey) => <PagerPhoto imageKey={imageKey} />}
         initialIndex={initialIndex}
         windowSize={3}
@@ -70,13 +68,15 @@ export function PhotoPager({
           label={t('common.close')}
           onPress={navigation.goBack}
         />
-        <Typography
-          role="heading"
-          aria-label={t('media.photoNumber', { number: index + 1, count })}
-          variant="label"
-          color="inverse">
-          {`${index + 1} / ${count}${hasMore ? '+' : ''}`}
-        </Typography>
+        <View style={styles.counter}>
+          <Typography
+            role="heading"
+            aria-label={t('media.photoNumber', { number: index + 1, count })}
+            variant="label"
+            color="inverse">
+            {`${index + 1} / ${count}${hasMore ? '+' : ''}`}
+          </Typography>
+        </View>
         <View style={styles.action}>{renderAction?.(index)}</View>
       </Row>
       <View style={[styles.bar, styles.footer, { bottom: Math.max(insets.bottom, spacing.xl) }]}>
@@ -110,44 +110,20 @@ export function PhotoPager({
   );
 }
 
-/** The cached thumbnail shows at once, and offline; the full image covers it when it arrives. */
-function PagerPhoto({ imageKey }: { imageKey: string }) {
-  const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
-  const [isThumbnailLoaded, setIsThumbnailLoaded] = useState(false);
-  const isOffline = useIsOffline();
-  const path = buildMediaPath(imageKey);
-  return (
-    <View style={[styles.page, { width, height }]}>
-      {!isThumbnailLoaded && isOffline && (
-        <Typography color="inverseMuted">{t('common.offlineTitle')}</Typography>
-      )}
-      <RemoteImage
-        path={path}
-        contentFit="contain"
-        style={styles.photo}
-        onLoad={() => setIsThumbnailLoaded(true)}
-      />
-      <RemoteImage
-        isFullSize
-        allowDownscaling={false}
-        path={path}
-        contentFit="contain"
-        style={styles.photo}
-      />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.viewer, overflow: 'hidden' },
-  page: { alignItems: 'center', justifyContent: 'center' },
-  photo: { ...StyleSheet.absoluteFill, backgroundColor: 'transparent' },
   bar: {
     position: 'absolute',
     left: sizes.screenMargin,
     right: sizes.screenMargin,
     pointerEvents: 'box-none',
+  },
+  // A tall or zoomed photo lies behind the text.
+  counter: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: palette.overlayControl,
   },
   footer: { gap: spacing.lg },
   action: { minWidth: sizes.touchTarget },

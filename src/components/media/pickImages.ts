@@ -13,6 +13,8 @@ export interface PickImagesRequest {
   maxCount: number;
   /** Called for each image as soon as it is ready, so that a long selection appears one by one. */
   onPicked: (attachment: Attachment) => void;
+  /** Called when the picker opens. `pick` resolves after the last call of `onPicked`. */
+  onStarted?: (pick: Promise<void>) => void;
 }
 
 async function prepareImage(userId: string, image: PickedImage) {
@@ -28,7 +30,7 @@ async function prepareImage(userId: string, image: PickedImage) {
 }
 
 /** Picks images and turns each into a 2048 px JPEG attachment. A refused image does not stop the rest. */
-export async function pickImages(
+async function pickImages(
   source: ImageSourceName,
   { userId, maxCount, onPicked }: PickImagesRequest
 ) {
@@ -41,16 +43,13 @@ export async function pickImages(
 
 /** The camera and library entries of a menu. */
 export function buildImageSourceOptions(request: PickImagesRequest): MenuOption[] {
+  function startPick(source: ImageSourceName) {
+    const pick = pickImages(source, request);
+    request.onStarted?.(pick);
+    return pick;
+  }
   return [
-    {
-      label: i18n.t('media.camera'),
-      icon: 'camera',
-      onSelect: () => pickImages('camera', request),
-    },
-    {
-      label: i18n.t('media.library'),
-      icon: 'images',
-      onSelect: () => pickImages('library', request),
-    },
+    { label: i18n.t('media.camera'), icon: 'camera', onSelect: () => startPick('camera') },
+    { label: i18n.t('media.library'), icon: 'images', onSelect: () => startPick('library') },
   ];
 }

@@ -4,8 +4,9 @@ import type { Translation } from '../translation';
 export const alerts: Translation<typeof korean> = {
   title: 'Alerts',
   markAllRead: 'Mark all read',
+  markedAllRead: 'All alerts marked read',
   unread: 'Unread',
   emptyTitle: 'No alerts yet',
-  emptyHint: 'New updates and replies will gather here.',
+  emptyHint: 'New updates and replies will appear here.',
   channelName: 'Camp news',
 };

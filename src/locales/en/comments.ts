@@ -7,6 +7,7 @@ export const comments: Translation<typeof korean> = {
   showEarlier: 'Show earlier comments',
   noReplies: 'No replies yet',
   empty: 'No comments yet',
+  menuHint: 'Opens the menu of this comment',
   editTitle: 'Edit comment',
   deleteTitle: 'Delete this comment?',
   translation: 'Translation',

@@ -8,6 +8,7 @@ export const media: Translation<typeof korean> = {
   library: 'Choose from library',
   photoNumber: 'Photo {{number}} of {{count}}',
   removePhoto: 'Remove photo {{number}}',
+  preparing: 'Preparing photos',
   uploading: 'Uploading',
   uploadFailed: '{{count}} photos did not upload. Your draft is saved.',
   uploadFailed_one: '1 photo did not upload. Your draft is saved.',

@@ -1,7 +1,7 @@
 export const home = {
   campTime: '현지 {{time}}',
   daysToGo: 'D-{{count}}',
-  untilCamp: '캠프 시작까지',
+  untilCamp: '캠프를 기다리고 있어요',
   dayNumber: '{{count}}일째',
   untilReturn: '귀국까지 {{count}}일',
   lastDay: '오늘이 마지막 날이에요',

@@ -5,6 +5,7 @@ export const media = {
   library: '앨범에서 고르기',
   photoNumber: '사진 {{number}}/{{count}}',
   removePhoto: '사진 {{number}} 빼기',
+  preparing: '사진 준비 중',
   uploading: '올리는 중',
   uploadFailed: '사진 {{count}}장을 올리지 못했어요. 작성한 내용은 저장돼 있어요.',
   tooMany: '사진은 {{count}}장까지 더 넣을 수 있어요.',

@@ -35,6 +35,7 @@ export function AlertListScreen() {
   const marking = useApiMutation({
     send: () => markAlertsRead({ until: items[0]?.createdAt }),
     refreshes: ['alert'],
+    successMessage: t('alerts.markedAllRead'),
   });
   const markAllButton = (
     <ActionButton
@@ -49,7 +50,7 @@ export function AlertListScreen() {
     <ListLayout
       isTab
       title={t('alerts.title')}
-      trailing={unreadCount > 0 && markAllButton}
+      trailing={unreadCount > 0 && items.length > 0 && markAllButton}
       query={query}>
       <PagedList
         variant="rows"

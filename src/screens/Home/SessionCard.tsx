@@ -7,6 +7,8 @@ import { computeSessionProgress, type SessionProgress } from '../../rules/sessio
 import type { Session } from '../../services/students';
 
 function describeProgress(t: TFunction, progress: SessionProgress) {
+  const describeDaysLeft = (key: 'home.untilReturn' | 'home.daysLeft', count: number) =>
+    count > 0 ? t(key, { count }) : t('home.lastDay');
   switch (progress.stage) {
     case 'upcoming':
       return {
@@ -16,18 +18,12 @@ function describeProgress(t: TFunction, progress: SessionProgress) {
     case 'camp':
       return {
         figure: t('home.dayNumber', { count: progress.dayNumber }),
-        note:
-          progress.daysLeft > 0
-            ? t('home.untilReturn', { count: progress.daysLeft })
-            : t('home.lastDay'),
+        note: describeDaysLeft('home.untilReturn', progress.daysLeft),
       };
     case 'home_school':
       return {
         figure: t('home.weekNumber', { count: progress.weekNumber }),
-        note:
-          progress.daysLeft > 0
-            ? t('home.daysLeft', { count: progress.daysLeft })
-            : t('home.lastDay'),
+        note: describeDaysLeft('home.daysLeft', progress.daysLeft),
       };
     case 'ended':
       return { figure: t('home.finished'), note: t('home.finishedHint') };
@@ -59,7 +55,7 @@ export function SessionCard({ session }: { session: Session }) {
       <Row spread>
         {[progress.firstDate, progress.lastDate].map((date, index) => (
           <Typography key={index} variant="small" color="inverseMuted">
-            {formatDate(date)}
+            {formatDate(date, progress.stage === 'ended' ? 'dateWithYear' : 'date')}
           </Typography>
         ))}
       </Row>

@@ -37,7 +37,9 @@ export function NewThreadScreen({ route }: ScreenProps<'NewThread'>) {
   const images = useAttachmentDraft(draftKey);
 
   async function queueThread(input: ThreadValues) {
-    await images.handOver((attachments) => enqueueRequest({ kind: 'thread', input }, attachments));
+    await images.moveToOutbox((attachments) =>
+      enqueueRequest({ kind: 'thread', input }, attachments)
+    );
     clearDraft();
     showSuccess(isOffline ? t('questions.queuedOffline') : t('questions.queued'));
     // A list that shows one child follows the thread to its child.

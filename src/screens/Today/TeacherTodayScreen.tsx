@@ -8,6 +8,7 @@ import { useCurrentUser } from '../../context/AccountContext';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useOutboxItems } from '../../offline/outbox';
+import { TODAY_KEY } from '../../offline/queryCache';
 import { fetchToday, type Today, type TodayChild } from '../../services/today';
 import { sizes } from '../../theme/tokens';
 import { BacklogCounters } from './BacklogCounters';
@@ -23,7 +24,7 @@ export function TeacherTodayScreen() {
   const { navigate } = useNavigation();
   const user = useCurrentUser();
   const query = useApiQuery({
-    queryKey: ['today'],
+    queryKey: TODAY_KEY,
     fetchData: fetchToday,
     refreshOn: [
       'alert',
@@ -56,8 +57,8 @@ function TodayCards({ today }: { today: Today }) {
   const now = useServerNow(CLOCK_INTERVAL_MS);
   const outboxItems = useOutboxItems();
   const { children, nextLesson } = today;
-  const updated = children.filter((child) => child.hasUpdateToday);
-  const waiting = children.filter((child) => !child.hasUpdateToday);
+  const updatedChildren = children.filter((child) => child.hasUpdateToday);
+  const waitingChildren = children.filter((child) => !child.hasUpdateToday);
 
   const findQueuedPost = ({ id }: TodayChild) =>
     outboxItems.find(
@@ -78,10 +79,10 @@ function TodayCards({ today }: { today: Today }) {
   );
 
   // A child whose post is still in the outbox must not get the same post twice.
-  const unaddressed = waiting.filter((child) => !findQueuedPost(child));
+  const childrenWithoutPost = waitingChildren.filter((child) => !findQueuedPost(child));
   const postToWaiting = {
-    label: t('today.postToWaiting', { count: unaddressed.length }),
-    onPress: () => startPost(unaddressed),
+    label: t('today.postToWaiting', { count: childrenWithoutPost.length }),
+    onPress: () => startPost(childrenWithoutPost),
   };
   const postToAll = {
     label: t('today.postToAll', { count: children.length }),
@@ -91,27 +92,27 @@ function TodayCards({ today }: { today: Today }) {
   return (
     <>
       <UpdateCoverageCard
-        updatedCount={updated.length}
+        updatedCount={updatedChildren.length}
         childCount={children.length}
-        action={unaddressed.length > 0 ? postToWaiting : undefined}
+        action={childrenWithoutPost.length > 0 ? postToWaiting : undefined}
       />
       <BacklogCounters today={today} />
       {nextLesson && <NextLessonCard lesson={nextLesson} now={now} />}
       <SectionTiles unreadCounts={today.unreadCounts} />
-      {waiting.length > 0 && (
+      {waitingChildren.length > 0 && (
         <>
           <GroupHeading title={t('today.waitingGroup')} />
-          <RowGroup>{waiting.map(renderRow)}</RowGroup>
+          <RowGroup>{waitingChildren.map(renderRow)}</RowGroup>
         </>
       )}
       <UnrecordedWeekList missingAllowance={today.missingAllowance} />
-      {updated.length > 0 && (
+      {updatedChildren.length > 0 && (
         <>
           <GroupHeading
             title={t('today.updatedGroup')}
             action={children.length > 1 ? postToAll : undefined}
           />
-          <RowGroup>{updated.map(renderRow)}</RowGroup>
+          <RowGroup>{updatedChildren.map(renderRow)}</RowGroup>
         </>
       )}
     </>

@@ -1,11 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EditFormLayout } from '../../components/forms/EditFormLayout';
 import { useDraftForm } from '../../components/forms/useDraftForm';
 import { useAttachmentDraft } from '../../components/media/useAttachmentDraft';
-import { ScrollLayout } from '../../components/ui';
+import { StudentPortrait } from '../../components/students/StudentPortrait';
+import { RowGroup, ScrollLayout, SummaryRow } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { formatDayAndTime, joinDetails } from '../../locales/format';
+import { formatStudentName } from '../../locales/names';
 import type { ScreenProps } from '../../navigation/stack';
 import { createStoredAttachment } from '../../offline/attachments';
 import { editUpdate, type Update } from '../../services/updates';
@@ -25,7 +28,7 @@ export function EditPostScreen({ route }: ScreenProps<'EditPost'>) {
 
 function EditPostForm({ update }: { update: Update }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { id, kind, studentId, body, wellbeing, ratings, imageKeys } = update;
   const draftKey = `post-edit:${id}`;
   const defaultValues = { ...EMPTY_POST, kind, studentIds: [studentId], body, wellbeing, ratings };
@@ -35,7 +38,7 @@ function EditPostForm({ update }: { update: Update }) {
   function closeForm() {
     clearDraft();
     images.discardAll();
-    navigation.goBack();
+    closeScreen();
   }
 
   const saving = useApiMutation({
@@ -54,6 +57,13 @@ function EditPostForm({ update }: { update: Update }) {
       isSaving={saving.isPending}
       onSave={form.handleSubmit((values) => saving.mutate(values))}
       onDiscard={closeForm}>
+      <RowGroup>
+        <SummaryRow
+          leading={<StudentPortrait student={update.student} />}
+          title={formatStudentName(update.student)}
+          subtitle={joinDetails(t(`updates.kinds.${kind}`), formatDayAndTime(update.createdAt))}
+        />
+      </RowGroup>
       <PostContentFields control={form.control} images={images} />
     </EditFormLayout>
   );

@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { showFailure, showSuccess } from '../../components/feedback';
+import { showErrorMessage, showFailure, showSuccess } from '../../components/feedback';
 import { DiscardDraftButton } from '../../components/forms/DiscardDraftButton';
-import { useDraftForm } from '../../components/forms/useDraftForm';
-import { useAttachmentDraft } from '../../components/media/useAttachmentDraft';
 import {
   ActionButton,
   EmptyPlaceholder,
@@ -18,18 +15,19 @@ import {
   ToggleRow,
 } from '../../components/ui';
 import { useCurrentUser } from '../../context/AccountContext';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useStudents } from '../../hooks/useStudents';
 import type { ScreenProps } from '../../navigation/stack';
 import { useIsOffline } from '../../offline/connection';
-import { readDraft } from '../../offline/drafts';
 import { enqueueRequest } from '../../offline/outbox';
 import { canPostUpdate } from '../../rules/roles';
 import { acceptsUpdates } from '../../rules/sessionProgress';
 import type { Student } from '../../services/students';
 import { PostContentFields } from './PostContentFields';
-import { buildPostInput, EMPTY_POST, postSchema, type PostValues } from './postForm';
+import { buildPostInput, type PostValues } from './postForm';
 import { RecipientFields } from './RecipientFields';
 import { UPDATE_KINDS } from './structuredFields';
+import { useNewPostDraft } from './useNewPostDraft';
 
 export function NewPostScreen({ route }: ScreenProps<'NewPost'>) {
   const { t } = useTranslation();
@@ -47,11 +45,10 @@ export function NewPostScreen({ route }: ScreenProps<'NewPost'>) {
   );
 }
 
-/** Returns the recipients of a draft that has content, which must not reach other families unnoticed. */
-function readDraftRecipientIds(draftKey: string, hasImages: boolean) {
-  const draft = readDraft<PostValues>(draftKey);
-  const hasContent = hasImages || Boolean(draft?.body);
-  return hasContent && draft?.studentIds.length ? draft.studentIds : undefined;
+/** The recipient fields take no focus, and may be scrolled out of view. */
+function reportRecipientError({ studentIds, extraSentences }: FieldErrors<PostValues>) {
+  const message = studentIds?.message ?? extraSentences?.message;
+  if (typeof message === 'string') showErrorMessage(message);
 }
 
 function NewPostForm({
@@ -61,54 +58,37 @@ function NewPostForm({
 }: { students: Student[] } & ScreenProps<'NewPost'>['route']['params']) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { role } = useCurrentUser();
   const isOffline = useIsOffline();
   const kinds = UPDATE_KINDS.filter((candidate) => canPostUpdate(role, candidate));
-  // Each child has a draft of their own, so that text about one child is never readdressed to another.
-  const draftKey = `post:${studentIds.length === 1 ? studentIds[0] : 'group'}`;
-  const images = useAttachmentDraft(draftKey);
-  const keepEligible = (ids: string[]) =>
-    ids.filter((id) => students.some((student) => student.id === id));
-  const [draftRecipientIds] = useState(() =>
-    readDraftRecipientIds(draftKey, images.attachments.length > 0)
-  );
-  const { form, clearDraft } = useDraftForm({
-    draftKey,
-    schema: postSchema,
-    defaultValues: { ...EMPTY_POST, kind: kind ?? (kinds.includes('life') ? 'life' : 'academic') },
-    overrides: { studentIds: keepEligible(draftRecipientIds ?? studentIds) },
-  });
+  const { form, images, clearDraft, recipientIds, requestedIds, didDraftReplaceRecipients } =
+    useNewPostDraft(kind ?? (kinds.includes('life') ? 'life' : 'academic'), studentIds, students);
   const { control } = form;
   const kindField = useController({ control, name: 'kind' }).field;
   const urgentField = useController({ control, name: 'urgent' }).field;
-  const recipientIds = useWatch({ control, name: 'studentIds' });
   const recipientCount = recipientIds.length;
-  const requestedIds = keepEligible(studentIds);
-  const hasRequestedRecipients =
-    recipientCount === requestedIds.length && requestedIds.every((id) => recipientIds.includes(id));
-  const didDraftReplaceRecipients =
-    draftRecipientIds !== undefined && requestedIds.length > 0 && !hasRequestedRecipients;
 
   async function queuePost(values: PostValues) {
-    await images.handOver((attachments) =>
+    await images.moveToOutbox((attachments) =>
       enqueueRequest({ kind: 'post', input: buildPostInput(values) }, attachments)
     );
     clearDraft();
     showSuccess(isOffline ? t('updates.queuedOffline') : t('updates.queued'));
     // Only the feed passes `kind`. It returns to the tab that holds the new post.
-    if (kind)
+    if (kind && navigation.isFocused())
       navigation.navigate(
         'Tabs',
         { screen: 'Updates', params: { kind: values.kind } },
         { pop: true }
       );
-    else navigation.goBack();
+    else closeScreen();
   }
 
   function discardPost() {
     clearDraft();
     images.discardAll();
-    navigation.goBack();
+    closeScreen();
   }
 
   const submitButton = (
@@ -119,7 +99,7 @@ function NewPostForm({
           : t('updates.submitEmpty')
       }
       isBusy={form.formState.isSubmitting}
-      onPress={() => form.handleSubmit(queuePost)().catch(showFailure)}
+      onPress={() => form.handleSubmit(queuePost, reportRecipientError)().catch(showFailure)}
     />
   );
   return (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { StudentPickerSheet } from '../../components/students/StudentPickerSheet';
@@ -15,7 +15,8 @@ import { joinDetails } from '../../locales/format';
 import { formatOtherStudentName, formatStudentName } from '../../locales/names';
 import { acceptsUpdates } from '../../rules/sessionProgress';
 import type { Student } from '../../services/students';
-import type { PostValues } from './postForm';
+import { spacing } from '../../theme/tokens';
+import { findExtraSentenceError, type PostValues } from './postForm';
 
 const MAX_CHIP_COUNT = 3;
 
@@ -28,20 +29,16 @@ interface RecipientFieldsProps {
 export function RecipientFields({ control, students }: RecipientFieldsProps) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'studentIds' });
-  const sentences = useController({ control, name: 'extraSentences' }).field;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [showsSentences, setShowsSentences] = useState(
-    Object.values(sentences.value).some(Boolean)
-  );
-  const selected = students.filter(({ id }) => field.value.includes(id));
-  const hiddenCount = selected.length - MAX_CHIP_COUNT;
+  const recipients = students.filter(({ id }) => field.value.includes(id));
+  const hiddenCount = recipients.length - MAX_CHIP_COUNT;
   const openPicker = () => setIsPickerOpen(true);
 
   return (
     <Surface>
       <FieldFrame label={t('updates.recipients')} error={fieldState.error?.message}>
         <Row wrap>
-          {selected.slice(0, MAX_CHIP_COUNT).map((student) => (
+          {recipients.slice(0, MAX_CHIP_COUNT).map((student) => (
             <ChoiceChip
               key={student.id}
               isOnCard
@@ -65,26 +62,7 @@ export function RecipientFields({ control, students }: RecipientFieldsProps) {
           />
         </Row>
       </FieldFrame>
-      {selected.length > 1 && !showsSentences && (
-        <ActionButton
-          isCompact
-          variant="text"
-          icon="add"
-          label={t('updates.extraSentences')}
-          style={{ alignSelf: 'flex-start' }}
-          onPress={() => setShowsSentences(true)}
-        />
-      )}
-      {showsSentences &&
-        selected.map((student) => (
-          <LabeledInput
-            key={student.id}
-            label={joinDetails(formatStudentName(student), formatOtherStudentName(student))}
-            placeholder={t('updates.extraSentenceHint')}
-            value={sentences.value[student.id] ?? ''}
-            onChangeText={(text) => sentences.onChange({ ...sentences.value, [student.id]: text })}
-          />
-        ))}
+      <ExtraSentenceFields control={control} students={recipients} />
       <StudentPickerSheet
         isMultiple
         isOpen={isPickerOpen}
@@ -95,4 +73,37 @@ export function RecipientFields({ control, students }: RecipientFieldsProps) {
       />
     </Surface>
   );
+}
+
+function ExtraSentenceFields({ control, students }: RecipientFieldsProps) {
+  const { t } = useTranslation();
+  const { value: sentences, onChange } = useController({ control, name: 'extraSentences' }).field;
+  const body = useWatch({ control, name: 'body' });
+  const [isExpanded, setIsExpanded] = useState(Object.values(sentences).some(Boolean));
+
+  if (!isExpanded) {
+    return (
+      students.length > 1 && (
+        <ActionButton
+          isCompact
+          variant="text"
+          icon="add"
+          label={t('updates.extraSentences')}
+          style={{ alignSelf: 'flex-start', marginVertical: -spacing.sm }}
+          onPress={() => setIsExpanded(true)}
+        />
+      )
+    );
+  }
+  return students.map((student) => (
+    <LabeledInput
+      key={student.id}
+      label={joinDetails(formatStudentName(student), formatOtherStudentName(student))}
+      placeholder={t('updates.extraSentenceHint')}
+      returnKeyType="done"
+      value={sentences[student.id] ?? ''}
+      error={findExtraSentenceError(body, sentences[student.id])}
+      onChangeText={(text) => onChange({ ...sentences, [student.id]: text })}
+    />
+  ));
 }

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Column, Row, Surface, Typography } from '../../components/ui';
 import { formatDate } from '../../locales/format';
-import type { Ratings, WeeklyRatings } from '../../services/updates';
 import { fieldLimits } from '../../services/generated/limits';
+import type { Ratings, WeeklyRatings } from '../../services/updates';
 import { palette, spacing } from '../../theme/tokens';
 import { useSkillProgress } from './queries';
 import { SKILLS } from './structuredFields';
@@ -21,12 +21,15 @@ export function SkillProgressCard({ studentId }: { studentId: string }) {
   if (!firstWeek) return null;
   return (
     <Surface style={styles.card}>
-      <Row spread>
+      <Row spread wrap style={{ rowGap: 0 }}>
         <Typography role="heading" variant="label" color="navy">
           {t('updates.progressTitle')}
         </Typography>
         <Typography variant="small" color="muted">
-          {t('updates.progressSince', { date: formatDate(firstWeek.weekStart) })}
+          {t('updates.progressSince', {
+            date: formatDate(firstWeek.weekStart),
+            maximum: MAX_RATING,
+          })}
         </Typography>
       </Row>
       <Row align="flex-end">

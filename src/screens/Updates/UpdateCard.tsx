@@ -9,7 +9,12 @@ import type { Update } from '../../services/updates';
 import { spacing } from '../../theme/tokens';
 import { UpdateContentView } from './UpdateContentView';
 
-export const UpdateCard = memo(function UpdateCard({ update }: { update: Update }) {
+interface UpdateCardProps {
+  update: Update;
+  canComment: boolean;
+}
+
+export const UpdateCard = memo(function UpdateCard({ update, canComment }: UpdateCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { imageKeys, commentCount } = update;
@@ -20,13 +25,13 @@ export const UpdateCard = memo(function UpdateCard({ update }: { update: Update 
         <UpdateContentView isPreview update={update} />
       </Tappable>
       <ImageGrid imageKeys={imageKeys} />
-      <Row spread style={{ marginTop: -spacing.sm }}>
+      <Row spread wrap style={{ marginTop: -spacing.sm, rowGap: 0 }}>
         <ActionButton
           isCompact
           variant="quiet"
           icon="chatbubble-outline"
           label={
-            commentCount > 0
+            commentCount > 0 || !canComment
               ? t('updates.commentCount', { count: commentCount })
               : t('updates.addComment')
           }
@@ -47,10 +52,7 @@ function SaveAllButton({ imageKeys }: { imageKeys: string[] }) {
       isCompact
       variant="quiet"
       icon="download-outline"
-      label={
-        progressText ??
-        (imageKeys.length > 1 ? t('updates.saveAllPhotos') : t('media.saveToDevice'))
-      }
+      label={progressText ?? t('updates.savePhotos', { count: imageKeys.length })}
       isBusy={progressText !== undefined}
       onPress={() => savePhotos(imageKeys)}
     />

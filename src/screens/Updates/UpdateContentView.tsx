@@ -22,6 +22,7 @@ export function UpdateContentView({ update, isPreview }: { update: Update; isPre
     formatDayAndTime(update.createdAt),
     update.editedAt && t('common.edited')
   );
+  const maxLineCount = isPreview ? PREVIEW_LINE_COUNT : undefined;
   const ratedSkills = SKILLS.filter((skill) => update.ratings[skill] !== undefined);
   const chips = WELLBEING_ASPECTS.flatMap(({ aspect, icon, tone }) => {
     const level = update.wellbeing[aspect];
@@ -45,13 +46,12 @@ export function UpdateContentView({ update, isPreview }: { update: Update; isPre
           <Tag tone="red" icon="alert-circle" label={t('common.urgent')} />
         </Row>
       )}
-      <Typography
-        variant="post"
-        selectable={!isPreview}
-        numberOfLines={isPreview ? PREVIEW_LINE_COUNT : undefined}>
+      <Typography variant="post" selectable={!isPreview} numberOfLines={maxLineCount}>
         {update.body}
       </Typography>
-      {update.translation !== undefined && <TranslationNote text={update.translation} />}
+      {update.translation !== undefined && (
+        <TranslationNote text={update.translation} maxLineCount={maxLineCount} />
+      )}
       {chips.length > 0 && <Row wrap>{chips}</Row>}
       {ratedSkills.length > 0 && (
         <Row wrap style={styles.ratings}>

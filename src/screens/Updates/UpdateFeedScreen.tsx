@@ -12,6 +12,7 @@ import { useSelectedStudent } from '../../hooks/useStudents';
 import type { TabParams } from '../../navigation/stack';
 import { useOutboxItems } from '../../offline/outbox';
 import { canPostUpdate, isTeacher } from '../../rules/roles';
+import { acceptsUpdates } from '../../rules/sessionProgress';
 import type { UpdateKind } from '../../services/updates';
 import { sectionStyles } from '../../theme/sections';
 import { spacing } from '../../theme/tokens';
@@ -54,9 +55,15 @@ function UpdateFeed({
   const { query, items } = useUpdateFeed(kind, filterStudent?.id);
   const receiptProps = useFeedReceipts(items);
   const unsentPosts = useOutboxItems().filter(
-    (item) => item.kind === 'post' && item.input.kind === kind
+    (item) =>
+      item.kind === 'post' &&
+      item.input.kind === kind &&
+      (!filterStudent ||
+        item.input.recipients.some(({ studentId }) => studentId === filterStudent.id))
   );
-  const canPost = isTeacher(role) && filterStudent?.session.phase !== 'ended';
+  const hasEnded = filterStudent?.session.phase === 'ended';
+  const canPost = isTeacher(role) && (!filterStudent || acceptsUpdates(filterStudent.session));
+  const canComment = role !== 'admin' && !hasEnded;
 
   function startPost() {
     navigation.navigate('NewPost', {
@@ -75,6 +82,7 @@ function UpdateFeed({
       {kind === 'academic' && filterStudent && <SkillProgressCard studentId={filterStudent.id} />}
     </>
   );
+  const emptyHint = role === 'parent' ? t('updates.emptyHint') : t('updates.emptyStaffHint');
   const kindOptions = UPDATE_KINDS.map((value) => ({
     value,
     label: t(`common.sections.${value}`),
@@ -103,11 +111,11 @@ function UpdateFeed({
         items={items}
         header={header}
         getItemType={(update) => Math.min(update.imageKeys.length, 3)}
-        renderItem={(update) => <UpdateCard update={update} />}
+        renderItem={(update) => <UpdateCard update={update} canComment={canComment} />}
         empty={{
           ...sectionStyles[kind],
-          title: t('updates.emptyTitle'),
-          hint: role === 'parent' ? t('updates.emptyHint') : t('updates.emptyStaffHint'),
+          title: hasEnded ? t('updates.emptyEndedTitle') : t('updates.emptyTitle'),
+          hint: hasEnded ? t('updates.emptyEndedHint') : emptyHint,
         }}
         {...receiptProps}
       />

@@ -7,7 +7,7 @@ import { fieldLimits } from '../../services/generated/limits';
 import type { PostInput, Ratings, UpdateKind, Wellbeing } from '../../services/updates';
 
 export const POST_LIMITS = fieldLimits.PostInput;
-export const EXTRA_SENTENCE_LIMITS = fieldLimits.PostRecipient.extraSentence;
+const EXTRA_SENTENCE_LIMITS = fieldLimits.PostRecipient.extraSentence;
 
 /** The values of both the New post and the Edit post form. */
 export interface PostValues {
@@ -31,17 +31,15 @@ export const EMPTY_POST: PostValues = {
   urgent: false,
 };
 
-/** Returns the message for the first selected child whose extra sentence does not fit. */
-function findExtraSentenceProblem({ studentIds, body, extraSentences }: PostValues) {
-  const sentences = studentIds.map((id) => extraSentences[id] ?? '').filter(Boolean);
-  if (sentences.some((sentence) => countCharacters(sentence) > EXTRA_SENTENCE_LIMITS.maxLength)) {
+/** Returns a message if `sentence` is too long, alone or appended to `body`. */
+export function findExtraSentenceError(body: string, sentence: string | undefined) {
+  if (!sentence) return undefined;
+  if (countCharacters(sentence) > EXTRA_SENTENCE_LIMITS.maxLength)
     return i18n.t('common.validation.tooLong', { count: EXTRA_SENTENCE_LIMITS.maxLength });
-  }
   const { maxLength } = POST_LIMITS.body;
-  const isTooLongTogether = sentences.some(
-    (sentence) => countCharacters(`${body}\n\n${sentence}`) > maxLength
-  );
-  return isTooLongTogether ? i18n.t('updates.tooLongTogether', { count: maxLength }) : undefined;
+  return countCharacters(`${normalizeText(body)}\n\n${normalizeText(sentence)}`) > maxLength
+    ? i18n.t('updates.tooLongTogether', { count: maxLength })
+    : undefined;
 }
 
 export const postSchema: yup.ObjectSchema<PostValues> = yup.object({
@@ -52,17 +50,27 @@ export const postSchema: yup.ObjectSchema<PostValues> = yup.object({
     .min(1, () => i18n.t('updates.recipientsRequired'))
     .max(POST_LIMITS.recipients.maxItems, ({ max }) =>
       i18n.t('updates.tooManyRecipients', { count: max })
-    )
-    .test('extraSentences', (_ids, context) => {
-      const message = findExtraSentenceProblem(context.parent);
-      return message === undefined || context.createError({ message });
-    }),
+    ),
   body: buildTextSchema(POST_LIMITS.body),
-  extraSentences: yup.mixed<PostValues['extraSentences']>().required(),
+  extraSentences: yup
+    .mixed<PostValues['extraSentences']>()
+    .required()
+    .test('length', (sentences, { parent, createError }) => {
+      const { studentIds, body }: PostValues = parent;
+      const message = studentIds
+        .map((id) => findExtraSentenceError(body, sentences[id]))
+        .find(Boolean);
+      return message === undefined || createError({ message });
+    }),
   wellbeing: yup.mixed<Wellbeing>().required(),
   ratings: yup.mixed<Ratings>().required(),
   urgent: yup.boolean().required(),
 });
+
+/** True if the values say anything about a child. The kind and the recipients do not. */
+export function hasPostContent({ body, extraSentences, wellbeing, ratings }: PostValues) {
+  return [body, ...[extraSentences, wellbeing, ratings].flatMap(Object.values)].some(Boolean);
+}
 
 /** The form keeps the chips and ratings of both kinds, so that switching loses nothing. */
 export function buildUpdateContent({ kind, body, wellbeing, ratings }: PostValues) {

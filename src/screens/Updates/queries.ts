@@ -1,5 +1,5 @@
 import { useApiQuery, usePagedQuery } from '../../hooks/useApiQuery';
-import { readCachedItems } from '../../offline/queryCache';
+import { buildUpdateFeedKey, readCachedItems } from '../../offline/queryCache';
 import {
   fetchSkillProgress,
   fetchUpdate,
@@ -10,7 +10,7 @@ import {
 
 export function useUpdateFeed(kind: UpdateKind, studentId: string | undefined) {
   return usePagedQuery({
-    queryKey: ['updates', kind, studentId],
+    queryKey: buildUpdateFeedKey(kind, studentId),
     fetchPage: (cursor) => listUpdates({ kind, studentId, cursor }),
     refreshOn: ['update'],
   });

@@ -22,8 +22,8 @@ export function useFeedReceipts(updates: Update[]) {
     const timer = setTimeout(() => {
       for (const [index, { id }] of updates.entries()) {
         if (!viewableIndexes.includes(index) || recordedIds.current.has(id)) continue;
-        recordedIds.current.add(id);
-        sendReadMark(recordOpening({ targetType: 'update', targetId: id }));
+        const opening = recordOpening({ targetType: 'update', targetId: id });
+        sendReadMark(opening.then(() => recordedIds.current.add(id)));
       }
     }, READING_TIME_MS);
     return () => clearTimeout(timer);
