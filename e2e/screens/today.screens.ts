@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns';
 
 import { DEMO_TIME } from '../support/demoServer';
-import { waitForCachedQuery } from '../support/flows';
-import { captureScreen, describeInBothLanguages } from '../support/screenshots';
+import { restartWithoutCache, waitForCachedQuery } from '../support/flows';
+import { captureLoadStates, captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
 describeInBothLanguages(() => {
@@ -25,12 +25,20 @@ describeInBothLanguages(() => {
     await phone.tapButton(groupPostLabel);
     await phone.fillField(t('updates.body'), '오늘은 다 같이 모래성을 쌓았어요.');
     await captureScreen(phone, 'new-post-group');
+    await phone.findControl('radio', t('updates.wellbeing.mood.good')).click();
+    await phone.findText(t('updates.markUrgentHint')).scrollIntoViewIfNeeded();
+    await captureScreen(phone, 'new-post-wellbeing', { isMain: true });
     await phone.tapButton(t('updates.chooseChildren'));
     await phone.findControl('checkbox', /Harin/).click();
     await phone.tapButton(t('common.close'));
     await phone.goBack();
     await phone.tapButton(groupPostLabel);
     await captureScreen(phone, 'new-post-resumed-draft');
+  });
+
+  test('today while loading', async ({ openAppAs }) => {
+    const phone = await openAppAs('korean-teacher');
+    await captureLoadStates(phone, 'today', /^GET \/today/, () => restartWithoutCache(phone));
   });
 
   test('today states', async ({ server, openAppAs }) => {
