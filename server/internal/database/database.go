@@ -96,7 +96,7 @@ func (d *Database) Close() error {
 
 func openPool(path, options string, connectionCount int) (*gorm.DB, error) {
 	source := url.URL{Scheme: "file", Path: path, RawQuery: options}
-	db, err := gorm.Open(sqlite.Open(source.String()), &gorm.Config{
+	db, err := gorm.Open(dialector{sqlite.Dialector{DSN: source.String()}}, &gorm.Config{
 		// GORM's logger prints bound values, which include message bodies.
 		Logger:                 logger.Discard,
 		SkipDefaultTransaction: true,
