@@ -8,8 +8,8 @@ import {
   countUnreadAlerts,
   markAlertsRead,
   recordOpening,
+  type OpenedTarget,
   type Section,
-  type Target,
 } from '../services/alerts';
 import { useApiQuery } from './useApiQuery';
 
@@ -45,7 +45,7 @@ export function useIsScreenVisible() {
 }
 
 /** Records a read receipt for the record on screen, and again when a new alert may be about it. */
-export function useRecordOpening(target: Target | undefined) {
+export function useRecordOpening(target: OpenedTarget | undefined) {
   const { targetType, targetId } = target ?? {};
   const isVisible = useIsScreenVisible();
   const isOffline = useIsOffline();

@@ -2,12 +2,14 @@ import { sendRequest, type QueryOf, type Schemas } from './client';
 
 export type Alert = Schemas['Alert'];
 export type Section = Alert['section'];
-export type TargetType = Schemas['OpeningInput']['targetType'];
+export type TargetType = Schemas['Target']['targetType'];
 
 export interface Target {
   targetType: TargetType;
   targetId: string;
 }
+
+export type OpenedTarget = Pick<Schemas['OpeningInput'], 'targetType' | 'targetId'>;
 
 export const listAlerts = (query: QueryOf<'/alerts'>) => sendRequest('get', '/alerts', { query });
 

@@ -85,6 +85,6 @@ func (s *seeder) postNotice(input portal.NoticeInput, title, body string) model.
 func (s *seeder) openAsParents(target model.Target, students ...model.Student) {
 	for _, student := range students {
 		s.advanceClock(7 * time.Minute)
-		check(s.portal.RecordOpening(s.ctx, s.parentsByStudentID[student.ID], portal.OpeningInput{Target: target}))
+		check(s.portal.RecordOpening(s.ctx, s.parentsByStudentID[student.ID], portal.OpeningInput{TargetType: target.Type, TargetID: target.ID}))
 	}
 }

@@ -61,7 +61,7 @@ func (s *seeder) seedOpenThreads() {
 		ImageKey: s.uploadScenes(s.parent, 3)[0],
 	})
 	s.advanceClock(12 * time.Minute)
-	check(s.portal.RecordOpening(s.ctx, s.koreanTeacher, portal.OpeningInput{Target: photo, IncludesComments: true}))
+	check(s.portal.RecordOpening(s.ctx, s.koreanTeacher, portal.OpeningInput{TargetType: photo.Type, TargetID: photo.ID, IncludesComments: true}))
 
 	s.setTimeAgo(10 * time.Minute)
 	hajun := s.classmates[0]

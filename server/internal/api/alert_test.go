@@ -1,6 +1,7 @@
 package api_test
 
 import (
+	"net/http"
 	"testing"
 	"time"
 
@@ -69,6 +70,26 @@ func TestOpeningARecordMarksItsAlertRead(t *testing.T) {
 	camp.Parent.Post("/openings", target).RequireSuccess()
 
 	assert.True(t, camp.Parent.ListAlerts()[0].Read)
+}
+
+func TestOpeningRefusesARecordThatNoAlertOpens(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+
+	for _, target := range []model.Target{model.TargetUser.WithID(camp.Admin.ID), model.TargetSession.WithID(camp.Session.ID)} {
+		camp.Parent.Post("/openings", target).RequireProblem(http.StatusUnprocessableEntity, "invalid_input")
+	}
+}
+
+func TestOpeningAHealthNoteMarksItsAlertReadWithoutAReceipt(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	putHealthNote(camp.Parent, camp.Student, "새우", 0).RequireSuccess()
+
+	camp.KoreanTeacher.Post("/openings", model.TargetStudent.WithID(camp.Student.ID)).RequireSuccess()
+
+	assert.True(t, camp.KoreanTeacher.ListAlerts()[0].Read)
+	assert.Zero(t, camp.CountRows("receipts"))
 }
 
 func TestUnlinkedParentLosesTheChildsAlerts(t *testing.T) {

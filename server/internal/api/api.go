@@ -116,5 +116,6 @@ func New(options Options) API {
 	r.registerOfficeRoutes()
 	r.registerRosterRoutes()
 	r.registerErasureRoutes()
+	r.describeSocketEvents()
 	return API{OpenAPI: r.huma.OpenAPI(), app: r.app, logger: r.logger}
 }

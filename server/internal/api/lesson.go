@@ -1,7 +1,6 @@
 package api
 
 import (
-	"github.com/danielgtaylor/huma/v2"
 	"github.com/gofiber/fiber/v3"
 
 	"anbu/server/internal/access"
@@ -24,31 +23,4 @@ func (r *router) registerLessonRoutes() {
 			return r.portal.AttachLessonRecording(c.Context(), user, c.Params("id"), file)
 		})
 	handle(r, newOperation("removeLessonRecording", "DELETE /lessons/{id}/recording"), withID(r.portal.RemoveLessonRecording))
-	r.describeLessonEvents()
-}
-
-// describeLessonEvents adds the socket payloads to the OpenAPI document, so that the app's types
-// are generated for them. huma omits a schema to which nothing refers.
-func (r *router) describeLessonEvents() {
-	document := r.huma.OpenAPI()
-	if document.Extensions == nil {
-		document.Extensions = map[string]any{}
-	}
-	document.Extensions["x-lesson-events"] = map[string]any{
-		"acknowledgement": getSchema[model.CallAck](r),
-		"client": map[string]*huma.Schema{
-			model.EventCallJoin:   getSchema[model.CallJoinInput](r),
-			model.EventCallLeave:  getSchema[model.CallLeaveInput](r),
-			model.EventCallSignal: getSchema[model.CallSignal](r),
-			model.EventCallMedia:  getSchema[model.CallMediaState](r),
-		},
-		"server": map[string]*huma.Schema{
-			model.EventLessonStatus:   getSchema[model.LessonStatusEvent](r),
-			model.EventCallSignal:     getSchema[model.CallSignal](r),
-			model.EventCallMedia:      getSchema[model.CallMediaState](r),
-			model.EventCallPeerJoined: getSchema[model.CallPeer](r),
-			model.EventCallPeerLeft:   getSchema[model.CallPeerLeftEvent](r),
-			model.EventCallEnded:      getSchema[model.CallEndedEvent](r),
-		},
-	}
 }

@@ -12,7 +12,7 @@ import (
 )
 
 func recordThreadOpening(reader Client, thread model.Target) {
-	reader.Post("/openings", portal.OpeningInput{Target: thread, IncludesComments: true}).RequireSuccess()
+	reader.Post("/openings", portal.OpeningInput{TargetType: thread.Type, TargetID: thread.ID, IncludesComments: true}).RequireSuccess()
 }
 
 func TestThreadIsAnsweredByATeacherAndReopenedByTheParent(t *testing.T) {

@@ -44,7 +44,10 @@ func (p *Portal) AcknowledgeUrgentItem(ctx context.Context, user model.User, inp
 		if !subject.urgent {
 			return errNotUrgent
 		}
-		if err := tx.storeOpening(OpeningInput{Target: subject.target}); err != nil {
+		if err := tx.markTargetRead(subject.target, false); err != nil {
+			return err
+		}
+		if err := tx.storeReceipt(subject.target); err != nil {
 			return err
 		}
 		result := tx.queryOwnReceipt(subject.target).Where("acknowledged_at IS NULL").Update("acknowledged_at", tx.viewer.Now)
