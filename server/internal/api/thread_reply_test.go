@@ -40,6 +40,30 @@ func TestThreadThatIsClosedReopensOnlyOnAParentsReply(t *testing.T) {
 	assert.Equal(t, model.ThreadOpen, getThreadAs(camp.Parent, thread).Status)
 }
 
+func TestThreadReopensOnceItsLastAnswerIsRemoved(t *testing.T) {
+	t.Parallel()
+	camp, thread := startCampWithThread(t)
+	first := Decode[portal.CommentView](camp.KoreanTeacher.PostComment(thread, "먹였어요"))
+	second := Decode[portal.CommentView](camp.KoreanTeacher.PostComment(thread, "열은 없어요"))
+
+	camp.KoreanTeacher.Delete("/comments/" + first.ID).RequireSuccess()
+	assert.Equal(t, model.ThreadAnswered, getThreadAs(camp.Parent, thread).Status)
+
+	camp.KoreanTeacher.Delete("/comments/" + second.ID).RequireSuccess()
+	assert.True(t, getThreadAs(camp.KoreanTeacher, thread).NeedsAnswer)
+}
+
+func TestClosedThreadStaysClosedWhenItsAnswerIsRemoved(t *testing.T) {
+	t.Parallel()
+	camp, thread := startCampWithThread(t)
+	answer := Decode[portal.CommentView](camp.KoreanTeacher.PostComment(thread, "먹였어요"))
+	putThreadStatus(camp.Parent, thread, model.ThreadClosed).RequireSuccess()
+
+	camp.KoreanTeacher.Delete("/comments/" + answer.ID).RequireSuccess()
+
+	assert.Equal(t, model.ThreadClosed, getThreadAs(camp.Parent, thread).Status)
+}
+
 func TestThreadByStaffNeedsAnAnswerFromTheParentsFirstReply(t *testing.T) {
 	t.Parallel()
 	camp := StartCamp(t)

@@ -6,7 +6,6 @@ import (
 	"gorm.io/gorm"
 
 	"anbu/server/internal/access"
-	"anbu/server/internal/alert"
 	"anbu/server/internal/model"
 )
 
@@ -35,31 +34,6 @@ type CommentFilter struct {
 	PageRequest
 	TargetType model.TargetType `query:"targetType" enum:"update,thread,submission" required:"true"`
 	TargetID   string           `query:"targetId" maxLength:"64" required:"true"`
-}
-
-// discussion is what differs between the types of record that take comments.
-type discussion struct {
-	writers     access.Action
-	socketEvent string
-	// alertEvent lacks Target and CommentID, which CreateComment sets.
-	alertEvent alert.Event
-	// afterComment, if set, updates the record once the comment is stored.
-	afterComment func() error
-}
-
-// openDiscussion returns an error unless target is readable and its session is writable.
-// It writes nothing.
-func (tx *transaction) openDiscussion(target model.Target) (discussion, error) {
-	switch target.Type {
-	case model.TargetUpdate:
-		return tx.openUpdateDiscussion(target.ID)
-	case model.TargetThread:
-		return tx.openThreadDiscussion(target.ID)
-	case model.TargetSubmission:
-		return tx.openSubmissionDiscussion(target.ID)
-	default:
-		return discussion{}, model.NewValidationError("targetType %q takes no comments", target.Type)
-	}
 }
 
 var commentsNewestFirst = ordering[CommentView]{
@@ -142,7 +116,7 @@ func (p *Portal) EditComment(ctx context.Context, user model.User, id string, co
 		if content.Body != comment.Body {
 			comment.Body, comment.Translation, comment.EditedAt = content.Body, nil, &tx.viewer.Now
 		}
-		return tx.db.Save(comment).Error
+		return nil
 	})
 }
 
@@ -153,13 +127,17 @@ func (p *Portal) TranslateComment(ctx context.Context, user model.User, id strin
 			return err
 		}
 		comment.Translation = convertEmptyToNil(input.Translation)
-		return tx.db.Save(comment).Error
+		return nil
 	})
 }
 
 // RemoveComment deletes a comment and its alerts.
 func (p *Portal) RemoveComment(ctx context.Context, user model.User, id string) error {
-	_, err := p.changeComment(ctx, user, id, func(tx *transaction, comment *model.Comment) error {
+	return p.runTransaction(ctx, user, func(tx *transaction) error {
+		comment, opened, err := tx.findWritableComment(id)
+		if err != nil {
+			return err
+		}
 		if err := tx.viewer.RequireRemovable(comment.AuthorID, comment.CreatedAt); err != nil {
 			return err
 		}
@@ -168,9 +146,16 @@ func (p *Portal) RemoveComment(ctx context.Context, user model.User, id string) 
 				return err
 			}
 		}
-		return tx.db.Delete(comment).Error
+		if err := tx.db.Delete(&comment.Comment).Error; err != nil {
+			return err
+		}
+		if opened.afterRemoval != nil {
+			if err := opened.afterRemoval(comment); err != nil {
+				return err
+			}
+		}
+		return tx.publishChange(comment.Target())
 	})
-	return err
 }
 
 func (p *Portal) changeComment(
@@ -178,16 +163,25 @@ func (p *Portal) changeComment(
 ) (CommentView, error) {
 	var view CommentView
 	err := p.runTransaction(ctx, user, func(tx *transaction) (err error) {
-		if view, err = tx.findCommentView(id); err != nil {
-			return err
-		}
-		if _, err := tx.openDiscussion(view.Target()); err != nil {
+		if view, _, err = tx.findWritableComment(id); err != nil {
 			return err
 		}
 		if err := change(tx, &view.Comment); err != nil {
 			return err
 		}
+		if err := tx.db.Save(&view.Comment).Error; err != nil {
+			return err
+		}
 		return tx.publishChange(view.Target())
 	})
 	return view, err
+}
+
+func (tx *transaction) findWritableComment(id string) (CommentView, discussion, error) {
+	comment, err := tx.findCommentView(id)
+	if err != nil {
+		return CommentView{}, discussion{}, err
+	}
+	opened, err := tx.openDiscussion(comment.Target())
+	return comment, opened, err
 }

@@ -31,7 +31,23 @@ func (tx *transaction) openThreadDiscussion(id string) (discussion, error) {
 			thread.RecordReply(tx.viewer.Role, tx.viewer.Now)
 			return tx.saveThread(thread)
 		},
+		afterRemoval: func(removed CommentView) error { return tx.reopenUnansweredThread(thread, removed) },
 	}, nil
+}
+
+// reopenUnansweredThread returns an answered thread to its position in the inbox if removed was the
+// only staff reply to the parent's latest message.
+func (tx *transaction) reopenUnansweredThread(thread model.Thread, removed CommentView) error {
+	wasAnswer := removed.Author.Role != model.RoleParent && thread.ParentMessageAt != nil && removed.CreatedAt >= *thread.ParentMessageAt
+	if !wasAnswer || thread.Status != model.ThreadAnswered {
+		return nil
+	}
+	otherAnswer, err := findFirst[CommentView](tx.queryCommentViews().
+		Where("comments.target_id = ? AND comments.created_at >= ? AND author.role != ?", thread.ID, *thread.ParentMessageAt, model.RoleParent))
+	if err != nil || otherAnswer != nil {
+		return err
+	}
+	return tx.db.Model(&thread).Update("status", model.ThreadOpen).Error
 }
 
 // buildThreadEvent returns the event that alerts the child's parents and teachers. An admin is
