@@ -145,6 +145,14 @@ func TestAuthorEditsForExactlyOneDay(t *testing.T) {
 	camp.KoreanTeacher.Delete(path).RequireProblem(http.StatusConflict, "edit_window_closed")
 }
 
+func TestUnchangedUpdateIsNotMarkedEdited(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	path := "/updates/" + camp.PostUpdate("Swam today").ID
+
+	assert.Nil(t, Decode[portal.UpdateView](camp.KoreanTeacher.Put(path, JSON{"body": "Swam today"})).EditedAt)
+}
+
 func TestColleagueCannotEditOrRemoveAnUpdate(t *testing.T) {
 	t.Parallel()
 	camp := StartCamp(t)

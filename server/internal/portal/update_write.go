@@ -2,6 +2,7 @@ package portal
 
 import (
 	"context"
+	"reflect"
 	"unicode/utf8"
 
 	"anbu/server/internal/access"
@@ -153,11 +154,15 @@ func (p *Portal) EditUpdate(ctx context.Context, user model.User, id string, con
 		if err := tx.viewer.RequireEditable(update.AuthorID, update.CreatedAt); err != nil {
 			return err
 		}
-		if content.Body != update.Body {
+		stored := *update
+		if err := content.applyTo(update); err != nil || reflect.DeepEqual(stored, *update) {
+			return err
+		}
+		if update.Body != stored.Body {
 			update.Translation = nil
 		}
 		update.EditedAt = &tx.viewer.Now
-		return content.applyTo(update)
+		return nil
 	})
 }
 
