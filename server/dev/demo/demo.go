@@ -5,7 +5,9 @@ package demo
 import (
 	"bytes"
 	"context"
+	"crypto/rand"
 	"fmt"
+	"os"
 	"time"
 
 	"anbu/server/dev/fake"
@@ -24,12 +26,13 @@ type seeder struct {
 	startedAt time.Time
 	today     model.Date
 	location  *time.Location
-	imageKeys map[string]string
+
+	mediaBySceneIndex map[int]model.Media
 }
 
 // Seed writes the demo data, dated relative to today. It panics if an operation is refused.
 func Seed(ctx context.Context, instance *server.Server, clock *fake.Clock) {
-	s := &seeder{ctx: ctx, portal: instance.Portal, clock: clock, startedAt: clock.Now(), imageKeys: map[string]string{}}
+	s := &seeder{ctx: ctx, portal: instance.Portal, clock: clock, startedAt: clock.Now(), mediaBySceneIndex: map[int]model.Media{}}
 	s.location = must(model.LoadLocation(model.DefaultTimeZone))
 	s.today = model.NewDate(s.startedAt.In(s.location))
 
@@ -64,22 +67,33 @@ func (s *seeder) setCampTime(date model.Date, hour, minute int) {
 // advanceClock moves the clock forward by duration.
 func (s *seeder) advanceClock(duration time.Duration) { s.clock.Set(s.clock.Now().Add(duration)) }
 
-// uploadScenes returns the keys of user's uploads of the illustrations at sceneIndexes.
+// uploadScenes returns the keys of new uploads, by user, of the illustrations at sceneIndexes.
 func (s *seeder) uploadScenes(user model.User, sceneIndexes ...int) []string {
-	keys := make([]string, len(sceneIndexes))
-	for position, sceneIndex := range sceneIndexes {
-		cacheKey := fmt.Sprint(user.ID, sceneIndex%sceneCount)
-		if s.imageKeys[cacheKey] == "" {
-			s.imageKeys[cacheKey] = s.uploadFile(user, "camp.jpg", drawScene(sceneIndex%sceneCount))
+	var keys []string
+	for _, sceneIndex := range sceneIndexes {
+		if original, isStored := s.mediaBySceneIndex[sceneIndex]; isStored {
+			keys = append(keys, s.copyImage(user, original))
+			continue
 		}
-		keys[position] = s.imageKeys[cacheKey]
+		s.mediaBySceneIndex[sceneIndex] = s.uploadFile(user, "camp.jpg", drawScene(sceneIndex))
+		keys = append(keys, s.mediaBySceneIndex[sceneIndex].Key)
 	}
 	return keys
 }
 
-func (s *seeder) uploadFile(user model.User, fileName string, content []byte) string {
+// copyImage stores an image again under a new key. It spares the start-up a conversion.
+func (s *seeder) copyImage(user model.User, original model.Media) string {
+	duplicate, files := original, s.portal.Files
+	duplicate.Key, duplicate.UploadedBy, duplicate.CreatedAt = rand.Text(), user.ID, model.NewInstant(s.clock.Now())
+	check(os.Link(files.GetPath(original.Key), files.GetPath(duplicate.Key)))
+	check(os.Link(files.GetThumbnailPath(original.Key), files.GetThumbnailPath(duplicate.Key)))
+	s.insertRecord(&duplicate)
+	return duplicate.Key
+}
+
+func (s *seeder) uploadFile(user model.User, fileName string, content []byte) model.Media {
 	upload := media.Upload{Content: bytes.NewReader(content), ByteCount: int64(len(content)), FileName: fileName}
-	return must(s.portal.UploadMedia(s.ctx, user, upload)).Key
+	return must(s.portal.UploadMedia(s.ctx, user, upload))
 }
 
 // addComment writes a comment eight minutes after the clock's time.

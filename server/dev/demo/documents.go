@@ -40,7 +40,7 @@ func (s *seeder) seedOfficeDocuments(student model.Student, session model.Sessio
 func (s *seeder) addDocument(uploader model.User, student model.Student, documentType, title string, content []byte) {
 	input := portal.DocumentInput{
 		StudentID: student.ID, Type: documentType, Title: title,
-		FileKey: s.uploadFile(uploader, student.Name+" "+title+".pdf", content),
+		FileKey: s.uploadFile(uploader, student.Name+" "+title+".pdf", content).Key,
 	}
 	must(s.portal.CreateDocument(s.ctx, uploader, portal.Idempotent[portal.DocumentInput]{Body: input}))
 }

@@ -76,7 +76,7 @@ func (s *seeder) buildMissionContent(session model.Session, weekNo int) portal.M
 	content := portal.MissionContent{MissionSchedule: session.DefaultMissionSchedule(weekNo), WeekNo: weekNo, Title: text.title, Body: text.body}
 	if weekNo == 5 {
 		worksheet := buildPDF(text.title, "My favorite place is ...", "There is ...", "There are ...", "I can hear ...", "It smells like ...")
-		content.AttachmentKeys = append(s.uploadScenes(s.foreignTeacher, 4), s.uploadFile(s.foreignTeacher, "Week 5 worksheet.pdf", worksheet))
+		content.AttachmentKeys = append(s.uploadScenes(s.foreignTeacher, 4), s.uploadFile(s.foreignTeacher, "Week 5 worksheet.pdf", worksheet).Key)
 	}
 	return content
 }

@@ -5,8 +5,6 @@ import (
 	"image/jpeg"
 )
 
-const sceneCount = 8
-
 type shorePalette struct{ skyTop, skyBottom, hill, sea, sand uint32 }
 
 var (
@@ -16,7 +14,7 @@ var (
 	sunsetPalette  = shorePalette{0xFF9E6B, 0xFFDFA0, 0xA3A7A5, 0x3A6EA8, 0x2B3C67}
 )
 
-// drawScene returns one of the illustrations that stand in for camp photos, as JPEG.
+// drawScene returns illustration 0 to 7, each of which stands in for a camp photo, as JPEG.
 func drawScene(index int) []byte {
 	c := newCanvas()
 	switch index {
