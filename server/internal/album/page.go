@@ -102,7 +102,7 @@ func formatDate(locale model.Locale, date model.Date) string {
 
 func formatByline(locale model.Locale, author model.Author) string {
 	if author.DisplayName == "" {
-		return translateLabel(locale, "deletedAccount")
+		return translateLabel(locale, "deletedUser")
 	}
 	return model.User{DisplayName: author.DisplayName, Role: author.Role}.Byline().In(locale)
 }
