@@ -34,6 +34,8 @@ export const privacy: Translation<typeof korean> = {
         text: 'Posts and comments show “Deleted user”. Ask the office to erase a child’s records too.',
       },
     },
+    exportFirst:
+      "To keep the photos and documents, first download the record from your child's page in Profile.",
     requestCode: 'Send confirmation code',
     codeTitle: 'Enter the code from your email',
     codeHint: 'We sent a 6-digit code to {{email}}.',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const roster: Translation<typeof korean> = {
   title: 'Import roster',
-  headline: 'Enrol everyone from one file',
+  headline: 'Enroll everyone from one file',
   formats: 'An .xlsx or .csv file of up to {{megabytes}} MB',
   template: 'Get the template',
   templateHint: 'Send it to a computer and fill it in',
@@ -70,6 +70,6 @@ export const roster: Translation<typeof korean> = {
     roster_multiple_sheets:
       "More than one sheet holds a roster ({{sheets}}). Keep only this session's sheet.",
     roster_unbalanced_quote:
-      'A quotation mark (") in the CSV file is not closed. Fix it, or save the file as .xlsx.',
+      'A quotation mark (") in row {{rowNumber}} is not closed. Fix it, or save the file as .xlsx.',
   },
 };

@@ -77,7 +77,7 @@ export const office = {
     confirmTitle: '보호자 {{count}}명을 초대할까요?',
     confirmHint: '이미 초대한 분께는 다시 보내지 않아요. 끝날 때까지 앱을 열어 두세요.',
     confirm: '보내기',
-    progress: '보내는 중 {{done}} / {{total}}',
+    progress: '보내는 중 {{doneCount}} / {{totalCount}}',
     sent: '초대 메일 {{count}}통을 보냈어요',
     sentHint: '아직 로그인하지 않은 분은 홈에서 볼 수 있어요',
     failed: '{{count}}통을 보내지 못했어요. 주소와 메일 서버를 확인하고 다시 보내 주세요.',
@@ -129,7 +129,7 @@ export const office = {
     emptyTitle: '해당하는 계정이 없어요',
     emptyHints: {
       all: '계정을 만들거나 명단을 올려 주세요.',
-      neverSignedIn: '운영 중인 캠프에 로그인하지 않은 보호자가 없어요.',
+      neverSignedIn: '운영 중인 캠프의 보호자가 모두 로그인했어요.',
       teacher: '선생님 계정을 만들고 학생을 배정해 주세요.',
       parent: '명단을 올리면 보호자 계정도 함께 만들어져요.',
       admin: '사무실 계정은 특정 캠프에 속하지 않아요.',

@@ -61,6 +61,6 @@ export const roster = {
     roster_multiple_sheets:
       '명단이 있는 시트가 여러 개예요({{sheets}}). 이 캠프의 시트만 남겨 주세요.',
     roster_unbalanced_quote:
-      'CSV에 닫히지 않은 큰따옴표(")가 있어요. 고치거나 .xlsx로 저장해 주세요.',
+      'CSV {{rowNumber}}행에 닫히지 않은 큰따옴표(")가 있어요. 고치거나 .xlsx로 저장해 주세요.',
   },
 };

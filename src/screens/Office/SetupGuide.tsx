@@ -46,7 +46,7 @@ export function SetupGuide({ session }: { session: Session | undefined }) {
     },
     {
       name: 'roster',
-      icon: 'document-attach',
+      icon: 'cloud-upload',
       isDone: hasStudents,
       open: sessionId ? () => navigate('RosterImport', { sessionId }) : undefined,
     },

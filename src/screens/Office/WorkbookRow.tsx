@@ -20,7 +20,7 @@ export function WorkbookRow({ title, subtitle, route, fileName }: WorkbookRowPro
   );
   return (
     <SummaryRow
-      leading={<IconTile icon="grid" tone="green" />}
+      leading={<IconTile icon="document-text" tone="green" />}
       title={title}
       subtitle={subtitle}
       trailing={

@@ -16,7 +16,7 @@ export const AUDIT_STYLES = {
   delete_account: { icon: 'person-remove', tone: 'red' },
   create_session: { icon: 'calendar', tone: 'green' },
   edit_session: { icon: 'pencil', tone: 'blue' },
-  import_roster: { icon: 'document-attach', tone: 'blue' },
+  import_roster: { icon: 'cloud-upload', tone: 'blue' },
   create_student: { icon: 'school', tone: 'green' },
   edit_student: { icon: 'pencil', tone: 'blue' },
   edit_photo_consent: { icon: 'images', tone: 'blue' },

@@ -2,10 +2,15 @@ import { useState } from 'react';
 
 import { useApiQuery, usePagedQuery } from '../../hooks/useApiQuery';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { readCachedItems } from '../../offline/queryCache';
+import { queryClient, readCachedItems } from '../../offline/queryCache';
 import { normalizeText } from '../../rules/text';
 import type { QueryOf } from '../../services/client';
-import { fetchOfficeOverview, listAuditEntries, listOverdueThreads } from '../../services/office';
+import {
+  fetchOfficeOverview,
+  listAuditEntries,
+  listOverdueThreads,
+  type OfficeOverview,
+} from '../../services/office';
 import { fetchSession } from '../../services/sessions';
 import { listSessions, listStudents, type Session } from '../../services/students';
 import { fetchUser, listUsers, type AccountFilter } from '../../services/users';
@@ -13,8 +18,9 @@ import { fetchUser, listUsers, type AccountFilter } from '../../services/users';
 /** Sessions, students and accounts show each other's names and counts, so they reload together. */
 export const OFFICE_TOPICS = ['session', 'student', 'user'] as const;
 
+const OVERVIEW_KEY = ['office-overview'];
 const PAGE_SIZE = 50;
-/** The server's maximum, so that "Select all" covers a whole session. */
+/** The server's maximum, so that "Select all" needs few requests. */
 const STUDENT_PAGE_SIZE = 200;
 
 /** `text` follows the search field, and `search` is the query parameter. */
@@ -25,7 +31,7 @@ export function useSearchText() {
 
 export function useOfficeOverview() {
   return useApiQuery({
-    queryKey: ['office-overview'],
+    queryKey: OVERVIEW_KEY,
     fetchData: fetchOfficeOverview,
     refreshOn: [...OFFICE_TOPICS, 'thread'],
   });
@@ -48,24 +54,36 @@ export function useSessionList(search?: string) {
   });
 }
 
+function listCachedSessions() {
+  const overview = queryClient.getQueryData<OfficeOverview>(OVERVIEW_KEY);
+  return [...(overview?.sessions ?? []), ...readCachedItems<Session>(['office-sessions'])];
+}
+
 export function useSessionDetail(sessionId: string | undefined) {
   return useApiQuery({
     queryKey: ['office-session', sessionId],
     fetchData: () => fetchSession(sessionId ?? ''),
-    findCachedData: () =>
-      readCachedItems<Session>(['office-sessions']).find(({ id }) => id === sessionId),
+    findCachedData: () => listCachedSessions().find(({ id }) => id === sessionId),
     refreshOn: OFFICE_TOPICS,
     enabled: sessionId !== undefined,
   });
 }
 
 export function useEnrollmentList(filter: QueryOf<'/students'>) {
-  return usePagedQuery({
+  const { query, items } = usePagedQuery({
     queryKey: ['office-students', filter],
     fetchPage: (cursor) => listStudents({ ...filter, cursor, limit: STUDENT_PAGE_SIZE }),
     refreshOn: OFFICE_TOPICS,
     isSearch: filter.search !== undefined,
   });
+
+  async function loadAllItems() {
+    let result = query;
+    while (result.hasNextPage) result = await result.fetchNextPage({ throwOnError: true });
+    return result.data?.pages.flatMap((page) => page.items) ?? [];
+  }
+
+  return { query, items, loadAllItems };
 }
 
 export function useAccountList(filter: AccountFilter) {

@@ -31,16 +31,16 @@ export function useLinkChange(onChanged?: () => void) {
     },
   });
 
-  /** `student` names the only student of the request. Without it, the question gives the count. */
-  function confirmLinkChange(request: LinkRequest, student?: StudentNames) {
+  /** The question names `firstStudent` if the request has no other, and otherwise gives the count. */
+  function confirmLinkChange(request: LinkRequest, firstStudent: StudentNames | undefined) {
     const { change, account, studentIds } = request;
     const textKey = getTextKey(request);
     showConfirmation({
       title: t(`${textKey}.title`),
       message: [
         joinDetails(account.displayName, account.email),
-        student
-          ? t('office.links.student', { name: formatStudentName(student) })
+        firstStudent && studentIds.length === 1
+          ? t('office.links.student', { name: formatStudentName(firstStudent) })
           : t('office.students.count', { count: studentIds.length }),
         '',
         t(`office.links.${change}Hint`),

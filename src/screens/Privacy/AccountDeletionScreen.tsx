@@ -32,6 +32,7 @@ export function AccountDeletionScreen() {
 
 function ExplanationStep({ onCodeSent }: { onCodeSent: () => void }) {
   const { t } = useTranslation();
+  const { role } = useCurrentUser();
   const unsentCount = useOutboxItems().length;
   const sending = useApiMutation({
     send: requestDeletionCode,
@@ -64,6 +65,9 @@ function ExplanationStep({ onCodeSent }: { onCodeSent: () => void }) {
           />
         ))}
       </Surface>
+      {role === 'parent' && (
+        <MessageBanner tone="blue" icon="albums" message={t('privacy.deletion.exportFirst')} />
+      )}
       {unsentCount > 0 && (
         <MessageBanner
           tone="amber"

@@ -4,11 +4,9 @@ import { AuthorPortrait, RoleTag } from '../../../components/AuthorLine';
 import {
   ActionButton,
   Column,
-  IconAction,
   IconTile,
   Row,
   RowGroup,
-  ScrollLayout,
   Separator,
   showConfirmation,
   SummaryRow,
@@ -23,6 +21,7 @@ import { deactivateUser, reactivateUser, type AccountDetail } from '../../../ser
 import { FactList } from '../FactList';
 import { HistoryRow } from '../HistoryRow';
 import { OFFICE_TOPICS, useAccountDetail } from '../queries';
+import { RecordLayout } from '../RecordLayout';
 import { AccountStatusTag } from './AccountRow';
 import { LinkedStudents } from './LinkedStudents';
 import { useInvitation } from './useInvitation';
@@ -32,31 +31,22 @@ export function AccountDetailScreen({ route, navigation }: ScreenProps<'OfficeAc
   const { accountId } = route.params;
   const isOwnAccount = useCurrentUser().id === accountId;
   const query = useAccountDetail(accountId);
-  const account = query.data;
   return (
-    <ScrollLayout
+    <RecordLayout
       title={t('office.accounts.one')}
       query={query}
-      trailing={
-        account && (
-          <IconAction
-            icon="pencil"
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('OfficeAccountForm', { accountId })}
-          />
-        )
-      }>
-      {account && (
+      onEdit={() => navigation.navigate('OfficeAccountForm', { accountId })}
+      renderRecord={(account) => (
         <>
           <AccountCard account={account} />
+          {account.role !== 'admin' && <LinkedStudents account={account} />}
           <RowGroup>
             <HistoryRow recordId={accountId} />
             {!isOwnAccount && <ActivationRow account={account} />}
           </RowGroup>
-          {account.role !== 'admin' && <LinkedStudents account={account} />}
         </>
       )}
-    </ScrollLayout>
+    />
   );
 }
 

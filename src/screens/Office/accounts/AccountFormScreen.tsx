@@ -1,15 +1,15 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import * as yup from 'yup';
 
-import { DiscardDraftButton } from '../../../components/forms/DiscardDraftButton';
+import { EditFormLayout } from '../../../components/forms/EditFormLayout';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { buildEmailSchema, buildTextSchema } from '../../../components/forms/schemas';
 import {
-  ActionButton,
   ChoiceChip,
+  Column,
   FieldFrame,
-  FormLayout,
   Row,
   RowGroup,
   ScrollLayout,
@@ -59,12 +59,11 @@ export function AccountFormScreen(props: AccountFormScreenProps) {
   return <AccountForm {...props} account={query.data} />;
 }
 
-function AccountForm(props: AccountFormScreenProps & { account: AccountDetail | undefined }) {
-  const { route, navigation, account } = props;
+function AccountForm({ route, account }: AccountFormScreenProps & { account?: AccountDetail }) {
   const { t } = useTranslation();
   const { role: newRole = 'parent', linkedStudentId } = route.params;
   const invitation = useInvitation();
-  const { form, isSaving, saveValues, discardDraft } = useRecordForm<AccountValues, AccountDetail>({
+  const { form, layoutProps } = useRecordForm<AccountValues, AccountDetail>({
     draftKey: `office-account:${account?.id ?? `new:${newRole}:${linkedStudentId ?? ''}`}`,
     schema: accountSchema,
     defaultValues: {
@@ -83,9 +82,17 @@ function AccountForm(props: AccountFormScreenProps & { account: AccountDetail | 
       );
     },
     fieldsByErrorCode: { email_taken: 'email', invalid_email: 'email', role_locked: 'role' },
+    confirmSave({ email }, saveValues) {
+      if (!account || email === account.email) return saveValues();
+      showConfirmation({
+        title: t('office.accounts.changeEmailTitle'),
+        message: t('office.accounts.changeEmailHint', { email }),
+        confirmLabel: t('office.accounts.changeEmail'),
+        onConfirm: saveValues,
+      });
+    },
     onSaved(saved, { sendsInvitation }) {
       if (sendsInvitation) invitation.mutate(saved.id);
-      navigation.goBack();
     },
   });
   const { control } = form;
@@ -99,27 +106,10 @@ function AccountForm(props: AccountFormScreenProps & { account: AccountDetail | 
     if (!account) locale.onChange(value === 'foreign_teacher' ? 'en' : 'ko');
   }
 
-  function submitAccount(values: AccountValues) {
-    if (!account || values.email === account.email) return saveValues(values);
-    showConfirmation({
-      title: t('office.accounts.changeEmailTitle'),
-      message: t('office.accounts.changeEmailHint', { email: values.email }),
-      confirmLabel: t('office.accounts.changeEmail'),
-      onConfirm: () => saveValues(values),
-    });
-  }
-
   return (
-    <FormLayout
+    <EditFormLayout
       title={account ? t('office.accounts.edit') : t('office.accounts.new')}
-      trailing={<DiscardDraftButton onDiscard={discardDraft} />}
-      footer={
-        <ActionButton
-          label={t('common.save')}
-          isBusy={isSaving}
-          onPress={form.handleSubmit(submitAccount)}
-        />
-      }>
+      {...layoutProps}>
       <Surface>
         <FieldFrame
           label={t('office.accounts.role')}
@@ -131,14 +121,15 @@ function AccountForm(props: AccountFormScreenProps & { account: AccountDetail | 
           }>
           <Row wrap role="radiogroup">
             {roles.map((value) => (
-              <ChoiceChip
-                key={value}
-                isOnCard
-                role="radio"
-                label={t(`common.roles.${value}`)}
-                isSelected={value === role.field.value}
-                onPress={() => changeRole(value)}
-              />
+              <Column key={value} style={styles.roleCell}>
+                <ChoiceChip
+                  isOnCard
+                  role="radio"
+                  label={t(`common.roles.${value}`)}
+                  isSelected={value === role.field.value}
+                  onPress={() => changeRole(value)}
+                />
+              </Column>
             ))}
           </Row>
         </FieldFrame>
@@ -148,6 +139,8 @@ function AccountForm(props: AccountFormScreenProps & { account: AccountDetail | 
           control={control}
           name="displayName"
           label={t('office.name')}
+          autoCapitalize="words"
+          autoComplete="off"
           autoCorrect={false}
         />
         <FormTextField
@@ -179,6 +172,11 @@ function AccountForm(props: AccountFormScreenProps & { account: AccountDetail | 
           />
         </RowGroup>
       )}
-    </FormLayout>
+    </EditFormLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  // Two roles a line, or one if the text is large.
+  roleCell: { flexGrow: 1, minWidth: '45%' },
+});

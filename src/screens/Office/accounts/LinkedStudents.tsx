@@ -20,6 +20,7 @@ import { AddLinkRow } from '../AddLinkRow';
 import { useLinkChange } from '../useLinkChange';
 
 /** A teacher collects hundreds of students over the years. */
+const INITIAL_ROW_COUNT = 5;
 const ROWS_PER_STEP = 20;
 
 /** A parent's children or a teacher's students, with the controls that change them. */
@@ -27,21 +28,21 @@ export function LinkedStudents({ account }: { account: AccountDetail }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { confirmLinkChange, isPending } = useLinkChange();
-  const [shownCount, setShownCount] = useState(ROWS_PER_STEP);
+  const [shownCount, setShownCount] = useState(INITIAL_ROW_COUNT);
   const [isPicking, setIsPicking] = useState(false);
   const [pickedIds, setPickedIds] = useState<string[]>([]);
   const { students } = account;
   const kind = account.role === 'parent' ? 'parent' : 'teacher';
 
-  function confirmChild(studentIds: string[]) {
-    const child = readCachedItems<Student>(['students']).find(({ id }) => id === studentIds[0]);
-    confirmLinkChange({ change: 'add', account, studentIds }, child);
+  function confirmAddition(studentIds: string[]) {
+    const first = readCachedItems<Student>(['students']).find(({ id }) => id === studentIds[0]);
+    confirmLinkChange({ change: 'add', account, studentIds }, first);
   }
 
   function closePicker() {
     setIsPicking(false);
     setPickedIds([]);
-    if (pickedIds.length > 0) confirmLinkChange({ change: 'add', account, studentIds: pickedIds });
+    if (pickedIds.length > 0) confirmAddition(pickedIds);
   }
 
   return (
@@ -63,8 +64,8 @@ export function LinkedStudents({ account }: { account: AccountDetail }) {
             <SummaryRow
               key={student.id}
               leading={<StudentPortrait student={student} />}
-              title={formatStudentName(student)}
-              subtitle={joinDetails(formatOtherStudentName(student), student.sessionName)}
+              title={joinDetails(formatStudentName(student), formatOtherStudentName(student))}
+              subtitle={student.sessionName}
               onPress={() => navigate('OfficeStudent', { studentId: student.id })}
               action={
                 <IconAction
@@ -97,7 +98,7 @@ export function LinkedStudents({ account }: { account: AccountDetail }) {
         isOpen={isPicking}
         onClose={closePicker}
         selectedIds={pickedIds}
-        onChange={kind === 'teacher' ? setPickedIds : confirmChild}
+        onChange={kind === 'teacher' ? setPickedIds : confirmAddition}
         isEligible={({ id, session }) =>
           !students.some((linked) => linked.id === id) &&
           (kind === 'parent' || session.phase !== 'ended')

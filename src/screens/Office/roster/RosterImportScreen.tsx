@@ -4,6 +4,7 @@ import {
   ActionButton,
   EmptyPlaceholder,
   FormLayout,
+  IconAction,
   ListLayout,
   MessageBanner,
   ScrollLayout,
@@ -43,7 +44,7 @@ export function RosterImportScreen({ route, navigation }: ScreenProps<'RosterImp
         }
         footer={
           <ActionButton
-            icon="document-attach"
+            icon="cloud-upload"
             label={isPending ? t('roster.checking') : t('roster.pickFile')}
             isBusy={isPending}
             onPress={pickFile}
@@ -77,22 +78,29 @@ export function RosterImportScreen({ route, navigation }: ScreenProps<'RosterImp
   const changeCount = newStudentCount + updatedStudentCount;
   const canApply = result.errorCount === 0 && changeCount > 0;
   return (
-    <ListLayout title={t('roster.previewTitle')}>
+    <ListLayout
+      title={t('roster.previewTitle')}
+      trailing={
+        canApply && (
+          <IconAction
+            icon="folder-open-outline"
+            label={t('roster.pickAnotherFile')}
+            disabled={application.isPending}
+            onPress={pickFile}
+          />
+        )
+      }>
       <RosterPreview sessionName={session.name} fileName={file.name} result={result} />
       <BottomBar>
-        {canApply && (
+        {canApply ? (
           <ActionButton
             label={t('roster.apply', { count: changeCount })}
             isBusy={application.isPending}
             onPress={() => application.mutate(file)}
           />
+        ) : (
+          <ActionButton label={t('roster.pickAnotherFile')} onPress={pickFile} />
         )}
-        <ActionButton
-          variant={canApply ? 'quiet' : 'primary'}
-          label={t('roster.pickAnotherFile')}
-          disabled={application.isPending}
-          onPress={pickFile}
-        />
       </BottomBar>
     </ListLayout>
   );

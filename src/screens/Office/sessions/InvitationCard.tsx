@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -14,11 +13,8 @@ import {
   Surface,
   Typography,
 } from '../../../components/ui';
-import { useApiMutation } from '../../../hooks/useApiMutation';
-import { refreshTopics } from '../../../offline/queryCache';
-import { inviteSessionParents, type InvitationResult } from '../../../services/sessions';
 import type { Session } from '../../../services/students';
-import { OFFICE_TOPICS } from '../queries';
+import { useInvitationRun } from './useInvitationRun';
 
 const MAX_LISTED_FAILURES = 5;
 
@@ -27,27 +23,14 @@ export function InvitationCard({ session }: { session: Session }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const uninvitedCount = session.counts?.uninvitedParentCount ?? 0;
-  const [progress, setProgress] = useState<{ total: number; results: InvitationResult[] }>();
-  const { mutate, isPending } = useApiMutation({
-    async send(total: number) {
-      setProgress({ total, results: [] });
-      try {
-        await inviteSessionParents(session.id, (results) => setProgress({ total, results }));
-      } finally {
-        // An interrupted run has also invited some parents.
-        await refreshTopics(OFFICE_TOPICS);
-      }
-    },
-  });
-  if (uninvitedCount === 0 && !progress) return null;
-
-  const { total, results } = progress ?? { total: uninvitedCount, results: [] };
+  const { progress, results, startRun } = useInvitationRun(session.id);
   const failures = results.filter(({ sent }) => !sent);
   const sentCount = results.length - failures.length;
-  const isFinished = !isPending && uninvitedCount === 0;
+  const isFinished = !progress && uninvitedCount === 0;
+  if (isFinished && sentCount === 0) return null;
 
   function describeStatus() {
-    if (isPending) return t('office.invitations.progress', { done: results.length, total });
+    if (progress) return t('office.invitations.progress', { ...progress });
     if (isFinished) return t('office.invitations.sent', { count: sentCount });
     return t('office.invitations.uninvited', { count: uninvitedCount });
   }
@@ -57,7 +40,7 @@ export function InvitationCard({ session }: { session: Session }) {
       title: t('office.invitations.confirmTitle', { count: uninvitedCount }),
       message: t('office.invitations.confirmHint'),
       confirmLabel: t('office.invitations.confirm'),
-      onConfirm: () => mutate(uninvitedCount),
+      onConfirm: () => startRun(uninvitedCount),
     });
   }
 
@@ -74,8 +57,11 @@ export function InvitationCard({ session }: { session: Session }) {
           </Typography>
         </Column>
       </Row>
-      {isPending && (
-        <MeterBar fraction={results.length / total} label={t('office.invitations.send')} />
+      {progress && (
+        <MeterBar
+          fraction={progress.doneCount / progress.totalCount}
+          label={t('office.invitations.send')}
+        />
       )}
       {failures.length > 0 && !isFinished && (
         <Column>
@@ -90,7 +76,7 @@ export function InvitationCard({ session }: { session: Session }) {
           ))}
         </Column>
       )}
-      {!isPending && !isFinished && (
+      {!progress && !isFinished && (
         <ActionButton label={t('office.invitations.send')} onPress={confirmInvitations} />
       )}
     </Surface>

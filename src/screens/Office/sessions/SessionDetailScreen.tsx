@@ -1,23 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  IconAction,
-  IconTile,
-  RowGroup,
-  ScrollLayout,
-  SummaryRow,
-  Surface,
-} from '../../../components/ui';
+import { IconTile, RowGroup, SummaryRow, Surface } from '../../../components/ui';
 import { formatDate, formatPesos } from '../../../locales/format';
 import type { ScreenProps } from '../../../navigation/stack';
 import { buildSessionExportRoute, eraseSession } from '../../../services/sessions';
 import type { Session } from '../../../services/students';
-import { ErasureSheet } from '../ErasureSheet';
+import { ErasureRow } from '../ErasureRow';
 import { FactList } from '../FactList';
 import { HistoryRow } from '../HistoryRow';
 import { useSessionDetail } from '../queries';
+import { RecordLayout } from '../RecordLayout';
 import { WorkbookRow } from '../WorkbookRow';
 import { InvitationCard } from './InvitationCard';
 import { formatCoordinates } from './sessionForm';
@@ -29,27 +22,18 @@ export function SessionDetailScreen({ route, navigation }: ScreenProps<'OfficeSe
   const { sessionId } = route.params;
   const query = useSessionDetail(sessionId);
   return (
-    <ScrollLayout
+    <RecordLayout
       title={t('office.sessions.one')}
       query={query}
-      trailing={
-        query.data && (
-          <IconAction
-            icon="pencil"
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('OfficeSessionForm', { sessionId })}
-          />
-        )
-      }>
-      {query.data && <SessionCards session={query.data} />}
-    </ScrollLayout>
+      onEdit={() => navigation.navigate('OfficeSessionForm', { sessionId })}
+      renderRecord={(session) => <SessionCards session={session} />}
+    />
   );
 }
 
 function SessionCards({ session }: { session: Session }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const [isErasing, setIsErasing] = useState(false);
   const sessionId = session.id;
   const hasEnded = session.phase === 'ended';
   return (
@@ -58,7 +42,7 @@ function SessionCards({ session }: { session: Session }) {
       {!hasEnded && <InvitationCard session={session} />}
       <RowGroup>
         <SummaryRow
-          leading={<IconTile icon="document-attach" tone="blue" />}
+          leading={<IconTile icon="cloud-upload" tone="blue" />}
           title={t('roster.title')}
           subtitle={t('office.setup.rosterHint')}
           onPress={() => navigate('RosterImport', { sessionId })}
@@ -84,23 +68,21 @@ function SessionCards({ session }: { session: Session }) {
         />
       </Surface>
       <RowGroup>
-        <SummaryRow
-          isDestructive={hasEnded}
-          leading={<IconTile icon="trash" tone={hasEnded ? 'red' : 'neutral'} />}
-          title={t('office.erasure.session.title')}
-          subtitle={hasEnded ? t('office.erasure.hint') : t('office.errors.session_not_ended')}
-          onPress={hasEnded ? () => setIsErasing(true) : undefined}
-        />
+        {hasEnded ? (
+          <ErasureRow
+            kind="session"
+            name={session.name}
+            detail={formatCampDates(session)}
+            erase={() => eraseSession(sessionId)}
+          />
+        ) : (
+          <SummaryRow
+            leading={<IconTile icon="trash" tone="neutral" />}
+            title={t('office.erasure.session.title')}
+            subtitle={t('office.errors.session_not_ended')}
+          />
+        )}
       </RowGroup>
-      {isErasing && (
-        <ErasureSheet
-          kind="session"
-          name={session.name}
-          detail={formatCampDates(session)}
-          erase={() => eraseSession(sessionId)}
-          onClose={() => setIsErasing(false)}
-        />
-      )}
     </>
   );
 }

@@ -2,9 +2,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DateTimeField } from '../../../components/forms/DateTimeField';
-import { DiscardDraftButton } from '../../../components/forms/DiscardDraftButton';
+import { EditFormLayout } from '../../../components/forms/EditFormLayout';
 import { FormTextField } from '../../../components/forms/FormTextField';
-import { ActionButton, FormLayout, ScrollLayout, Surface } from '../../../components/ui';
+import { ScrollLayout, Surface } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/stack';
 import { createSession, editSession } from '../../../services/sessions';
 import { useSessionDetail, useSessionList } from '../queries';
@@ -18,11 +18,9 @@ import {
   type SessionValues,
 } from './sessionForm';
 
-type SessionFormScreenProps = ScreenProps<'OfficeSessionForm'>;
-
-export function SessionFormScreen(props: SessionFormScreenProps) {
+export function SessionFormScreen({ route }: ScreenProps<'OfficeSessionForm'>) {
   const { t } = useTranslation();
-  const { sessionId } = props.route.params;
+  const { sessionId } = route.params;
   const detail = useSessionDetail(sessionId);
   const list = useSessionList();
   const title = sessionId ? t('office.sessions.edit') : t('office.sessions.new');
@@ -31,16 +29,18 @@ export function SessionFormScreen(props: SessionFormScreenProps) {
   const defaultValues = detail.data
     ? buildSessionValues(detail.data)
     : buildNewSessionValues(list.items[0]);
-  return <SessionForm {...props} title={title} defaultValues={defaultValues} />;
+  return <SessionForm sessionId={sessionId} title={title} defaultValues={defaultValues} />;
 }
 
-function SessionForm(
-  props: SessionFormScreenProps & { title: string; defaultValues: SessionValues }
-) {
-  const { route, navigation, title, defaultValues } = props;
+interface SessionFormProps {
+  sessionId: string | undefined;
+  title: string;
+  defaultValues: SessionValues;
+}
+
+function SessionForm({ sessionId, title, defaultValues }: SessionFormProps) {
   const { t } = useTranslation();
-  const { sessionId } = route.params;
-  const { form, isSaving, saveValues, discardDraft } = useRecordForm({
+  const { form, layoutProps } = useRecordForm({
     draftKey: `office-session:${sessionId ?? 'new'}`,
     schema: sessionSchema,
     defaultValues,
@@ -49,7 +49,6 @@ function SessionForm(
         ? editSession(sessionId, buildSessionInput(values))
         : createSession(buildSessionInput(values), options),
     fieldsByErrorCode: { invalid_camp_dates: 'campEnd', invalid_time_zone: 'timeZone' },
-    onSaved: () => navigation.goBack(),
   });
   const { control } = form;
   const campStart = useController({ control, name: 'campStart' });
@@ -61,16 +60,7 @@ function SessionForm(
   }
 
   return (
-    <FormLayout
-      title={title}
-      trailing={<DiscardDraftButton onDiscard={discardDraft} />}
-      footer={
-        <ActionButton
-          label={t('common.save')}
-          isBusy={isSaving}
-          onPress={form.handleSubmit(saveValues)}
-        />
-      }>
+    <EditFormLayout title={title} {...layoutProps}>
       <Surface>
         <FormTextField
           control={control}
@@ -133,6 +123,6 @@ function SessionForm(
           autoCorrect={false}
         />
       </Surface>
-    </FormLayout>
+    </EditFormLayout>
   );
 }

@@ -1,31 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton, Row, Typography } from '../../../components/ui';
+import { useApiMutation } from '../../../hooks/useApiMutation';
 import type { LinkChange } from '../../../services/enrollment';
 import type { Student } from '../../../services/students';
 import type { AccountSummary } from '../../../services/users';
 import { AccountPickerSheet } from '../accounts/AccountPickerSheet';
 import { BottomBar } from '../BottomBar';
+import type { useEnrollmentList } from '../queries';
 import { useLinkChange } from '../useLinkChange';
 
 interface AssignmentBarProps {
-  listed: Student[];
+  list: ReturnType<typeof useEnrollmentList>;
   selection: Student[];
   /** Undefined ends selection mode. */
   onSelectionChange: (selection: Student[] | undefined) => void;
 }
 
 /** Assigns a teacher to the selected students, or unassigns one. */
-export function AssignmentBar({ listed, selection, onSelectionChange }: AssignmentBarProps) {
+export function AssignmentBar({ list, selection, onSelectionChange }: AssignmentBarProps) {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const [change, setChange] = useState<LinkChange>();
   const { confirmLinkChange, isPending } = useLinkChange(() => onSelectionChange(undefined));
   const selectedIds = new Set(selection.map(({ id }) => id));
-  const unselected = listed.filter(({ id }) => !selectedIds.has(id));
-  const isDisabled = selection.length === 0 || isPending;
+  const isUnselected = ({ id }: Student) => !selectedIds.has(id);
+  const loadingAll = useApiMutation({ send: list.loadAllItems });
+  const canSelectMore = list.query.hasNextPage || list.items.some(isUnselected);
+  const isDisabled = selection.length === 0 || isPending || loadingAll.isPending;
   const teachesSelection = (teacher: AccountSummary) =>
     selection.some(({ assignedTeacherIds }) => assignedTeacherIds.includes(teacher.id));
+
+  function selectAll() {
+    loadingAll.mutate(undefined, {
+      onSuccess: (students) => onSelectionChange([...selection, ...students.filter(isUnselected)]),
+    });
+  }
 
   return (
     <BottomBar>
@@ -35,12 +47,10 @@ export function AssignmentBar({ listed, selection, onSelectionChange }: Assignme
         </Typography>
         <ActionButton
           variant="text"
-          label={
-            unselected.length > 0 ? t('common.students.selectAll') : t('common.students.clearAll')
-          }
-          onPress={() =>
-            onSelectionChange(unselected.length > 0 ? [...selection, ...unselected] : [])
-          }
+          label={canSelectMore ? t('common.students.selectAll') : t('common.students.clearAll')}
+          disabled={list.query.isPlaceholderData}
+          isBusy={loadingAll.isPending}
+          onPress={() => (canSelectMore ? selectAll() : onSelectionChange([]))}
         />
       </Row>
       <Row>
@@ -63,7 +73,14 @@ export function AssignmentBar({ listed, selection, onSelectionChange }: Assignme
           title={t(`office.links.teacher.${change}.pick`)}
           filter={{ role: 'teacher', status: change === 'add' ? 'active' : undefined }}
           isEligible={change === 'remove' ? teachesSelection : undefined}
-          onPick={(account) => confirmLinkChange({ change, account, studentIds: [...selectedIds] })}
+          onPick={(account) =>
+            confirmLinkChange({ change, account, studentIds: [...selectedIds] }, selection[0])
+          }
+          onCreate={
+            change === 'add'
+              ? () => navigate('OfficeAccountForm', { role: 'korean_teacher' })
+              : undefined
+          }
           onClose={() => setChange(undefined)}
         />
       )}

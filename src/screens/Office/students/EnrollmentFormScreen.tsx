@@ -2,13 +2,11 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 
-import { DiscardDraftButton } from '../../../components/forms/DiscardDraftButton';
+import { EditFormLayout } from '../../../components/forms/EditFormLayout';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { buildTextSchema } from '../../../components/forms/schemas';
 import {
-  ActionButton,
   EmptyPlaceholder,
-  FormLayout,
   PickerField,
   RowGroup,
   ScrollLayout,
@@ -71,7 +69,7 @@ function EnrollmentForm({ route, navigation, student, sessions }: EnrollmentForm
   const { t } = useTranslation();
   const givenSessionId = student?.sessionId ?? route.params.sessionId;
   const isConsentLocked = student?.enrollment?.consentSetByParent ?? false;
-  const { form, isSaving, saveValues, discardDraft } = useRecordForm({
+  const { form, layoutProps } = useRecordForm({
     draftKey: `office-student:${student?.id ?? 'new'}`,
     schema: studentSchema,
     defaultValues: {
@@ -88,24 +86,18 @@ function EnrollmentForm({ route, navigation, student, sessions }: EnrollmentForm
         ? editStudent(student.id, isConsentLocked ? details : { ...details, photoConsent })
         : createStudent({ ...details, photoConsent, sessionId }, options),
     fieldsByErrorCode: { external_id_taken: 'externalId' },
-    onSaved: (saved: Student) =>
-      student ? navigation.goBack() : navigation.replace('OfficeStudent', { studentId: saved.id }),
+    replaceForm: student
+      ? undefined
+      : ({ id }: Student) => navigation.replace('OfficeStudent', { studentId: id }),
   });
   const { control } = form;
   const sessionId = useController({ control, name: 'sessionId' }).field;
   const photoConsent = useController({ control, name: 'photoConsent' }).field;
 
   return (
-    <FormLayout
+    <EditFormLayout
       title={student ? t('office.students.edit') : t('office.students.new')}
-      trailing={<DiscardDraftButton onDiscard={discardDraft} />}
-      footer={
-        <ActionButton
-          label={t('common.save')}
-          isBusy={isSaving}
-          onPress={form.handleSubmit(saveValues)}
-        />
-      }>
+      {...layoutProps}>
       <Surface>
         {!student && (
           <PickerField
@@ -116,7 +108,13 @@ function EnrollmentForm({ route, navigation, student, sessions }: EnrollmentForm
             onPress={() => showSessionMenu(sessions, sessionId.value, sessionId.onChange)}
           />
         )}
-        <FormTextField control={control} name="name" label={t('office.name')} autoCorrect={false} />
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('office.name')}
+          autoComplete="off"
+          autoCorrect={false}
+        />
         <FormTextField
           control={control}
           name="englishName"
@@ -151,6 +149,6 @@ function EnrollmentForm({ route, navigation, student, sessions }: EnrollmentForm
           onChange={photoConsent.onChange}
         />
       </RowGroup>
-    </FormLayout>
+    </EditFormLayout>
   );
 }

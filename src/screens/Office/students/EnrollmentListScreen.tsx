@@ -28,7 +28,8 @@ export function EnrollmentListScreen({ route, navigation }: ScreenProps<'OfficeS
   const { sessionId, missing } = route.params;
   const searchText = useSearchText();
   const { search } = searchText;
-  const { query, items } = useEnrollmentList({ sessionId, missing, search });
+  const list = useEnrollmentList({ sessionId, missing, search });
+  const { query, items } = list;
   // Undefined outside selection mode. A selection outlives searches, so that it can be built from several.
   const [selection, setSelection] = useState<Student[]>();
 
@@ -122,7 +123,7 @@ export function EnrollmentListScreen({ route, navigation }: ScreenProps<'OfficeS
       }
       overlays={
         selection ? (
-          <AssignmentBar listed={items} selection={selection} onSelectionChange={setSelection} />
+          <AssignmentBar list={list} selection={selection} onSelectionChange={setSelection} />
         ) : (
           <FloatingButton
             label={t('office.students.new')}

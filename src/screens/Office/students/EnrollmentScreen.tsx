@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SectionTiles } from '../../../components/SectionTiles';
@@ -7,11 +7,9 @@ import { StudentPortrait } from '../../../components/students/StudentPortrait';
 import {
   Column,
   GroupHeading,
-  IconAction,
   IconTile,
   Row,
   RowGroup,
-  ScrollLayout,
   Separator,
   SummaryRow,
   Surface,
@@ -25,9 +23,10 @@ import type { ScreenProps } from '../../../navigation/stack';
 import { eraseStudent } from '../../../services/enrollment';
 import type { Student } from '../../../services/students';
 import { sectionStyles } from '../../../theme/sections';
-import { ErasureSheet } from '../ErasureSheet';
+import { ErasureRow } from '../ErasureRow';
 import { FactList } from '../FactList';
 import { HistoryRow } from '../HistoryRow';
+import { RecordLayout } from '../RecordLayout';
 import { MemberGroup } from './MemberGroup';
 
 export function EnrollmentScreen({ route, navigation }: ScreenProps<'OfficeStudent'>) {
@@ -35,27 +34,18 @@ export function EnrollmentScreen({ route, navigation }: ScreenProps<'OfficeStude
   const { studentId } = route.params;
   const query = useStudent(studentId);
   return (
-    <ScrollLayout
+    <RecordLayout
       title={t('office.students.one')}
       query={query}
-      trailing={
-        query.data && (
-          <IconAction
-            icon="pencil"
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('OfficeStudentForm', { studentId })}
-          />
-        )
-      }>
-      {query.data && <EnrollmentCards student={query.data} />}
-    </ScrollLayout>
+      onEdit={() => navigation.navigate('OfficeStudentForm', { studentId })}
+      renderRecord={(student) => <EnrollmentCards student={student} />}
+    />
   );
 }
 
 function EnrollmentCards({ student }: { student: Student }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const [isErasing, setIsErasing] = useState(false);
   const { id: studentId, externalId, session } = student;
   const name = formatStudentName(student);
   const otherName = formatOtherStudentName(student);
@@ -95,23 +85,13 @@ function EnrollmentCards({ student }: { student: Student }) {
           onPress={() => navigate('ChildProfile', { studentId })}
         />
         <HistoryRow recordId={studentId} />
-        <SummaryRow
-          isDestructive
-          leading={<IconTile icon="trash" tone="red" />}
-          title={t('office.erasure.student.title')}
-          subtitle={t('office.erasure.hint')}
-          onPress={() => setIsErasing(true)}
-        />
-      </RowGroup>
-      {isErasing && (
-        <ErasureSheet
+        <ErasureRow
           kind="student"
           name={name}
           detail={joinDetails(otherName, externalId, session.name)}
           erase={() => eraseStudent(studentId)}
-          onClose={() => setIsErasing(false)}
         />
-      )}
+      </RowGroup>
     </>
   );
 }
