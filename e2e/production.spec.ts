@@ -1,36 +1,17 @@
 import { io } from 'socket.io-client';
 
-import type { Schemas } from '../src/services/client';
 import { createApiClient } from './support/api';
-import type { DemoServer } from './support/demoServer';
 import { signInWithCode } from './support/flows';
-import { createRoster, openStudent } from './support/office';
+import { createRoster, openStudent, sendInvitations } from './support/office';
 import type { Phone } from './support/phone';
-import { startProductionServer, type ProductionServer } from './support/productionServer';
-import { test as baseTest, expect } from './support/test';
+import { ADMIN_EMAIL, productionTest as test } from './support/productionServer';
+import { expect } from './support/test';
 
-const ADMIN_EMAIL = 'office@camp.example.com';
 const TEACHER_EMAIL = 'jieun@camp.example.com';
 const PARENT_EMAIL = 'sujin@family.example.com';
 
-// The development server takes part only as an SMTP server on loopback.
-const test = baseTest.extend<{ production: ProductionServer }>({
-  production: async ({ server }, provide) => {
-    const production = await startProductionServer(await server.fetchSmtpUrl(), ADMIN_EMAIL);
-    await provide(production);
-    await production.stop();
-  },
-});
-
 // A new account's language is Korean.
 test.use({ appLocale: 'ko' });
-
-async function requestToken(apiUrl: string, email: string, listMail: DemoServer['listMail']) {
-  const { sendRequest } = createApiClient(apiUrl);
-  await sendRequest('post', '/auth/request-code', { email });
-  const code = (await listMail()).find(({ to }) => to === email)?.body.match(/\d{6}/)?.[0];
-  return sendRequest<Schemas['SignInResult']>('post', '/auth/verify', { email, code });
-}
 
 /** Follows the setup guide on Home, from an empty server to an invited family. */
 async function setUpCamp(admin: Phone) {
@@ -58,8 +39,7 @@ async function setUpCamp(admin: Phone) {
     createRoster([`1001,김서연,Seoyeon Kim,4,이수진,${PARENT_EMAIL},${TEACHER_EMAIL}`])
   );
   await admin.tapButton(t('roster.apply', { count: 1 }));
-  await admin.tapButton(t('office.invitations.send'));
-  await admin.tapButton(t('office.invitations.confirm'));
+  await sendInvitations(admin);
   await expect(admin.findText(t('office.invitations.sent', { count: 1 }))).toBeVisible();
   await admin.tapButton(t('common.done'));
 }
@@ -79,7 +59,7 @@ test('the production binary goes from empty to a linked parent, whom unlinking c
   await expect(parent.findText('Cebu Camp')).toBeVisible();
   await expect(parent.findText('김서연')).toBeVisible();
 
-  const { token } = await requestToken(production.url, PARENT_EMAIL, listMail);
+  const token = await production.requestToken(PARENT_EMAIL);
   const parentApi = createApiClient(production.url, token);
   const parentEvents: string[] = [];
   const socket = io(production.url, {
@@ -90,8 +70,7 @@ test('the production binary goes from empty to a linked parent, whom unlinking c
   socket.onAny((event: string) => parentEvents.push(event));
   await expect.poll(() => socket.connected).toBe(true);
 
-  const teacherLogin = await requestToken(production.url, TEACHER_EMAIL, listMail);
-  const teacherApi = createApiClient(production.url, teacherLogin.token);
+  const teacherApi = createApiClient(production.url, await production.requestToken(TEACHER_EMAIL));
   const studentId = (await teacherApi.listItems<{ id: string }>('/students'))[0]?.id ?? '';
   const imageKey = await teacherApi.uploadImage();
   const updateId = await teacherApi.postUpdate(studentId, '오늘 수영을 했어요.', {

@@ -1,3 +1,4 @@
+import type { DemoServer } from './demoServer';
 import type { Phone } from './phone';
 
 const HEADER = 'Student ID,Name,English name,Grade,Parent name,Parent email,Teacher emails';
@@ -29,4 +30,30 @@ export async function openStudent(phone: Phone, englishName: string) {
   await phone.tapButton(phone.t('office.home.findStudent'));
   await phone.findControl('searchbox', phone.t('common.search')).fill(englishName);
   await phone.tapButton(new RegExp(englishName));
+}
+
+/** Opens an account's page from Home. */
+export async function openAccount(phone: Phone, displayName: string) {
+  await tapRow(phone, phone.t('office.accounts.title'));
+  await phone.findControl('searchbox', phone.t('common.search')).fill(displayName);
+  await tapRow(phone, displayName);
+}
+
+/** Adds students to the demo session that is at camp. `rows` are lines of a roster. */
+export async function importRoster(server: DemoServer, rows: string[]) {
+  const { name, buffer } = createRoster(rows);
+  await (await server.signInAs('admin')).uploadFile('/sessions/camp/roster', name, buffer);
+}
+
+/** Sends the invitations from a session's page. */
+export async function sendInvitations(phone: Phone) {
+  await phone.tapButton(phone.t('office.invitations.send'));
+  await phone.tapButton(phone.t('office.invitations.confirm'));
+}
+
+export function waitForOfflineBanner(phone: Phone) {
+  return phone
+    .findText(new RegExp(`^${phone.t('common.offline')}`))
+    .last()
+    .waitFor();
 }
