@@ -13,13 +13,17 @@ import {
 } from '../services/alerts';
 import { useApiQuery } from './useApiQuery';
 
-export function useUnreadCount() {
-  const query = useApiQuery({
+export function useUnreadCountQuery() {
+  return useApiQuery({
     queryKey: ['unread-count'],
     fetchData: countUnreadAlerts,
     refreshOn: ['alert'],
   });
-  return query.data?.unreadCount ?? 0;
+}
+
+/** Returns 0 until the count has loaded. */
+export function useUnreadCount() {
+  return useUnreadCountQuery().data?.unreadCount ?? 0;
 }
 
 /** Read marks are not queued: after a failure the alert stays unread, which loses nothing. */
@@ -56,12 +60,17 @@ export function useRecordOpening(target: OpenedTarget | undefined) {
   }, [targetType, targetId, isVisible, isOffline, unreadCount]);
 }
 
-/** Marks a section's alerts read, for a screen that shows all of the section at once. */
-export function useMarkSectionRead(section: Section, studentId: string | undefined) {
+/**
+ * Marks a section's alerts read, for a screen that shows all of the section at once. `scope` is
+ * undefined until the screen has loaded, and has no `studentId` when it shows all children.
+ */
+export function useMarkSectionRead(section: Section, scope: { studentId?: string } | undefined) {
+  const isLoaded = scope !== undefined;
+  const studentId = scope?.studentId;
   const isVisible = useIsScreenVisible();
   const unreadCount = useUnreadCount();
   useEffect(() => {
-    if (studentId && isVisible && unreadCount > 0)
+    if (isLoaded && isVisible && unreadCount > 0)
       sendReadMark(markAlertsRead({ section, studentId }));
-  }, [section, studentId, isVisible, unreadCount]);
+  }, [section, isLoaded, studentId, isVisible, unreadCount]);
 }

@@ -47,7 +47,7 @@ function StudentLedger({ student }: { student: Student }) {
   const ledger = query.data;
   const { session } = student;
   const canRecord = ledger !== undefined && canRecordAllowance(role, session);
-  useMarkSectionRead('allowance', ledger?.student.id);
+  useMarkSectionRead('allowance', ledger && { studentId: ledger.student.id });
 
   const toolbar = hasSeveralStudents && (
     <Row spread>

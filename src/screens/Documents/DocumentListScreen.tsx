@@ -76,7 +76,7 @@ function DocumentList({ student, linkedDocument, onRemoving }: DocumentListProps
   const hasSeveralStudents = useSelectedStudent().students.length > 1;
   const { query, documents } = useDocuments(student.id);
   const isReadOnly = student.session.phase === 'ended' && role !== 'admin';
-  useMarkSectionRead('documents', query.data && student.id);
+  useMarkSectionRead('documents', query.data && { studentId: student.id });
   const removal = useApiMutation({
     send: removeDocument,
     refreshes: ['document'],

@@ -58,7 +58,7 @@ function PhotoGrid({ student, filter, onFilterChange }: PhotoGridProps) {
   const gridItems = useMemo(() => buildGridItems(photos), [photos]);
   const selection = useSelection(photos);
   const isWholeSession = !batchId && !isChildOnly;
-  useMarkSectionRead('gallery', query.data && !batchId ? student.id : undefined);
+  useMarkSectionRead('gallery', query.data && !batchId ? { studentId: student.id } : undefined);
 
   const canUpload = canManagePhotos(role, session.phase);
   const showsCoverage = role !== 'parent' && session.phase === 'camp' && isWholeSession;

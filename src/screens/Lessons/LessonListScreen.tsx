@@ -75,7 +75,7 @@ function LessonList({ linked, requestedPeriod, onPeriodChange }: LessonListProps
   const period = requestedPeriod ?? (isReadOnly ? 'past' : 'upcoming');
   const { query, items } = useLessons(period, filterStudent?.id);
   const [movedLesson, setMovedLesson] = useState<Lesson>();
-  useMarkSectionRead('lessons', filterStudent?.id);
+  useMarkSectionRead('lessons', query.data && { studentId: filterStudent?.id });
 
   const canSchedule = (role === 'foreign_teacher' || role === 'admin') && !isReadOnly;
   const isLinkedShown = linked && (!filterStudent || filterStudent.id === linked.studentId);
