@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useCurrentUser } from '../context/AccountContext';
@@ -30,12 +30,14 @@ const NAVIGATION_THEME = {
 
 export function SignedInNavigator() {
   const [isReady, setIsReady] = useState(false);
-  const animation = useReducedMotion() ? 'fade' : 'default';
+  const isMotionReduced = useReducedMotion();
+  const theme = useMemo(() => ({ ...NAVIGATION_THEME, isMotionReduced }), [isMotionReduced]);
+  const animation = isMotionReduced ? 'fade' : 'default';
   useExternalNavigation(useCurrentUser().id, isReady);
   return (
     <NavigationContainer
       ref={rootNavigation}
-      theme={NAVIGATION_THEME}
+      theme={theme}
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}>
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>

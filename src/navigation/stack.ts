@@ -51,6 +51,9 @@ declare global {
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- This types useNavigation.
     interface RootParamList extends StackParams {}
+    interface Theme {
+      isMotionReduced?: boolean;
+    }
   }
 }
 
@@ -61,7 +64,7 @@ export const Stack = createNativeStackNavigator<StackParams>();
 export const rootNavigation = createNavigationContainerRef<StackParams>();
 
 /** A form rises from the bottom. It is not a native modal, which would cover toasts and prompts. */
-export const FORM_PAGE_OPTIONS = {
-  animation: 'slide_from_bottom',
-  animationDuration: 250,
-} as const;
+export function getFormPageOptions({ theme }: { theme: ReactNavigation.Theme }) {
+  const animation = theme.isMotionReduced ? 'fade' : 'slide_from_bottom';
+  return { animation, animationDuration: 250 } as const;
+}

@@ -1,4 +1,4 @@
-import { FORM_PAGE_OPTIONS, Stack } from '../../navigation/stack';
+import { getFormPageOptions, Stack } from '../../navigation/stack';
 import { AllowanceScreen } from './AllowanceScreen';
 import { ClassSheetScreen } from './ClassSheetScreen';
 
@@ -10,6 +10,6 @@ export type AllowanceParams = {
 export const allowanceRoutes = (
   <>
     <Stack.Screen name="Allowance" component={AllowanceScreen} />
-    <Stack.Screen name="AllowanceSheet" component={ClassSheetScreen} options={FORM_PAGE_OPTIONS} />
+    <Stack.Screen name="AllowanceSheet" component={ClassSheetScreen} options={getFormPageOptions} />
   </>
 );

@@ -1,4 +1,4 @@
-import { FORM_PAGE_OPTIONS, Stack } from '../../navigation/stack';
+import { getFormPageOptions, Stack } from '../../navigation/stack';
 import { GalleryScreen } from './GalleryScreen';
 import { GalleryViewerScreen } from './GalleryViewerScreen';
 import { PhotoUploadScreen } from './PhotoUploadScreen';
@@ -19,6 +19,6 @@ export const galleryRoutes = (
       component={GalleryViewerScreen}
       options={{ animation: 'fade' }}
     />
-    <Stack.Screen name="PhotoUpload" component={PhotoUploadScreen} options={FORM_PAGE_OPTIONS} />
+    <Stack.Screen name="PhotoUpload" component={PhotoUploadScreen} options={getFormPageOptions} />
   </>
 );

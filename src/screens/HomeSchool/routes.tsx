@@ -1,4 +1,4 @@
-import { FORM_PAGE_OPTIONS, Stack } from '../../navigation/stack';
+import { getFormPageOptions, Stack } from '../../navigation/stack';
 import { AnswerFormScreen } from './AnswerFormScreen';
 import { HomeSchoolScreen } from './HomeSchoolScreen';
 import { MissionDetailScreen } from './MissionDetailScreen';
@@ -27,15 +27,15 @@ export const homeSchoolRoutes = (
       component={SubmissionDetailScreen}
       getId={({ params }) => params.submissionId}
     />
-    <Stack.Screen name="AnswerForm" component={AnswerFormScreen} options={FORM_PAGE_OPTIONS} />
+    <Stack.Screen name="AnswerForm" component={AnswerFormScreen} options={getFormPageOptions} />
     <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
     <Stack.Screen
       name="ReviewForm"
       component={ReviewFormScreen}
       getId={({ params }) => params.submissionId}
-      options={FORM_PAGE_OPTIONS}
+      options={getFormPageOptions}
     />
     <Stack.Screen name="MissionDetail" component={MissionDetailScreen} />
-    <Stack.Screen name="MissionForm" component={MissionFormScreen} options={FORM_PAGE_OPTIONS} />
+    <Stack.Screen name="MissionForm" component={MissionFormScreen} options={getFormPageOptions} />
   </>
 );

@@ -1,4 +1,4 @@
-import { FORM_PAGE_OPTIONS, Stack } from '../../navigation/stack';
+import { getFormPageOptions, Stack } from '../../navigation/stack';
 import { LessonCallScreen } from './call/LessonCallScreen';
 import { LessonListScreen } from './LessonListScreen';
 import { LessonRecordingScreen } from './LessonRecordingScreen';
@@ -19,7 +19,7 @@ export const lessonRoutes = (
     <Stack.Screen
       name="ScheduleLesson"
       component={ScheduleLessonScreen}
-      options={FORM_PAGE_OPTIONS}
+      options={getFormPageOptions}
     />
   </>
 );

@@ -1,4 +1,4 @@
-import { FORM_PAGE_OPTIONS, Stack } from '../../navigation/stack';
+import { getFormPageOptions, Stack } from '../../navigation/stack';
 import { EditNoticeScreen } from './EditNoticeScreen';
 import { NewNoticeScreen } from './NewNoticeScreen';
 import { NoticeDetailScreen } from './NoticeDetailScreen';
@@ -19,7 +19,7 @@ export const noticeRoutes = (
       component={NoticeDetailScreen}
       getId={({ params }) => params.noticeId}
     />
-    <Stack.Screen name="NewNotice" component={NewNoticeScreen} options={FORM_PAGE_OPTIONS} />
-    <Stack.Screen name="EditNotice" component={EditNoticeScreen} options={FORM_PAGE_OPTIONS} />
+    <Stack.Screen name="NewNotice" component={NewNoticeScreen} options={getFormPageOptions} />
+    <Stack.Screen name="EditNotice" component={EditNoticeScreen} options={getFormPageOptions} />
   </>
 );

@@ -1,4 +1,4 @@
-import { FORM_PAGE_OPTIONS, Stack } from '../../navigation/stack';
+import { getFormPageOptions, Stack } from '../../navigation/stack';
 import type { Role } from '../../services/account';
 import { AccountDetailScreen } from './accounts/AccountDetailScreen';
 import { AccountFormScreen } from './accounts/AccountFormScreen';
@@ -40,7 +40,7 @@ export const officeRoutes = (
     <Stack.Screen name="OfficeAccount" component={AccountDetailScreen} />
     <Stack.Screen name="OfficeOverdueThreads" component={OverdueThreadsScreen} />
     <Stack.Screen name="OfficeAuditLog" component={AuditLogScreen} />
-    <Stack.Group screenOptions={FORM_PAGE_OPTIONS}>
+    <Stack.Group screenOptions={getFormPageOptions}>
       <Stack.Screen name="OfficeSessionForm" component={SessionFormScreen} />
       <Stack.Screen name="OfficeStudentForm" component={EnrollmentFormScreen} />
       <Stack.Screen name="OfficeAccountForm" component={AccountFormScreen} />

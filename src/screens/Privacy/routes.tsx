@@ -1,4 +1,4 @@
-import { FORM_PAGE_OPTIONS, Stack } from '../../navigation/stack';
+import { getFormPageOptions, Stack } from '../../navigation/stack';
 import { AccountDeletionScreen } from './AccountDeletionScreen';
 import { PrivacyScreen } from './PrivacyScreen';
 
@@ -10,7 +10,7 @@ export const privacyRoutes = (
     <Stack.Screen
       name="AccountDeletion"
       component={AccountDeletionScreen}
-      options={FORM_PAGE_OPTIONS}
+      options={getFormPageOptions}
     />
   </>
 );

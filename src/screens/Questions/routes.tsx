@@ -1,4 +1,4 @@
-import { FORM_PAGE_OPTIONS, Stack } from '../../navigation/stack';
+import { getFormPageOptions, Stack } from '../../navigation/stack';
 import { EditThreadScreen } from './EditThreadScreen';
 import { NewThreadScreen } from './NewThreadScreen';
 import { ThreadDetailScreen } from './ThreadDetailScreen';
@@ -16,7 +16,7 @@ export const questionRoutes = (
       component={ThreadDetailScreen}
       getId={({ params }) => params.threadId}
     />
-    <Stack.Screen name="NewThread" component={NewThreadScreen} options={FORM_PAGE_OPTIONS} />
-    <Stack.Screen name="EditThread" component={EditThreadScreen} options={FORM_PAGE_OPTIONS} />
+    <Stack.Screen name="NewThread" component={NewThreadScreen} options={getFormPageOptions} />
+    <Stack.Screen name="EditThread" component={EditThreadScreen} options={getFormPageOptions} />
   </>
 );

@@ -1,4 +1,4 @@
-import { FORM_PAGE_OPTIONS, Stack } from '../../navigation/stack';
+import { getFormPageOptions, Stack } from '../../navigation/stack';
 import type { UpdateKind } from '../../services/updates';
 import { EditPostScreen } from './EditPostScreen';
 import { NewPostScreen } from './NewPostScreen';
@@ -17,7 +17,7 @@ export const updateRoutes = (
       component={UpdateDetailScreen}
       getId={({ params }) => params.updateId}
     />
-    <Stack.Screen name="NewPost" component={NewPostScreen} options={FORM_PAGE_OPTIONS} />
-    <Stack.Screen name="EditPost" component={EditPostScreen} options={FORM_PAGE_OPTIONS} />
+    <Stack.Screen name="NewPost" component={NewPostScreen} options={getFormPageOptions} />
+    <Stack.Screen name="EditPost" component={EditPostScreen} options={getFormPageOptions} />
   </>
 );
