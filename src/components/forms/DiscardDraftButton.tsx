@@ -8,7 +8,7 @@ export function DiscardDraftButton({ onDiscard }: { onDiscard: () => void }) {
   const { t } = useTranslation();
   return (
     <IconAction
-      icon="trash-outline"
+      icon="arrow-undo-outline"
       label={t('common.drafts.discard')}
       onPress={() =>
         confirmDeletion(t('common.drafts.discardTitle'), t('common.drafts.discardHint'), onDiscard)

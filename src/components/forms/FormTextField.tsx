@@ -4,6 +4,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { countCharacters } from '../../rules/text';
 import { LabeledInput, type LabeledInputProps } from '../ui';
@@ -16,6 +17,12 @@ interface FormTextFieldProps<Values extends FieldValues> extends LabeledInputPro
   limits?: TextLimits;
 }
 
+const NEXT_KEY_PROPS = {
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+} as const;
+
+/** With `returnKeyType="next"`, the return key moves to the next input on the screen. */
 export function FormTextField<Values extends FieldValues>({
   control,
   name,
@@ -32,6 +39,7 @@ export function FormTextField<Values extends FieldValues>({
       onChangeText={onChange}
       onBlur={onBlur}
       counter={limits && `${countCharacters(text)} / ${limits.maxLength}`}
+      {...(props.returnKeyType === 'next' && NEXT_KEY_PROPS)}
       {...props}
       error={fieldState.error?.message ?? props.error}
     />

@@ -13,6 +13,19 @@ interface DraftFormOptions<Values extends FieldValues> {
   defaultValues: Values;
   /** Values from the route, which win over the draft. */
   overrides?: Partial<Values>;
+  /**
+   * Set when `defaultValues` is a stored record. The draft then holds only the changed fields, so
+   * that it does not undo what someone else changes in the other fields.
+   */
+  isEdit?: boolean;
+}
+
+function pickChangedFields(values: FieldValues, originalValues: FieldValues) {
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(originalValues[name])
+    )
+  );
 }
 
 /** A validated form whose values survive leaving the screen and closing the app. */
@@ -21,7 +34,9 @@ export function useDraftForm<Values extends FieldValues>({
   schema,
   defaultValues,
   overrides,
+  isEdit,
 }: DraftFormOptions<Values>) {
+  const [originalValues] = useState(defaultValues);
   const [initialValues] = useState(() => ({
     ...defaultValues,
     ...readDraft<Values>(draftKey),
@@ -37,9 +52,10 @@ export function useDraftForm<Values extends FieldValues>({
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values, name }) => name && saveDraft(draftKey, values),
+        callback: ({ values, name }) =>
+          name && saveDraft(draftKey, isEdit ? pickChangedFields(values, originalValues) : values),
       }),
-    [subscribe, draftKey]
+    [subscribe, draftKey, isEdit, originalValues]
   );
   const idempotencyStorageKey = `${draftKey}:idempotency-key`;
 
