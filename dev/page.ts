@@ -7,6 +7,8 @@ const PAGE_STYLE = `
   #root { display: flex; }
   input:focus, textarea:focus { outline: none; }
   textarea { field-sizing: content; }
+  div:has(> input[role='switch']) { transform: scale(1.25); transform-origin: right; }
+  div:has(+ input[role='switch']) { background-color: #fff !important; }
   * { scrollbar-width: none; }
   #demo-logins { display: none; }
   @media (min-width: 900px) {

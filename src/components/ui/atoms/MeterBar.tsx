@@ -12,6 +12,7 @@ export function MeterBar({ fraction, label, isOnDark }: MeterBarProps) {
   const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -35,6 +35,7 @@ export function FieldFrame({
       {note !== undefined && (
         <Typography
           role={error ? 'alert' : undefined}
+          aria-live="polite"
           variant="small"
           color={error ? 'red' : 'muted'}>
           {note}
@@ -49,7 +50,12 @@ export type LabeledInputProps = FieldFrameProps & TextControlProps;
 export function LabeledInput({ label, error, hint, counter, ...inputProps }: LabeledInputProps) {
   return (
     <FieldFrame label={label} error={error} hint={hint} counter={counter}>
-      <TextControl aria-label={label} isInvalid={error !== undefined} {...inputProps} />
+      <TextControl
+        aria-label={label}
+        accessibilityHint={error ?? hint}
+        isInvalid={error !== undefined}
+        {...inputProps}
+      />
     </FieldFrame>
   );
 }

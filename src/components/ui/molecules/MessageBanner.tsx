@@ -20,6 +20,7 @@ export function MessageBanner({
   return (
     <View
       role={tone === 'red' ? 'alert' : 'status'}
+      aria-live="polite"
       style={[styles.banner, { backgroundColor: tint }]}>
       <Glyph name={icon} size={18} color={foreground} />
       <Typography variant="smallLabel" style={[styles.message, { color: foreground }]}>

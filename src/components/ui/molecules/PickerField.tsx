@@ -30,6 +30,7 @@ export function PickerField({
     <FieldFrame label={label} error={error} hint={hint}>
       <Tappable
         aria-label={`${label}: ${valueText}`}
+        accessibilityHint={error ?? hint}
         onPress={() => onPress()}
         style={styles.control}>
         <Typography variant="post" style={styles.value}>

@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +10,7 @@ import { ActionButton, Column } from '../atoms';
 import { GroupedRow, GroupHeading } from '../molecules';
 import { EmptyPlaceholder, type EmptyPlaceholderProps } from './EmptyPlaceholder';
 import { QueryFallback, usePullToRefresh, type QueryState } from './QueryFallback';
+import { SkeletonRows } from './skeletons';
 
 export interface PagedQueryState extends QueryState {
   hasNextPage: boolean;
@@ -30,6 +32,8 @@ interface PagedListProps<Item> extends Pick<
   /** Consecutive items with the same title share one heading. */
   getGroupTitle?: (item: Item) => string;
   header?: ReactNode;
+  /** The loading state, if the variant's own does not resemble the items. */
+  skeleton?: ReactNode;
 }
 
 const TOP_THRESHOLD = 40;
@@ -44,11 +48,14 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
     variant = 'cards',
     getGroupTitle,
     header,
+    skeleton = variant === 'rows' ? <SkeletonRows /> : undefined,
     ...listProps
   } = props;
   const { bottom } = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(query);
   const [isAtTop, setIsAtTop] = useState(true);
+  const list = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(list);
 
   function renderCell({ item, index }: { item: Item; index: number }) {
     const title = getGroupTitle?.(item);
@@ -74,6 +81,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
 
   return (
     <FlashList
+      ref={list}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={renderCell}
@@ -87,7 +95,11 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
       ListHeaderComponent={<View>{header}</View>}
       ListEmptyComponent={
-        query.data === undefined ? <QueryFallback query={query} /> : <EmptyPlaceholder {...empty} />
+        query.data === undefined ? (
+          <QueryFallback query={query} skeleton={skeleton} />
+        ) : (
+          <EmptyPlaceholder {...empty} />
+        )
       }
       ListFooterComponent={<NextPageStatus query={query} />}
       contentContainerStyle={{

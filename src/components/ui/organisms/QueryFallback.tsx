@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
@@ -6,7 +6,7 @@ import { describeError } from '../../../locales/errorMessage';
 import { isUnavailable, isUnreachable } from '../../../services/apiError';
 import { palette } from '../../../theme/tokens';
 import { EmptyPlaceholder } from './EmptyPlaceholder';
-import { SkeletonCards } from './SkeletonCards';
+import { SkeletonCards } from './skeletons';
 
 /** The part of a TanStack query that the kit reads. */
 export interface QueryState {
@@ -24,12 +24,18 @@ function useLastError({ error, errorUpdatedAt }: QueryState) {
   return error ?? (refusal?.errorUpdatedAt === errorUpdatedAt ? refusal.error : undefined);
 }
 
+interface QueryFallbackProps {
+  query: QueryState;
+  /** The loading state, for content that is not a column of cards. */
+  skeleton?: ReactNode;
+}
+
 /** What a screen shows while its query has no data: loading, offline, not available or failed. */
-export function QueryFallback({ query }: { query: QueryState }) {
+export function QueryFallback({ query, skeleton = <SkeletonCards /> }: QueryFallbackProps) {
   const { t } = useTranslation();
   const error = useLastError(query);
   const retry = { label: t('common.retry'), onPress: () => void query.refetch() };
-  if (!error) return <SkeletonCards />;
+  if (!error) return skeleton;
   if (isUnavailable(error)) {
     return (
       <EmptyPlaceholder

@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
+    pointerEvents: 'none',
     ...floatingShadow,
   },
   message: { flexShrink: 1 },

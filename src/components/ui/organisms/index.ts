@@ -5,6 +5,6 @@ export * from './ModalSheet';
 export * from './PagedList';
 export * from './prompts';
 export * from './QueryFallback';
-export * from './SkeletonCards';
+export * from './skeletons';
 export * from './TitleBar';
 export * from './ToastHost';

@@ -1,3 +1,5 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,9 +12,12 @@ export function ScrollLayout({ children, ...layoutProps }: ListLayoutProps) {
   const { query } = layoutProps;
   const { bottom } = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(query);
+  const scrollView = useRef<ScrollView>(null);
+  useScrollToTop(scrollView);
   return (
     <ListLayout {...layoutProps}>
       <ScrollView
+        ref={scrollView}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: bottom + sizes.listClearance }]}>
