@@ -1,4 +1,4 @@
-import { buildPhoneUrl, lowerCaseScheme, segmentByUrls } from './links';
+import { buildPhoneUrl, normalizeUrl, segmentByUrls } from './links';
 
 const findUrls = (text: string) =>
   segmentByUrls(text)
@@ -13,6 +13,17 @@ test.each([
   ['https://example.com(신청서)', ['https://example.com']],
   ['https://example.com/Cebu_(city)', ['https://example.com/Cebu_(city)']],
   ['https://a.example\nhttps://b.example', ['https://a.example', 'https://b.example']],
+  ['https://example.com/wiki/세부 참고', ['https://example.com/wiki/세부']],
+  ['https://example.com/wiki/제주도에서 보세요', ['https://example.com/wiki/제주도']],
+  [
+    'https://example.com/자료/2027겨울_안내문.pdf를 보세요',
+    ['https://example.com/자료/2027겨울_안내문.pdf'],
+  ],
+  ['https://example.com/?q=세부+날씨&page=2', ['https://example.com/?q=세부+날씨&page=2']],
+  ['https://example.com/로 오세요', ['https://example.com/']],
+  ['https://example.com입니다.감사합니다', ['https://example.com']],
+  ['https://캠프.example/신청', ['https://캠프.example/신청']],
+  ['https://example.com/Parañaque', ['https://example.com/Parañaque']],
   ['javascript:alert(1) tel:123 anbu://notice/1 ftp://example.com https://', []],
 ])('the URLs in %j are %j', (text, expectedUrls) => {
   expect(findUrls(text)).toEqual(expectedUrls);
@@ -29,7 +40,13 @@ test('the segments keep every character', () => {
 });
 
 test('only the scheme is lower-cased', () => {
-  expect(lowerCaseScheme('Https://example.com/Apply')).toBe('https://example.com/Apply');
+  expect(normalizeUrl('Https://example.com/Apply')).toBe('https://example.com/Apply');
+});
+
+test('Hangul in a path is encoded, and an existing escape is not encoded again', () => {
+  expect(normalizeUrl('https://example.com/가?q=%EA%B0%80')).toBe(
+    'https://example.com/%EA%B0%80?q=%EA%B0%80'
+  );
 });
 
 test.each([

@@ -3,8 +3,17 @@ export interface TextSegment {
   isLink: boolean;
 }
 
-/** Only ASCII belongs to a URL, because a Korean particle follows one without a space. */
-const URL_PATTERN = /https?:\/\/[a-z0-9][\w\-.~:/?#[\]@!$&'()*+,;=%]*/gi;
+const URL_CHARACTER = /[\w\-.~:/?#[\]@!$&'()*+,;=%À-ÖØ-öø-ÿ]/;
+// A Korean particle follows a URL without a space, so Hangul belongs to the URL only where it
+// starts a part of it, or where a slash or a file extension follows.
+const LEADING_HANGUL = /[/?#=+_-][가-힣]+/;
+const INNER_HANGUL = /[가-힣]+(?=[\w-]*(?:\/|\.[a-z]))/;
+const URL_PART = [LEADING_HANGUL, INNER_HANGUL, URL_CHARACTER]
+  .map(({ source }) => source)
+  .join('|');
+const URL_PATTERN = new RegExp(`https?:/(?=/[a-z0-9가-힣])(?:${URL_PART})+`, 'gi');
+/** A syllable that also ends ordinary words counts as a particle only when it stands alone. */
+const TRAILING_PARTICLE = /(?:에서|으로)[는도]?$|입니다$|를$|(\/)[은는이가을로에]$/;
 const TRAILING_PUNCTUATION = ".,:;!?'*~([";
 const OPENING_BRACKETS: Record<string, string> = { ')': '(', ']': '[' };
 
@@ -27,7 +36,7 @@ export function segmentByUrls(text: string): TextSegment[] {
   const segments: TextSegment[] = [];
   let offset = 0;
   for (const match of text.matchAll(URL_PATTERN)) {
-    const url = trimPunctuation(match[0]);
+    const url = trimPunctuation(match[0]).replace(TRAILING_PARTICLE, '$1');
     segments.push(
       { text: text.slice(offset, match.index), isLink: false },
       { text: url, isLink: true }
@@ -38,9 +47,13 @@ export function segmentByUrls(text: string): TextSegment[] {
   return segments.filter((segment) => segment.text !== '');
 }
 
-/** Android matches a scheme by case, and a keyboard may have capitalized it. */
-export function lowerCaseScheme(url: string) {
-  return url.replace(/^\w+:/, (scheme) => scheme.toLowerCase());
+/**
+ * Lower-cases the scheme, which Android matches by case, and percent-encodes the non-ASCII
+ * characters after the host. Existing escapes stay as they are.
+ */
+export function normalizeUrl(url: string) {
+  const [, scheme = '', host = '', rest = ''] = url.match(/^(\w+:\/\/)([^/?#]*)(.*)$/) ?? [];
+  return scheme.toLowerCase() + host + rest.replace(/[^!-~]+/g, encodeURIComponent);
 }
 
 /** Returns the tel: URL of the first phone number in `text`, if it holds one. */

@@ -15,7 +15,7 @@ import { useCurrentUser } from '../../context/AccountContext';
 import { useRecordOpening } from '../../hooks/useReadState';
 import { formatDayAndTime, joinDetails } from '../../locales/format';
 import type { ScreenProps } from '../../navigation/stack';
-import { lowerCaseScheme, segmentByUrls } from '../../rules/links';
+import { normalizeUrl, segmentByUrls } from '../../rules/links';
 import type { Notice } from '../../services/notices';
 import { NoticeIcon } from './NoticeCard';
 import { NoticeMenuButton } from './NoticeMenuButton';
@@ -82,7 +82,7 @@ function NoticeBody({ body }: { body: string }) {
             role="link"
             variant="post"
             color="blue"
-            onPress={() => openExternalUrl(lowerCaseScheme(text), t('notices.linkFailed'))}
+            onPress={() => openExternalUrl(normalizeUrl(text), t('notices.linkFailed'))}
             style={{ textDecorationLine: 'underline' }}>
             {text}
           </Typography>
