@@ -28,8 +28,29 @@ export function ChildSwitcher({ allowsAll }: ChildSwitcherProps) {
   const isNarrow = useIsNarrow();
   if (!student) return null;
 
-  const shown = allowsAll ? filterStudent : student;
+  const hasChoice = students.length > 1;
+  const shown = allowsAll && hasChoice ? filterStudent : student;
   const name = shown ? formatStudentName(shown) : t('common.students.all');
+  const pillContent = (
+    <>
+      {shown ? (
+        <StudentPortrait student={shown} size={PORTRAIT_SIZE} />
+      ) : (
+        <IconTile icon="people" tone="navy" size={PORTRAIT_SIZE} />
+      )}
+      <Typography variant="label" numberOfLines={1} style={styles.name}>
+        {shown && isNarrow ? extractGivenName(name) : name}
+      </Typography>
+    </>
+  );
+  if (!hasChoice) {
+    return (
+      <View style={styles.container}>
+        <View style={styles.pill}>{pillContent}</View>
+      </View>
+    );
+  }
+
   const allChildrenRow = (
     <CheckableRow
       role="radio"
@@ -49,15 +70,8 @@ export function ChildSwitcher({ allowsAll }: ChildSwitcherProps) {
         aria-label={t('common.students.switch', { name })}
         onPress={() => setIsOpen(true)}
         style={styles.pill}>
-        {shown ? (
-          <StudentPortrait student={shown} size={PORTRAIT_SIZE} />
-        ) : (
-          <IconTile icon="people" tone="navy" size={PORTRAIT_SIZE} />
-        )}
-        <Typography variant="label" numberOfLines={1} style={styles.name}>
-          {shown && isNarrow ? extractGivenName(name) : name}
-        </Typography>
-        {students.length > 1 && <Glyph name="chevron-down" size={16} color={palette.muted} />}
+        {pillContent}
+        <Glyph name="chevron-down" size={16} color={palette.muted} />
       </Tappable>
       <StudentPickerSheet
         isOpen={isOpen}

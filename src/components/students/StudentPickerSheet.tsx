@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -8,7 +8,14 @@ import { joinDetails } from '../../locales/format';
 import { formatOtherStudentName, formatStudentName } from '../../locales/names';
 import { normalizeText } from '../../rules/text';
 import type { Student } from '../../services/students';
-import { ActionButton, CheckableRow, EmptyPlaceholder, ModalSheet, SearchField } from '../ui';
+import {
+  ActionButton,
+  CheckableRow,
+  EmptyPlaceholder,
+  ModalSheet,
+  QueryFallback,
+  SearchField,
+} from '../ui';
 import { StudentPortrait } from './StudentPortrait';
 
 const MIN_SEARCHABLE_COUNT = 8;
@@ -23,6 +30,10 @@ interface StudentPickerSheetProps {
   isEligible?: (student: Student) => boolean;
   /** A row above the children, such as "All children". */
   firstRow?: ReactElement;
+  /** Stays in view above the list, except during a search, when the keyboard needs the space. */
+  header?: ReactNode;
+  /** Follows the child's other name in a row. The default is the session's name. */
+  getDetail?: (student: Student) => string | undefined;
   title?: string;
 }
 
@@ -50,6 +61,8 @@ export function StudentPickerSheet(props: StudentPickerSheetProps) {
     isMultiple,
     isEligible = () => true,
     firstRow,
+    header,
+    getDetail = ({ session }) => session.name,
     title,
   } = props;
   const { t } = useTranslation();
@@ -60,17 +73,26 @@ export function StudentPickerSheet(props: StudentPickerSheetProps) {
   const areAllSelected = listedIds.every((id) => selectedIds.includes(id));
   const excludeIds = (ids: string[]) => selectedIds.filter((id) => !ids.includes(id));
 
+  function closeSheet() {
+    setSearch('');
+    onClose();
+  }
+
   function toggleStudent(id: string) {
     if (isMultiple)
       return onChange(selectedIds.includes(id) ? excludeIds([id]) : [...selectedIds, id]);
     onChange([id]);
-    onClose();
+    closeSheet();
   }
 
   const footer = isMultiple && (
     <ActionButton
-      label={t('common.students.selectedCount', { count: selectedIds.length })}
-      onPress={onClose}
+      label={
+        selectedIds.length > 0
+          ? t('common.students.selectedCount', { count: selectedIds.length })
+          : t('common.done')
+      }
+      onPress={closeSheet}
     />
   );
   const selectAllRow = isMultiple && students.length > 1 && (
@@ -86,7 +108,7 @@ export function StudentPickerSheet(props: StudentPickerSheetProps) {
     <ModalSheet
       hasOwnScrolling
       isOpen={isOpen}
-      onClose={onClose}
+      onClose={closeSheet}
       title={title ?? t('common.students.pick')}
       footer={footer}>
       {(search !== '' || students.length >= MIN_SEARCHABLE_COUNT) && (
@@ -97,29 +119,44 @@ export function StudentPickerSheet(props: StudentPickerSheetProps) {
           placeholder={t('common.students.searchHint')}
         />
       )}
+      {search === '' && header}
       <FlatList
         data={students}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
         ListHeaderComponent={selectAllRow || firstRow}
         ListEmptyComponent={
-          <EmptyPlaceholder
-            icon="search"
-            title={t('common.noResults')}
-            hint={t('common.noResultsHint')}
-          />
+          query.data ? <NoStudents isSearch={search !== ''} /> : <QueryFallback query={query} />
         }
         renderItem={({ item: student }) => (
           <CheckableRow
             role={isMultiple ? 'checkbox' : 'radio'}
             leading={<StudentPortrait student={student} />}
             title={formatStudentName(student)}
-            subtitle={joinDetails(formatOtherStudentName(student), student.session.name)}
+            subtitle={joinDetails(formatOtherStudentName(student), getDetail(student))}
             isChecked={selectedIds.includes(student.id)}
             onPress={() => toggleStudent(student.id)}
           />
         )}
       />
     </ModalSheet>
+  );
+}
+
+function NoStudents({ isSearch }: { isSearch: boolean }) {
+  const { t } = useTranslation();
+  return isSearch ? (
+    <EmptyPlaceholder
+      icon="search"
+      title={t('common.noResults')}
+      hint={t('common.noResultsHint')}
+    />
+  ) : (
+    <EmptyPlaceholder
+      icon="people"
+      title={t('child.picker.emptyTitle')}
+      hint={t('child.picker.emptyHint')}
+    />
   );
 }

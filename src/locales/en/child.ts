@@ -4,6 +4,10 @@ import type { Translation } from '../translation';
 export const child: Translation<typeof korean> = {
   title: 'Child profile',
   grade: 'Grade {{grade}}',
+  picker: {
+    emptyTitle: 'No children to choose',
+    emptyHint: 'Children appear here once they are enrolled.',
+  },
   health: {
     allergies: 'Allergies',
     allergiesExample: 'For example: Shrimp causes hives',

@@ -1,6 +1,10 @@
 export const child = {
   title: '아이 정보',
   grade: '{{grade}}학년',
+  picker: {
+    emptyTitle: '고를 수 있는 아이가 없어요',
+    emptyHint: '캠프에 등록된 아이가 생기면 여기에 나타나요.',
+  },
   health: {
     allergies: '알레르기',
     allergiesExample: '예: 새우를 먹으면 두드러기가 나요',
