@@ -1,7 +1,13 @@
 import type { Schemas } from '../src/services/client';
 import type { DemoServer } from './support/demoServer';
 import { attachPhotos } from './support/flows';
-import { findPhotoTiles, openPhotoUpload, pickTag, postPhotos } from './support/gallery';
+import {
+  choosePhotoAction,
+  findPhotoTiles,
+  openPhotoUpload,
+  pickTag,
+  postPhotos,
+} from './support/gallery';
 import { createPng } from './support/images';
 import { expect, test } from './support/test';
 
@@ -193,13 +199,81 @@ test('the uploader removes a photo from the viewer', async ({ server, openAppAs 
   await postPhotos(await server.signInAs('korean-teacher'), 2, { caption: 'Blurred' });
   const teacher = await openAppAs('korean-teacher');
   await teacher.openSection('gallery');
-  await findPhotoTiles(teacher, 'Blurred').first().click();
 
-  await teacher.tapButton(teacher.t('common.more'));
-  await teacher.tapButton(/Delete this photo/);
+  await choosePhotoAction(teacher, 'Blurred', 'Delete this photo');
   await teacher.tapButton('Delete');
 
   await expect(findPhotoTiles(teacher, 'Blurred')).toHaveCount(1);
+});
+
+test('the uploader removes a whole batch, and its alert with it', async ({ server, openAppAs }) => {
+  await postPhotos(await server.signInAs('korean-teacher'), 2, { caption: 'Blurred' });
+  const teacher = await openAppAs('korean-teacher');
+  await teacher.openSection('gallery');
+
+  await choosePhotoAction(teacher, 'Blurred', 'Delete all posted with it');
+  await teacher.tapButton('Delete');
+
+  await expect(findPhotoTiles(teacher, '호핑투어').first()).toBeVisible();
+  await expect(findPhotoTiles(teacher, 'Blurred')).toHaveCount(0);
+  expect(await listAlertTitles(server, 'new-parent')).toEqual([]);
+});
+
+test('going back ends the selection and keeps the gallery open', async ({ openAppAs }) => {
+  const parent = await openAppAs('parent');
+  await parent.openSection('gallery');
+  await parent.tapButton('Select');
+
+  await parent.goBack();
+
+  await expect(parent.findControl('button', 'Select')).toBeVisible();
+});
+
+test('the list of children without a photo leads to the upload form', async ({ openAppAs }) => {
+  const teacher = await openAppAs('korean-teacher');
+  await teacher.openSection('gallery');
+  await teacher.tapButton(/have no photo this week/);
+
+  await teacher.page.getByRole('dialog').getByRole('button', { name: 'Upload photos' }).click();
+
+  await expect(teacher.findControl('button', 'Choose photos')).toBeVisible();
+});
+
+test('the tag picker opens again without the previous search', async ({ openAppAs }) => {
+  const teacher = await openAppAs('korean-teacher');
+  await openPhotoUpload(teacher);
+  await attachPhotos(teacher, 2);
+  await teacher.tapButton('Tags of photo 1: No tags');
+  await teacher.findControl('searchbox', 'Search').fill('Jiwoo');
+  await pickTag(teacher, /Jiwoo/);
+
+  await teacher.tapButton('Tags of photo 2: No tags');
+
+  await expect(teacher.findControl('checkbox', /Harin/)).toBeVisible();
+});
+
+test('feature: photo tag that a colleague adds during an edit is kept', async ({
+  server,
+  openAppAs,
+}) => {
+  const api = await server.signInAs('korean-teacher');
+  const batchId = await postPhotos(api, 1, { caption: 'Painting' });
+  const batch = await api.sendRequest<Schemas['PhotoBatchView']>(
+    'get',
+    `/photo-batches/${batchId}`
+  );
+  const teacher = await openAppAs('korean-teacher');
+  await teacher.openSection('gallery');
+  await choosePhotoAction(teacher, 'Painting', 'Edit caption and tags');
+  await teacher.tapButton('Children in the photo: No tags');
+  await pickTag(teacher, /Jiwoo/);
+
+  const adminApi = await server.signInAs('admin');
+  await adminApi.sendRequest('patch', `/photos/${batch.photos[0]?.id}`, { studentIds: ['harin'] });
+  await expect(teacher.findControl('button', /^Children in the photo: .*Harin/)).toBeVisible();
+  await teacher.tapButton('Save');
+
+  await expect.poll(() => listTagsByCaption(server, 'Painting')).toEqual([['harin', 'jiwoo']]);
 });
 
 test('feature: photo tag for one photo and for several at once', async ({ server, openAppAs }) => {
@@ -270,9 +344,7 @@ test('feature: photo tag takes a child off the list of those without a photo', a
   const coverageCard = teacher.findControl('button', /have no photo this week/);
   await expect(coverageCard).toContainText('Harin Yoo');
 
-  await findPhotoTiles(teacher, 'Painting').click();
-  await teacher.tapButton(teacher.t('common.more'));
-  await teacher.tapButton(/Edit caption and tags/);
+  await choosePhotoAction(teacher, 'Painting', 'Edit caption and tags');
   await teacher.tapButton('Children in the photo: No tags');
   await pickTag(teacher, /Harin/);
   await expect(teacher.findText(/^A tagged child has no photo consent/)).toBeVisible();

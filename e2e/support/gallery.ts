@@ -25,6 +25,13 @@ export async function openPhotoUpload(phone: Phone) {
   await phone.tapButton(phone.t('gallery.upload.title'));
 }
 
+/** Opens the first photo with `caption` from the gallery, and chooses `label` in its menu. */
+export async function choosePhotoAction(phone: Phone, caption: string, label: string) {
+  await findPhotoTiles(phone, caption).first().click();
+  await phone.tapButton(phone.t('common.more'));
+  await phone.tapButton(label);
+}
+
 /** Chooses one child in the open tag picker, and closes it. */
 export async function pickTag(phone: Phone, childName: RegExp) {
   await phone.findControl('checkbox', childName).last().click();

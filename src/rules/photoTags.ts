@@ -18,6 +18,23 @@ export function replaceSharedTags(tags: PhotoTags, photoIds: string[], studentId
   return nextTags;
 }
 
+/** An edit of a stored photo's tags. It leaves alone any tag that a colleague sets meanwhile. */
+export interface TagChanges {
+  addedIds: string[];
+  removedIds: string[];
+}
+
+export function computeTagChanges(storedIds: string[], studentIds: string[]): TagChanges {
+  return {
+    addedIds: studentIds.filter((id) => !storedIds.includes(id)),
+    removedIds: storedIds.filter((id) => !studentIds.includes(id)),
+  };
+}
+
+export function applyTagChanges(storedIds: string[], { addedIds, removedIds }: TagChanges) {
+  return [...new Set([...storedIds, ...addedIds])].filter((id) => !removedIds.includes(id));
+}
+
 /** One tagged child without consent limits a photo to the tagged children's families and staff. */
 export function isPhotoRestricted(taggedStudents: { photoConsent: boolean }[]) {
   return taggedStudents.some((student) => !student.photoConsent);

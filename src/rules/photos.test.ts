@@ -1,6 +1,12 @@
 import { buildGridItems, findViewedIndex } from './photoGrid';
 import { canChangePhoto, canManagePhotos } from './photoPermissions';
-import { findSharedTags, isPhotoRestricted, replaceSharedTags } from './photoTags';
+import {
+  applyTagChanges,
+  computeTagChanges,
+  findSharedTags,
+  isPhotoRestricted,
+  replaceSharedTags,
+} from './photoTags';
 
 describe('buildGridItems', () => {
   test('starts each date with a heading and a new row', () => {
@@ -48,6 +54,12 @@ describe('tagging several photos', () => {
   test('does not repeat a tag that one of the photos has', () => {
     expect(replaceSharedTags(tags, ['beach', 'lunch'], ['jiwoo', 'harin']).beach).toHaveLength(2);
   });
+});
+
+test('an edit of the tags keeps a tag that was stored after the edit began', () => {
+  const changes = computeTagChanges(['jiwoo'], ['harin']);
+
+  expect(applyTagChanges(['jiwoo', 'seoyeon'], changes)).toEqual(['seoyeon', 'harin']);
 });
 
 test.each([

@@ -86,6 +86,17 @@ function PhotoGrid({ student, filter, onFilterChange }: PhotoGridProps) {
     return <PhotoRow row={item} selection={selection} onOpen={openPhoto} />;
   }
 
+  function startUpload() {
+    // A filter could hide the new photos.
+    onFilterChange({ batchId: undefined, isChildOnly: undefined });
+    navigate('PhotoUpload');
+  }
+
+  function describeEmptyGallery() {
+    if (session.phase === 'ended') return t('gallery.emptyEndedHint');
+    return canUpload ? t('gallery.emptyUploaderHint') : t('gallery.emptyHint');
+  }
+
   const selectButton = (photos.length > 0 || selection.isActive) && (
     <ActionButton
       variant="text"
@@ -97,7 +108,7 @@ function PhotoGrid({ student, filter, onFilterChange }: PhotoGridProps) {
     <FloatingButton
       icon="cloud-upload-outline"
       label={t('gallery.upload.title')}
-      onPress={() => navigate('PhotoUpload')}
+      onPress={startUpload}
     />
   );
   const emptyTexts = isChildOnly
@@ -106,12 +117,12 @@ function PhotoGrid({ student, filter, onFilterChange }: PhotoGridProps) {
         hint: t('gallery.emptyChildHint'),
         action: {
           label: t('gallery.showAll'),
-          onPress: () => onFilterChange({ isChildOnly: false }),
+          onPress: () => onFilterChange({ isChildOnly: undefined }),
         },
       }
     : {
         title: t('gallery.emptyTitle'),
-        hint: canUpload ? t('gallery.emptyUploaderHint') : t('gallery.emptyHint'),
+        hint: describeEmptyGallery(),
       };
 
   return (
@@ -130,7 +141,14 @@ function PhotoGrid({ student, filter, onFilterChange }: PhotoGridProps) {
         variant="bare"
         query={query}
         items={gridItems}
-        header={showsCoverage && <PhotoCoverageCard sessionId={session.id} />}
+        header={
+          showsCoverage && (
+            <PhotoCoverageCard
+              sessionId={session.id}
+              onUpload={canUpload && !selection.isActive ? startUpload : undefined}
+            />
+          )
+        }
         getItemType={(item) => item.kind}
         renderItem={renderItem}
         empty={{ ...sectionStyles.gallery, ...emptyTexts }}

@@ -49,7 +49,8 @@ interface LivePagerProps {
 /** Keeps the same photo on screen while photos are added to or removed from `photos`. */
 function LivePager({ photos, initialPhotoId, hasMore, onNearEnd }: LivePagerProps) {
   const closeScreen = useCloseScreen();
-  const [editedPhoto, setEditedPhoto] = useState<Photo>();
+  const [editedPhotoId, setEditedPhotoId] = useState<string>();
+  const editedPhoto = photos.find(({ id }) => id === editedPhotoId);
   const [position, setPosition] = useState({ photoId: initialPhotoId, index: 0, pagerKey: 0 });
   const index = findViewedIndex(photos, position.photoId, position.index);
   const photo = photos[index];
@@ -77,13 +78,13 @@ function LivePager({ photos, initialPhotoId, hasMore, onNearEnd }: LivePagerProp
         renderAction={() => (
           <PhotoMenuButton
             photo={photo}
-            onEdit={() => setEditedPhoto(photo)}
+            onEdit={() => setEditedPhotoId(photo.id)}
             onRemoved={closeScreen}
           />
         )}
       />
       {editedPhoto && (
-        <PhotoEditSheet photo={editedPhoto} onClose={() => setEditedPhoto(undefined)} />
+        <PhotoEditSheet photo={editedPhoto} onClose={() => setEditedPhotoId(undefined)} />
       )}
     </>
   );

@@ -3,17 +3,41 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { StudentPortrait } from '../../components/students/StudentPortrait';
-import { IconTile, ModalSheet, RowGroup, SummaryRow, Typography } from '../../components/ui';
+import {
+  ActionButton,
+  IconTile,
+  ModalSheet,
+  RowGroup,
+  SummaryRow,
+  Typography,
+} from '../../components/ui';
 import { formatOtherStudentName, formatStudentName } from '../../locales/names';
 import { spacing } from '../../theme/tokens';
 import { useStudentsWithoutPhotos } from './queries';
 
+interface PhotoCoverageCardProps {
+  sessionId: string;
+  /** Undefined for a user who cannot upload. */
+  onUpload: (() => void) | undefined;
+}
+
 /** Tells staff which of their children are tagged in no photo this week. */
-export function PhotoCoverageCard({ sessionId }: { sessionId: string }) {
+export function PhotoCoverageCard({ sessionId, onUpload }: PhotoCoverageCardProps) {
   const { t } = useTranslation();
   const { query, items: students } = useStudentsWithoutPhotos(sessionId);
   const [isOpen, setIsOpen] = useState(false);
   if (!query.data) return null;
+
+  const uploadButton = onUpload && (
+    <ActionButton
+      icon="cloud-upload-outline"
+      label={t('gallery.upload.title')}
+      onPress={() => {
+        setIsOpen(false);
+        onUpload();
+      }}
+    />
+  );
 
   return (
     <View style={{ marginBottom: spacing.sm }}>
@@ -36,7 +60,8 @@ export function PhotoCoverageCard({ sessionId }: { sessionId: string }) {
         hasOwnScrolling
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        title={t('gallery.coverage.title')}>
+        title={t('gallery.coverage.title')}
+        footer={uploadButton}>
         <Typography color="muted">{t('gallery.coverage.hint')}</Typography>
         <FlatList
           data={students}

@@ -3,16 +3,19 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '../../components/forms/FormTextField';
+import { SheetFormFooter } from '../../components/forms/SheetFormFooter';
 import { useDraftForm } from '../../components/forms/useDraftForm';
-import { ActionButton, MessageBanner, ModalSheet, PickerField } from '../../components/ui';
+import { RemoteImage } from '../../components/media/RemoteImage';
+import { MessageBanner, ModalSheet, PickerField } from '../../components/ui';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useServerNow } from '../../hooks/useServerNow';
 import { formatStudentName } from '../../locales/names';
 import { canChangePhoto } from '../../rules/photoPermissions';
-import { isPhotoRestricted } from '../../rules/photoTags';
+import { applyTagChanges, computeTagChanges, isPhotoRestricted } from '../../rules/photoTags';
+import { buildMediaPath } from '../../services/media';
 import { editPhoto, type Photo } from '../../services/photos';
-import { CAPTION_LIMITS, photoEditSchema } from './photoForms';
+import { buildPhotoEditSchema, CAPTION_LIMITS, type PhotoEditValues } from './photoForms';
 import { useSessionStudents } from './queries';
 import { TagPickerSheet } from './TagPickerSheet';
 
@@ -21,31 +24,40 @@ export function PhotoEditSheet({ photo, onClose }: { photo: Photo; onClose: () =
   const { t } = useTranslation();
   const canEditCaption = canChangePhoto(useCurrentUser(), photo, useServerNow());
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { form, clearDraft } = useDraftForm({
+  const storedIds = photo.taggedStudents.map(({ id }) => id);
+  // Tags decide who sees the photo, so the draft holds only the changes and never undoes a colleague's.
+  const { form, clearDraft } = useDraftForm<PhotoEditValues>({
     draftKey: `photo-edit:${photo.id}`,
-    schema: photoEditSchema,
-    defaultValues: { caption: photo.caption ?? '', studentIds: [] },
-    // Tags decide who sees the photo, so an old draft must not undo a colleague's.
-    overrides: { studentIds: photo.taggedStudents.map(({ id }) => id) },
+    schema: buildPhotoEditSchema(storedIds),
+    defaultValues: { caption: photo.caption ?? '', tagChanges: { addedIds: [], removedIds: [] } },
   });
-  const { field, fieldState } = useController({ control: form.control, name: 'studentIds' });
-  const tagged = useSessionStudents(photo.sessionId).filter(({ id }) => field.value.includes(id));
+  const { field, fieldState } = useController({ control: form.control, name: 'tagChanges' });
+  const studentIds = applyTagChanges(storedIds, field.value);
+  const hasTagChanges = field.value.addedIds.length + field.value.removedIds.length > 0;
+  const tagged = useSessionStudents(photo.sessionId).filter(({ id }) => studentIds.includes(id));
+
+  function closeForm() {
+    clearDraft();
+    onClose();
+  }
+
   const saving = useApiMutation({
-    send: ({ caption, studentIds }: { caption: string; studentIds: string[] }) =>
-      editPhoto(photo.id, { studentIds, ...(canEditCaption && { caption }) }),
+    send: ({ caption }: PhotoEditValues) =>
+      editPhoto(photo.id, {
+        ...(hasTagChanges && { studentIds }),
+        ...(canEditCaption && { caption }),
+      }),
     refreshes: ['photo'],
     successMessage: t('common.saved'),
-    onSuccess() {
-      clearDraft();
-      onClose();
-    },
+    onSuccess: closeForm,
   });
 
-  const saveButton = (
-    <ActionButton
-      label={t('common.save')}
-      isBusy={saving.isPending}
-      onPress={form.handleSubmit((values) => saving.mutate(values))}
+  const footer = (
+    <SheetFormFooter
+      submitLabel={t('common.save')}
+      isSaving={saving.isPending}
+      onSubmit={form.handleSubmit((values) => saving.mutate(values))}
+      onDiscard={closeForm}
     />
   );
   return (
@@ -53,13 +65,14 @@ export function PhotoEditSheet({ photo, onClose }: { photo: Photo; onClose: () =
       isOpen
       title={canEditCaption ? t('gallery.edit') : t('gallery.editTags')}
       onClose={onClose}
-      footer={saveButton}>
+      footer={footer}>
       {canEditCaption && (
         <FormTextField
           control={form.control}
           name="caption"
           label={t('gallery.caption')}
           limits={CAPTION_LIMITS}
+          returnKeyType="done"
         />
       )}
       <PickerField
@@ -77,9 +90,14 @@ export function PhotoEditSheet({ photo, onClose }: { photo: Photo; onClose: () =
         sessionId={photo.sessionId}
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
-        selectedIds={field.value}
-        onChange={field.onChange}
-      />
+        selectedIds={studentIds}
+        onChange={(pickedIds) => field.onChange(computeTagChanges(storedIds, pickedIds))}>
+        <RemoteImage
+          path={buildMediaPath(photo.imageKey)}
+          contentFit="contain"
+          style={{ flex: 1 }}
+        />
+      </TagPickerSheet>
     </ModalSheet>
   );
 }

@@ -102,6 +102,7 @@ const styles = StyleSheet.create({
     left: spacing.xs + spacing.xxs,
     bottom: spacing.xs + spacing.xxs,
     flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.xxs,
   },
 });

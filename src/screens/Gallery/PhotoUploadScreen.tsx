@@ -14,7 +14,9 @@ import { StudentGate } from '../../components/students/StudentGate';
 import {
   ActionButton,
   FormLayout,
+  IconTile,
   MessageBanner,
+  Row,
   ScrollLayout,
   showMenu,
   Surface,
@@ -27,6 +29,8 @@ import type { Attachment } from '../../offline/attachments';
 import { canManagePhotos } from '../../rules/photoPermissions';
 import { findSharedTags, replaceSharedTags } from '../../rules/photoTags';
 import type { Session } from '../../services/students';
+import { sectionStyles } from '../../theme/sections';
+import { DraftPhotoPreview } from './DraftPhotoPreview';
 import { CAPTION_LIMITS, MAX_BATCH_SIZE, uploadSchema } from './photoForms';
 import { TagPickerSheet } from './TagPickerSheet';
 import { UploadPhotosCard } from './UploadPhotosCard';
@@ -126,11 +130,16 @@ function UploadForm({ session }: { session: Session }) {
     return isEmpty ? t('gallery.upload.choosePhotos') : t('gallery.upload.publish', { count });
   }
 
+  const selectedCount = selection.selectedItems.length;
   const footer = selection.isActive ? (
     <ActionButton
       icon="pricetag-outline"
-      label={t('gallery.tags.tagCount', { count: selection.selectedItems.length })}
-      disabled={selection.selectedItems.length === 0}
+      label={
+        selectedCount > 0
+          ? t('gallery.tags.tagCount', { count: selectedCount })
+          : t('gallery.tags.selectHint')
+      }
+      disabled={selectedCount === 0}
       onPress={() => startTagging(selection.selectedItems)}
     />
   ) : (
@@ -148,7 +157,10 @@ function UploadForm({ session }: { session: Session }) {
   return (
     <FormLayout
       title={t('gallery.upload.title')}
-      trailing={!publisher.isPublishing && <DiscardDraftButton onDiscard={closeForm} />}
+      trailing={
+        !publisher.isPublishing &&
+        !selection.isActive && <DiscardDraftButton onDiscard={closeForm} />
+      }
       footer={footer}
       overlays={
         <TagPickerSheet
@@ -158,13 +170,17 @@ function UploadForm({ session }: { session: Session }) {
           selectedIds={findSharedTags(tagsField.value, taggedPhotoIds)}
           onChange={(studentIds) =>
             tagsField.onChange(replaceSharedTags(tagsField.value, taggedPhotoIds, studentIds))
-          }
-        />
+          }>
+          <DraftPhotoPreview photos={attachments.filter(({ id }) => taggedPhotoIds.includes(id))} />
+        </TagPickerSheet>
       }>
       <Surface style={isLocked && { pointerEvents: 'none' }}>
-        <Typography variant="label" color="navy">
-          {session.name}
-        </Typography>
+        <Row gap="md">
+          <IconTile {...sectionStyles.gallery} size={36} />
+          <Typography role="heading" variant="label" color="navy" style={{ flex: 1 }}>
+            {session.name}
+          </Typography>
+        </Row>
         <FormTextField
           control={form.control}
           name="caption"
@@ -172,6 +188,7 @@ function UploadForm({ session }: { session: Session }) {
           placeholder={t('gallery.upload.captionHint')}
           limits={CAPTION_LIMITS}
           readOnly={isLocked}
+          returnKeyType="done"
         />
         <DateTimeField
           mode="date"

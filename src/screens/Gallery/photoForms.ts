@@ -2,7 +2,7 @@ import * as yup from 'yup';
 
 import { buildTextSchema } from '../../components/forms/schemas';
 import { i18n } from '../../locales';
-import type { PhotoTags } from '../../rules/photoTags';
+import { applyTagChanges, type PhotoTags, type TagChanges } from '../../rules/photoTags';
 import { fieldLimits } from '../../services/generated/limits';
 
 export const CAPTION_LIMITS = fieldLimits.PhotoInput.caption;
@@ -11,10 +11,24 @@ const MAX_TAG_COUNT = fieldLimits.PhotoInput.studentIds.maxItems;
 
 const describeTagLimit = () => i18n.t('gallery.tags.tooMany', { count: MAX_TAG_COUNT });
 
-export const photoEditSchema = yup.object({
-  caption: buildTextSchema(CAPTION_LIMITS),
-  studentIds: yup.array(yup.string().required()).required().max(MAX_TAG_COUNT, describeTagLimit),
-});
+export interface PhotoEditValues {
+  caption: string;
+  tagChanges: TagChanges;
+}
+
+export function buildPhotoEditSchema(storedIds: string[]): yup.ObjectSchema<PhotoEditValues> {
+  return yup.object({
+    caption: buildTextSchema(CAPTION_LIMITS),
+    tagChanges: yup
+      .mixed<TagChanges>()
+      .required()
+      .test(
+        'maxItems',
+        describeTagLimit,
+        (changes) => applyTagChanges(storedIds, changes).length <= MAX_TAG_COUNT
+      ),
+  });
+}
 
 export interface UploadValues {
   caption: string;

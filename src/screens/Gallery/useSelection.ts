@@ -1,17 +1,24 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 export type Selection<Item extends { id: string }> = ReturnType<typeof useSelection<Item>>;
 
-/** A list's selection mode. An item that leaves `items` leaves the selection too. */
+/**
+ * A list's selection mode. An item that leaves `items` leaves the selection too. While the mode is
+ * active, going back ends it and keeps the screen.
+ */
 export function useSelection<Item extends { id: string }>(items: Item[]) {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
   const includesAll = (group: Item[]) => group.every(({ id }) => selectedIds?.has(id));
+  const isActive = selectedIds !== undefined;
+  const end = () => setSelectedIds(undefined);
+  usePreventRemove(isActive, end);
   return {
-    isActive: selectedIds !== undefined,
+    isActive,
     selectedItems: items.filter(({ id }) => selectedIds?.has(id)),
     includesAll,
     start: () => setSelectedIds(new Set()),
-    end: () => setSelectedIds(undefined),
+    end,
 
     /** Selects `group`, or deselects it if all of it is selected. It starts the mode if necessary. */
     toggleItems(group: Item[]) {
