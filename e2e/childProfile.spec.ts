@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import type { Schemas } from '../src/services/client';
+import { createPng } from './support/images';
 import type { Phone } from './support/phone';
 import { expect, test } from './support/test';
 import { listZipEntryNames } from './support/zip';
@@ -70,6 +71,35 @@ test("feature: health note of another family's child is not available", async ({
 
   await expect(parent.findText('Not available')).toBeVisible();
   await expect(parent.page.getByText(/shrimp/)).toHaveCount(0);
+});
+
+test('a parent who has refused photo consent is not asked again', async ({ openAppAs }) => {
+  const parent = await openAppAs('new-parent', { link: 'anbu://student/harin' });
+  await parent.tapButton('Choose to keep them private');
+  await expect(parent.findText('Saved')).toBeVisible();
+  await parent.goBack();
+
+  await parent.tapButton(/About Harin/);
+
+  await expect(parent.findControl('switch', 'Show to other families')).not.toBeChecked();
+  await expect(parent.findControl('button', 'Choose to keep them private')).toHaveCount(0);
+});
+
+test("a parent sets and then removes the child's photo", async ({ server, openAppAs }) => {
+  const teacherApi = await server.signInAs('korean-teacher');
+  const fetchStudent = () => teacherApi.sendRequest('get', '/students/harin');
+  const parent = await openAppAs('new-parent', { link: 'anbu://student/harin' });
+  const { t } = parent;
+
+  await parent.tapButton(t('profile.changePhoto'));
+  await parent.pickFiles('Choose from library', createPng());
+  await expect.poll(fetchStudent).toHaveProperty('avatarUrl');
+  await expect(parent.findControl('button', t('profile.changePhoto')).locator('img')).toBeVisible();
+
+  await parent.tapButton(t('profile.changePhoto'));
+  await parent.tapButton(t('profile.removePhoto'));
+  await parent.tapButton('Delete');
+  await expect.poll(fetchStudent).not.toHaveProperty('avatarUrl');
 });
 
 test('feature: record export holds the album, dated photos and documents', async ({

@@ -5,8 +5,9 @@ import * as yup from 'yup';
 import { confirmDeletion } from '../../components/feedback';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { buildTextSchema } from '../../components/forms/schemas';
+import { SheetFormFooter } from '../../components/forms/SheetFormFooter';
 import { useDraftForm } from '../../components/forms/useDraftForm';
-import { ActionButton, MessageBanner, ModalSheet, Typography } from '../../components/ui';
+import { MessageBanner, ModalSheet, Typography } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { refreshTopics } from '../../offline/queryCache';
 import { hasErrorCode } from '../../services/apiError';
@@ -54,15 +55,16 @@ export function HealthNoteSheet({ note, onClose }: { note: HealthNote; onClose: 
   // The user's own save changes the revision too, and its event can arrive before its response.
   const showsConflict = isDraftOutdated && !saving.isPending;
 
-  const saveButton = (
-    <ActionButton
-      label={showsConflict ? t('child.health.replace') : t('common.save')}
-      isBusy={saving.isPending}
-      onPress={form.handleSubmit((values) => saving.mutate({ ...values, revision }))}
+  const footer = (
+    <SheetFormFooter
+      submitLabel={showsConflict ? t('child.health.replace') : t('common.save')}
+      isSaving={saving.isPending}
+      onDiscard={closeSheet}
+      onSubmit={form.handleSubmit((values) => saving.mutate({ ...values, revision }))}
     />
   );
   return (
-    <ModalSheet isOpen title={t('common.sections.health')} onClose={onClose} footer={saveButton}>
+    <ModalSheet isOpen title={t('common.sections.health')} onClose={onClose} footer={footer}>
       {showsConflict ? (
         <>
           <MessageBanner

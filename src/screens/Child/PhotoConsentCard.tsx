@@ -76,7 +76,7 @@ export function PhotoConsentCard({ student }: { student: Student }) {
             {t('child.consent.scope')}
           </Typography>
           {/* The switch cannot record a "no" while it is off by default. */}
-          {!isGranted && !saving.isSuccess && (
+          {!isGranted && !student.consentSetByParent && (
             <ActionButton
               isCompact
               variant="text"
