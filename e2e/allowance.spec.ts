@@ -96,6 +96,44 @@ test('the class sheet keeps what was typed after a restart', async ({ openAppAs 
   await expect(teacher.findControl('button', 'Save for 1 child')).toBeEnabled();
 });
 
+test('the class sheet keeps an amount that is typed while it saves', async ({ openAppAs }) => {
+  const teacher = await openAppAs('korean-teacher');
+  await openLedger(teacher, /Jiwoo/);
+  await teacher.tapButton('Class sheet');
+  await findSheetField(teacher, 'Jiwoo', 'spent').fill('700');
+  const resumeRequests = teacher.network.pauseRequests(/^POST \/allowance-entries/);
+  await teacher.tapButton('Save for 1 child');
+  await findSheetField(teacher, 'Harin', 'spent').fill('250');
+
+  resumeRequests();
+
+  await expect(teacher.findControl('button', /Jiwoo Choi ₱400 /)).toBeVisible();
+  await expect(findSheetField(teacher, 'Harin', 'spent')).toHaveValue('250');
+});
+
+test("the return key of the class sheet moves to the next child's spent amount", async ({
+  openAppAs,
+}) => {
+  const teacher = await openAppAs('korean-teacher');
+  await openLedger(teacher, /Jiwoo/);
+  await teacher.tapButton('Class sheet');
+
+  await findSheetField(teacher, 'Chaewon', 'spent').press('Enter');
+
+  await expect(findSheetField(teacher, 'Harin', 'spent')).toBeFocused();
+});
+
+test('the class sheet moves to the previous week', async ({ openAppAs }) => {
+  const teacher = await openAppAs('korean-teacher');
+  await openLedger(teacher, /Jiwoo/);
+  await teacher.tapButton('Class sheet');
+
+  await teacher.tapButton('Previous week');
+
+  await expect(teacher.findControl('heading', 'Week 1')).toBeVisible();
+  await expect(teacher.findControl('button', 'Previous week')).toBeDisabled();
+});
+
 test('the parent sees a correction with its old and new amount', async ({ openAppAs }) => {
   const teacher = await openAppAs('korean-teacher');
   await openLedger(teacher, /Jiwoo/);

@@ -139,3 +139,16 @@ test('a listed notice opens offline after a restart', async ({ openAppAs }) => {
   await expect(parent.findControl('heading', '하루 일과와 통화 시간 안내')).toBeVisible();
   await expect(parent.findText(/^Offline/)).toBeVisible();
 });
+
+test('the office filters the notices by session', async ({ server, openAppAs }) => {
+  await postNotice(server, { sessionId: 'home-school' });
+  const admin = await openAppAs('admin');
+  await admin.openSection('notices');
+  await expect(admin.findText('Flight change')).toBeVisible();
+
+  await admin.tapButton('All sessions');
+  await admin.findControl('radio', /^2027 겨울/).click();
+
+  await expect(admin.findText('Flight change')).toHaveCount(0);
+  await expect(admin.findText('하루 일과와 통화 시간 안내')).toBeVisible();
+});

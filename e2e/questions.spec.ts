@@ -154,3 +154,19 @@ test('a save that finishes after the parent has left the form closes no other sc
   await expect(parent.findText('Saved')).toBeVisible();
   await expect(parent.findControl('heading', 'Laundry days')).toBeVisible();
 });
+
+test("a teacher's question reaches the chosen child's family", async ({ openAppAs }) => {
+  const parent = await openAppAs('new-parent');
+  await parent.openTab('Questions');
+  const teacher = await openAppAs('korean-teacher');
+  await teacher.openTab('Questions');
+
+  await teacher.tapButton('Ask a family');
+  await teacher.tapButton('Child: Choose');
+  await teacher.findControl('radio', /Harin/).click();
+  await teacher.fillField('Title', 'Swimsuit size');
+  await teacher.fillField('Message', 'Which size does she wear?');
+  await teacher.tapButton('Send to the family');
+
+  await expect(parent.findText('Swimsuit size')).toBeVisible();
+});

@@ -56,3 +56,14 @@ test('feature: read receipt tells opening an urgent update from acknowledging it
   await expect(parent.findText(/^You acknowledged this/)).toBeVisible();
   await expect(teacher.findText('Acknowledged')).toBeVisible();
 });
+
+test('feature: read receipt reminds one parent from the list', async ({ server, openAppAs }) => {
+  const noticeId = await postNotice(server);
+  const admin = await openAppAs('admin', { link: `anbu://notice/${noticeId}` });
+  await admin.tapButton('See who');
+
+  await admin.tapButton('Remind 유선영');
+
+  await expect(admin.findControl('button', 'Remind 유선영')).toHaveCount(0);
+  expect(await (await server.signInAs('new-parent')).listAlerts()).toHaveLength(2);
+});

@@ -38,6 +38,11 @@ export function formatFamiliarName(student: StudentNames) {
   return syllableIndex % FINAL_CONSONANT_COUNT === 0 ? givenName : `${givenName}이`;
 }
 
+/** The office types the grade freely, such as "4" or "중1". Only a bare number gets a unit. */
+export function formatGrade(grade: string) {
+  return /^\d+$/.test(grade) ? i18n.t('child.grade', { grade }) : grade;
+}
+
 export function formatAuthorName({ displayName }: Pick<Author, 'displayName'>) {
   return displayName || i18n.t('common.deletedUser');
 }

@@ -13,17 +13,26 @@ interface AmountFieldsProps {
   /** Tells the fields of several children apart for a screen reader. */
   studentName?: string;
   hidesNote?: boolean;
+  /** The path of the field that the return key moves to from the spent amount. */
+  nextFieldName?: string;
 }
 
-export function AmountFields({ name, studentName, hidesNote }: AmountFieldsProps) {
+export function AmountFields({ name, studentName, hidesNote, nextFieldName }: AmountFieldsProps) {
   const { t } = useTranslation();
-  const { control } = useFormContext();
-  const buildFieldProps = (field: keyof AmountValues) => ({
-    control,
-    name: `${name}.${field}`,
-    label: t(`allowance.${field}`),
-    'aria-label': joinDetails(studentName, t(`allowance.${field}`)),
-  });
+  const { control, setFocus } = useFormContext();
+  const nextNames = { paid: `${name}.spent`, spent: nextFieldName, note: undefined };
+
+  function buildFieldProps(field: keyof AmountValues) {
+    const nextName = nextNames[field];
+    return {
+      control,
+      name: `${name}.${field}`,
+      label: t(`allowance.${field}`),
+      'aria-label': joinDetails(studentName, t(`allowance.${field}`)),
+      onNext: nextName ? () => setFocus(nextName) : undefined,
+    };
+  }
+
   return (
     <>
       <Row align="flex-start" gap="md">

@@ -34,9 +34,9 @@ import {
   amountSchema,
   buildAllowanceContent,
   buildInitialAmounts,
-  useErrorReset,
   type AmountValues,
 } from './amountForm';
+import { useErrorReset } from './useErrorReset';
 
 const MAX_ENTRY_COUNT = fieldLimits.AllowanceWeekInput.entries.maxItems;
 
@@ -101,7 +101,11 @@ export function ClassSheetForm({ sheet, rows, query, header, children }: ClassSh
     refreshes: ['allowance'],
     isErrorInline: true,
     successMessage: t('common.saved'),
-    onSuccess: clearDraft,
+    onSuccess(_, savedValues) {
+      // A row that was filled in during the request is not saved yet, so the draft must stay.
+      const savedIds = listFilledRows(savedValues).map(([id]) => id);
+      if (listFilledRows(form.getValues()).every(([id]) => savedIds.includes(id))) clearDraft();
+    },
   });
   useErrorReset(form, saving);
 
@@ -143,8 +147,13 @@ export function ClassSheetForm({ sheet, rows, query, header, children }: ClassSh
             {t('allowance.sheet.skipHint')}
           </Typography>
         </Column>
-        {rows.map((row) => (
-          <StudentCard key={row.student.id} row={row} weeklyAllowance={weeklyAllowance} />
+        {rows.map((row, index) => (
+          <StudentCard
+            key={row.student.id}
+            row={row}
+            weeklyAllowance={weeklyAllowance}
+            nextStudentId={studentIds[index + 1]}
+          />
         ))}
         {children}
       </FormLayout>
@@ -152,13 +161,13 @@ export function ClassSheetForm({ sheet, rows, query, header, children }: ClassSh
   );
 }
 
-function StudentCard({
-  row,
-  weeklyAllowance,
-}: {
+interface StudentCardProps {
   row: AllowanceSheetRow;
   weeklyAllowance: number;
-}) {
+  nextStudentId: string | undefined;
+}
+
+function StudentCard({ row, weeklyAllowance, nextStudentId }: StudentCardProps) {
   const { t } = useTranslation();
   const { student, previousBalance } = row;
   const name = joinDetails(formatStudentName(student), formatOtherStudentName(student));
@@ -177,7 +186,12 @@ function StudentCard({
         </Column>
         {isFilled && <BalancePreview name={student.id} previousBalance={previousBalance} />}
       </Row>
-      <AmountFields name={student.id} studentName={name} hidesNote={!isFilled} />
+      <AmountFields
+        name={student.id}
+        studentName={name}
+        hidesNote={!isFilled}
+        nextFieldName={nextStudentId && `${nextStudentId}.spent`}
+      />
     </Surface>
   );
 }

@@ -17,7 +17,6 @@ import {
   Typography,
 } from '../../components/ui';
 import { selectStudent } from '../../context/account';
-import { joinDetails } from '../../locales/format';
 import { formatStudentName } from '../../locales/names';
 import type { ScreenProps } from '../../navigation/stack';
 import { DAYS_PER_WEEK, isWeekInPeriod, shiftDate } from '../../rules/allowance';
@@ -110,9 +109,14 @@ function WeekCard({ sheet, onWeekChange }: WeekCardProps) {
         />
       </Row>
       <MeterBar isOnDark fraction={done / Math.max(count, 1)} label={progressText} />
-      <Typography variant="small" color="inverseMuted" align="center">
-        {joinDetails(sheet.session.name, progressText)}
-      </Typography>
+      <Row spread wrap style={{ rowGap: 0 }}>
+        <Typography variant="small" color="inverseMuted" style={{ flexShrink: 1 }}>
+          {sheet.session.name}
+        </Typography>
+        <Typography variant="smallLabel" color="inverse">
+          {progressText}
+        </Typography>
+      </Row>
     </Surface>
   );
 }

@@ -28,9 +28,9 @@ import {
   amountSchema,
   buildAllowanceContent,
   buildInitialAmounts,
-  useErrorReset,
   type AmountValues,
 } from './amountForm';
+import { useErrorReset } from './useErrorReset';
 
 interface WeekValues {
   weekStart: string;
@@ -114,7 +114,7 @@ export function WeekFormSheet({ ledger, initialWeekStart, entry, onClose }: Week
         ) : (
           <WeekField ledger={ledger} weekStart={weekField.value} onChange={weekField.onChange} />
         )}
-        <AmountFields name="amounts" />
+        <AmountFields name="amounts" nextFieldName="amounts.note" />
         <Surface variant="inset">
           <Row spread>
             <Column fill gap="xxs">

@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import * as yup from 'yup';
 
 import { buildIntegerSchema, buildTextSchema } from '../../components/forms/schemas';
@@ -38,15 +36,4 @@ export function previewBalance(previousBalance: number, { paid, spent }: AmountV
   const [paidText, spentText] = [paid || '0', spent || '0'];
   if (!paidSchema.isValidSync(paidText) || !spentSchema.isValidSync(spentText)) return undefined;
   return previousBalance + Number(paidSchema.cast(paidText)) - Number(spentSchema.cast(spentText));
-}
-
-/** Clears the server's refusal at the next edit, since it describes the values that were sent. */
-export function useErrorReset<Values extends FieldValues>(
-  { subscribe }: UseFormReturn<Values>,
-  { isError, reset }: { isError: boolean; reset: () => void }
-) {
-  useEffect(() => {
-    if (!isError) return undefined;
-    return subscribe({ formState: { values: true }, callback: ({ name }) => name && reset() });
-  }, [subscribe, isError, reset]);
 }

@@ -101,7 +101,7 @@ function CampOverview({ session }: { session: Session }) {
 const styles = StyleSheet.create({
   map: {
     flex: 1,
-    minHeight: 180,
+    minHeight: 120,
     marginHorizontal: sizes.screenMargin,
     marginBottom: spacing.md,
     borderRadius: radii.card,

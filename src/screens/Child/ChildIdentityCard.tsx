@@ -5,7 +5,7 @@ import { StudentPortrait } from '../../components/students/StudentPortrait';
 import { Column, Row, Separator, Surface, Tag, Typography } from '../../components/ui';
 import { useCurrentUser } from '../../context/AccountContext';
 import { formatDate, joinDetails } from '../../locales/format';
-import { formatOtherStudentName, formatStudentName } from '../../locales/names';
+import { formatGrade, formatOtherStudentName, formatStudentName } from '../../locales/names';
 import { isTeacher } from '../../rules/roles';
 import { computeSessionProgress } from '../../rules/sessionProgress';
 import { setStudentAvatar } from '../../services/childProfile';
@@ -17,8 +17,6 @@ export function ChildIdentityCard({ student }: { student: Student }) {
   const { session, grade } = student;
   const { stage } = computeSessionProgress(session);
   const portrait = <StudentPortrait student={student} size={68} />;
-  // The office types the grade freely, such as "4" or "중1".
-  const gradeText = /^\d+$/.test(grade) ? t('child.grade', { grade }) : grade;
   return (
     <Surface>
       <Row gap="lg">
@@ -37,7 +35,7 @@ export function ChildIdentityCard({ student }: { student: Student }) {
             {formatStudentName(student)}
           </Typography>
           <Typography color="muted">
-            {joinDetails(formatOtherStudentName(student), gradeText)}
+            {joinDetails(formatOtherStudentName(student), formatGrade(grade))}
           </Typography>
         </Column>
       </Row>

@@ -5,16 +5,12 @@ import { FileRow } from '../../components/media/FileRow';
 import { IconAction, IconTile, showMenu } from '../../components/ui';
 import { getServerNow } from '../../context/account';
 import { useCurrentUser } from '../../context/AccountContext';
-import { formatDay, joinDetails } from '../../locales/format';
-import { formatAuthorName } from '../../locales/names';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { isWithinEditWindow } from '../../rules/editWindow';
 import type { StudentDocument } from '../../services/documents';
+import { describeOrigin } from './describeOrigin';
 import { DOCUMENT_ICONS } from './documentTypes';
 import { useDocumentFile } from './useDocumentFile';
-
-export function describeOrigin({ uploader, createdAt }: StudentDocument) {
-  return joinDetails(formatAuthorName(uploader), formatDay(createdAt));
-}
 
 interface DocumentRowProps {
   document: StudentDocument;
@@ -25,6 +21,7 @@ interface DocumentRowProps {
 export function DocumentRow({ document, isReadOnly, onRemove }: DocumentRowProps) {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const isNarrow = useIsNarrow();
   const { file, isStored, openDocument, shareDocument, downloadDocument } =
     useDocumentFile(document);
 
@@ -55,7 +52,7 @@ export function DocumentRow({ document, isReadOnly, onRemove }: DocumentRowProps
       file={file}
       title={document.title}
       detail={describeOrigin(document)}
-      byteCount={document.byteCount}
+      byteCount={isNarrow ? undefined : document.byteCount}
       leading={<IconTile icon={DOCUMENT_ICONS[document.type]} tone="navy" />}
       onPress={openDocument}
       action={

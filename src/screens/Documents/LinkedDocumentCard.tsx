@@ -5,7 +5,7 @@ import { ActionButton, Column, MeterBar, Row, Surface, Tag, Typography } from '.
 import { joinDetails } from '../../locales/format';
 import type { StudentDocument } from '../../services/documents';
 import { spacing } from '../../theme/tokens';
-import { describeOrigin } from './DocumentRow';
+import { describeOrigin } from './describeOrigin';
 import { DOCUMENT_ICONS } from './documentTypes';
 import { useDocumentFile } from './useDocumentFile';
 

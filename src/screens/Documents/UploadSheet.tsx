@@ -48,6 +48,16 @@ export function UploadSheet(props: UploadSheetProps) {
   });
   const typeField = useController({ control: form.control, name: 'type' }).field;
 
+  const suggestTitle = (type: DocumentType) =>
+    type === 'other' ? '' : t(`documents.types.${type}`);
+
+  /** The type's name serves as the title until the user writes another. */
+  function changeType(type: DocumentType) {
+    if (['', suggestTitle(typeField.value)].includes(form.getValues('title')))
+      form.setValue('title', suggestTitle(type), { shouldValidate: form.formState.isSubmitted });
+    typeField.onChange(type);
+  }
+
   function closeForm() {
     clearDraft();
     files.discardAll();
@@ -91,7 +101,7 @@ export function UploadSheet(props: UploadSheetProps) {
         onRetry={() => files.startUpload(attachment)}
       />
       <FieldFrame label={t('documents.typeField')}>
-        <Row wrap role="radiogroup">
+        <Row wrap role="radiogroup" aria-label={t('documents.typeField')}>
           {DOCUMENT_TYPES.map((type) => (
             <ChoiceChip
               key={type}
@@ -99,7 +109,7 @@ export function UploadSheet(props: UploadSheetProps) {
               role="radio"
               label={t(`documents.types.${type}`)}
               isSelected={type === typeField.value}
-              onPress={() => typeField.onChange(type)}
+              onPress={() => changeType(type)}
             />
           ))}
         </Row>
@@ -110,6 +120,7 @@ export function UploadSheet(props: UploadSheetProps) {
         label={t('documents.titleField')}
         placeholder={t('documents.titleHint')}
         limits={TITLE_LIMITS}
+        returnKeyType="done"
       />
     </ModalSheet>
   );

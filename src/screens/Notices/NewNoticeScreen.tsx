@@ -88,7 +88,7 @@ function NewNoticeForm({ sessions, sessionId }: { sessions: Session[]; sessionId
           }
         />
       </Surface>
-      <NoticeContentFields control={control} />
+      <NoticeContentFields form={form} />
       <RowGroup>
         <ToggleRow
           title={t('notices.pin')}
@@ -96,7 +96,7 @@ function NewNoticeForm({ sessions, sessionId }: { sessions: Session[]; sessionId
           onChange={pinnedField.onChange}
         />
         <ToggleRow
-          title={t('updates.markUrgent')}
+          title={t('notices.markUrgent')}
           subtitle={t('updates.markUrgentHint')}
           value={urgentField.value}
           onChange={urgentField.onChange}

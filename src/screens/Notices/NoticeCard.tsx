@@ -2,17 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, IconTile, Row, Surface, Tag, Tappable, Typography } from '../../components/ui';
+import { Column, Row, Surface, Tag, Tappable, Typography } from '../../components/ui';
 import { useCurrentUser } from '../../context/AccountContext';
 import { formatAge, formatDay, joinDetails } from '../../locales/format';
 import type { Notice } from '../../services/notices';
-import { sectionStyles } from '../../theme/sections';
-
-export function NoticeIcon({ notice }: { notice: Notice }) {
-  if (notice.urgent) return <IconTile icon="alert-circle" tone="red" />;
-  if (notice.pinned) return <IconTile icon="bookmark" tone="navy" />;
-  return <IconTile {...sectionStyles.notices} />;
-}
+import { NoticeIcon } from './NoticeIcon';
 
 export const NoticeCard = memo(function NoticeCard({ notice }: { notice: Notice }) {
   const { t } = useTranslation();
@@ -36,15 +30,15 @@ export const NoticeCard = memo(function NoticeCard({ notice }: { notice: Notice 
               )}
             </Typography>
           </Column>
+          {isUnread && <Tag tone="brand" label={t('notices.unread')} />}
         </Row>
         <Typography color="muted" numberOfLines={2}>
           {notice.body.replace(/\s+/g, ' ')}
         </Typography>
-        {(isUnread || notice.urgent) && (
+        {notice.urgent && (
           <Row wrap>
-            {notice.urgent && <Tag tone="red" label={t('common.urgent')} />}
+            <Tag tone="red" label={t('common.urgent')} />
             {awaitsAcknowledgement && <Tag tone="amber" label={t('receipts.awaitingYou')} />}
-            {isUnread && <Tag tone="brand" label={t('notices.unread')} />}
           </Row>
         )}
       </Surface>

@@ -17,7 +17,7 @@ import { formatDayAndTime, joinDetails } from '../../locales/format';
 import type { ScreenProps } from '../../navigation/stack';
 import { normalizeUrl, segmentByUrls } from '../../rules/links';
 import type { Notice } from '../../services/notices';
-import { NoticeIcon } from './NoticeCard';
+import { NoticeIcon } from './NoticeIcon';
 import { NoticeMenuButton } from './NoticeMenuButton';
 import { useNotice } from './queries';
 

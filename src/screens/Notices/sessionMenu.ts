@@ -32,7 +32,7 @@ export function showSessionMenu(
         id,
         name,
         joinDetails(
-          `${formatDate(campStart, 'dateWithYear')} – ${formatDate(campEnd)}`,
+          `${formatDate(campStart, 'dateWithYear')} – ${formatDate(campEnd, 'dateWithYear')}`,
           phase === 'ended' && i18n.t('common.phases.ended')
         )
       )

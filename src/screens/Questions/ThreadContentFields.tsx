@@ -1,4 +1,4 @@
-import { useController, type Control } from 'react-hook-form';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '../../components/forms/FormTextField';
@@ -8,13 +8,14 @@ import { FieldFrame, SegmentedControl, Surface } from '../../components/ui';
 import { THREAD_CATEGORIES, THREAD_LIMITS, type ThreadValues } from './threadForm';
 
 interface ThreadContentFieldsProps {
-  control: Control<ThreadValues>;
+  form: UseFormReturn<ThreadValues>;
   images: AttachmentDraft;
 }
 
 /** The fields that the creator can also edit later. */
-export function ThreadContentFields({ control, images }: ThreadContentFieldsProps) {
+export function ThreadContentFields({ form, images }: ThreadContentFieldsProps) {
   const { t } = useTranslation();
+  const { control, setFocus } = form;
   const { value: category, onChange } = useController({ control, name: 'category' }).field;
   return (
     <>
@@ -36,6 +37,7 @@ export function ThreadContentFields({ control, images }: ThreadContentFieldsProp
           label={t('questions.titleLabel')}
           placeholder={t(`questions.titleHints.${category}`)}
           limits={THREAD_LIMITS.title}
+          onNext={() => setFocus('body')}
         />
         <FormTextField
           multiline
