@@ -1,16 +1,15 @@
 import { fetchLedger, findSheetField, openLedger, openWeek } from '../support/allowance';
-import { captureScreen, describeInBothLanguages } from '../support/screenshots';
+import { switchChild } from '../support/flows';
+import { captureLoadStates, captureScreen, describeInBothLanguages } from '../support/screenshots';
+import { endAllSessions } from '../support/sessionEnd';
 import { expect, test } from '../support/test';
 
 describeInBothLanguages(() => {
   test('allowance for a parent', async ({ server, openAppAs }) => {
     const phone = await openAppAs('parent');
-    phone.network.injectFault(/\/allowance$/, 'error');
-    await phone.openSection('allowance');
-    await expect(phone.findText(phone.t('common.loadFailed'))).toBeVisible();
-    await captureScreen(phone, 'allowance-error');
-    phone.network.restore();
-    await phone.tapButton(phone.t('common.retry'));
+    await captureLoadStates(phone, 'allowance', /\/allowance$/, () =>
+      phone.openSection('allowance')
+    );
     await expect(phone.findText(phone.t('allowance.ledgerTitle'))).toBeVisible();
     await captureScreen(phone, 'allowance', { isMain: true });
     await openWeek(phone, 1);
@@ -38,6 +37,7 @@ describeInBothLanguages(() => {
     test(`allowance when ${state}`, async ({ openAppAs }) => {
       const phone = await openAppAs(userId);
       await phone.openSection('allowance');
+      await expect(phone.findText(phone.t('allowance.spent')).first()).toBeVisible();
       await captureScreen(phone, `allowance-${state}`);
     });
   }
@@ -46,23 +46,48 @@ describeInBothLanguages(() => {
     const phone = await openAppAs('korean-teacher');
     const { t } = phone;
     await openLedger(phone, /Jiwoo/);
+    await expect(phone.findText(t('allowance.ledgerTitle'))).toBeVisible();
     await captureScreen(phone, 'allowance-teacher', { isMain: true });
     await phone.tapButton(t('allowance.addWeek'));
     await phone.fillField(t('allowance.spent'), '700');
     await captureScreen(phone, 'allowance-add-week', { isMain: true });
     await phone.fillField(t('allowance.spent'), '1200');
     await phone.tapButton(t('common.save'));
+    await expect(phone.findText(/₱100 (short|모자라게)/)).toBeVisible();
     await captureScreen(phone, 'allowance-add-week-rejected');
     await phone.tapButton(t('common.close'));
     await openWeek(phone, 1);
     await phone.tapButton(t('allowance.correct'));
     await captureScreen(phone, 'allowance-correction');
     await phone.tapButton(t('common.close'));
-    await phone.tapButton(t('allowance.sheet.title'));
+    await switchChild(phone, /Harin/);
+    await expect(phone.findText(t('allowance.emptyTeacherHint'))).toBeVisible();
+    await captureScreen(phone, 'allowance-teacher-empty');
+  });
+
+  test('the class sheet', async ({ openAppAs }) => {
+    const phone = await openAppAs('korean-teacher');
+    const { t } = phone;
+    await openLedger(phone, /Jiwoo/);
+    await captureLoadStates(phone, 'allowance-class-sheet', /^GET \/allowance-sheet/, () =>
+      phone.tapButton(t('allowance.sheet.title'))
+    );
     await findSheetField(phone, 'Chaewon', 'spent').fill('650');
     await captureScreen(phone, 'allowance-class-sheet', { isMain: true });
     await phone.findText(t('allowance.sheet.recorded')).scrollIntoViewIfNeeded();
     await captureScreen(phone, 'allowance-class-sheet-recorded');
+    await findSheetField(phone, 'Chaewon', 'spent').fill('6.5');
+    phone.network.disconnect();
+    await phone.tapButton(t('allowance.sheet.submit', { count: 1 }));
+    await captureScreen(phone, 'allowance-class-sheet-offline-invalid');
+  });
+
+  test('allowance for the Korean teacher after the session', async ({ server, openAppAs }) => {
+    await endAllSessions(server);
+    const phone = await openAppAs('korean-teacher', { link: 'anbu://allowance/any' });
+    await switchChild(phone, /Jiwoo/);
+    await expect(phone.findText(phone.t('allowance.ledgerTitle'))).toBeVisible();
+    await captureScreen(phone, 'allowance-teacher-ended');
   });
 
   test('allowance for the office', async ({ openAppAs }) => {
@@ -70,6 +95,8 @@ describeInBothLanguages(() => {
     await openLedger(phone, /Jiwoo/);
     await openWeek(phone, 1);
     await captureScreen(phone, 'allowance-office');
+    await phone.tapButton(phone.t('common.delete'));
+    await captureScreen(phone, 'allowance-delete');
   });
 
   test('allowance for the foreign teacher', async ({ openAppAs }) => {

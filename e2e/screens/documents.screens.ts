@@ -1,23 +1,36 @@
 import { addDocument, createPdf, readSharedFileName } from '../support/documents';
+import { switchChild } from '../support/flows';
 import { createPng } from '../support/images';
-import { captureScreen, describeInBothLanguages } from '../support/screenshots';
+import { captureLoadStates, captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
 describeInBothLanguages(() => {
   test('documents for a parent', async ({ openAppAs }) => {
     const phone = await openAppAs('parent');
-    await phone.openSection('documents');
+    await captureLoadStates(phone, 'documents', /^GET \/documents\?/, () =>
+      phone.openSection('documents')
+    );
     await readSharedFileName(phone, /^인천-세부.*KB/);
     await captureScreen(phone, 'documents', { isMain: true });
     phone.network.disconnect();
-    await phone.tapButton(/^캠프 참가 계약서 .*KB/);
     await captureScreen(phone, 'documents-offline');
+    await phone.tapButton(/^캠프 참가 계약서 .*KB/);
+    await captureScreen(phone, 'documents-download-failed');
+  });
+
+  test('documents for the Korean teacher', async ({ openAppAs }) => {
+    const phone = await openAppAs('korean-teacher');
+    await phone.openSection('documents');
+    await switchChild(phone, /Seoyeon/);
+    await expect(phone.findText('캠프 참가 계약서')).toBeVisible();
+    await captureScreen(phone, 'documents-teacher');
   });
 
   test('uploading a document', async ({ openAppAs }) => {
     const phone = await openAppAs('new-parent', { deny: ['camera'] });
     const { t } = phone;
     await phone.openSection('documents');
+    await expect(phone.findText(t('documents.emptyTitle'))).toBeVisible();
     await captureScreen(phone, 'documents-empty');
     await phone.tapButton(t('documents.upload'));
     await captureScreen(phone, 'documents-upload-source');
@@ -37,6 +50,7 @@ describeInBothLanguages(() => {
     await captureScreen(phone, 'documents-upload', { isMain: true });
     await phone.tapButton(t('documents.submit'));
     await phone.tapButton(/^여권 사본 .*KB/);
+    await expect(phone.findControl('img', '여권 사본')).toBeVisible();
     await captureScreen(phone, 'documents-image');
   });
 
@@ -48,6 +62,9 @@ describeInBothLanguages(() => {
     await captureScreen(phone, 'documents-linked', { isMain: true });
     await phone.tapButton(phone.t('documents.menu', { title: '인천-세부 왕복 항공권' }));
     await captureScreen(phone, 'documents-menu');
+    await phone.tapButton(phone.t('common.delete'));
+    await expect(phone.findText(phone.t('documents.deleteTitle'))).toBeVisible();
+    await captureScreen(phone, 'documents-delete');
   });
 
   test('documents after the session, and a dead link', async ({ openAppAs }) => {
@@ -55,6 +72,7 @@ describeInBothLanguages(() => {
     await expect(phone.findText(phone.t('common.notAvailable'))).toBeVisible();
     await captureScreen(phone, 'documents-not-available');
     await phone.tapButton(phone.t('documents.seeAll'));
+    await expect(phone.findText('캠프 참가 계약서')).toBeVisible();
     await captureScreen(phone, 'documents-ended');
   });
 });

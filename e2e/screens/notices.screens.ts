@@ -13,6 +13,7 @@ describeInBothLanguages(() => {
     await expect(phone.findText(t('receipts.askTitle'))).toBeVisible();
     await captureScreen(phone, 'notice-urgent', { isMain: true });
     await phone.tapButton(t('receipts.acknowledge'));
+    await expect(phone.findText(t('receipts.askTitle'))).toHaveCount(0);
     await captureScreen(phone, 'notice-acknowledged');
     await phone.goBack();
     await postNotice(server, {
@@ -30,6 +31,7 @@ describeInBothLanguages(() => {
     const phone = await openAppAs('admin');
     const { t } = phone;
     await phone.openSection('notices');
+    await expect(phone.findText('하루 일과와 통화 시간 안내')).toBeVisible();
     await captureScreen(phone, 'notices-office');
     await phone.tapButton(/호우 예보/);
     await expect(phone.findControl('button', t('receipts.showList'))).toBeVisible();
@@ -39,7 +41,13 @@ describeInBothLanguages(() => {
     await phone.tapButton(t('common.close'));
     await phone.tapButton(t('common.more'));
     await captureScreen(phone, 'notice-menu');
+    await phone.tapButton(t('common.delete'));
+    await expect(phone.findText(t('notices.deleteTitle'))).toBeVisible();
+    await captureScreen(phone, 'notice-delete');
+    await phone.tapButton(t('common.cancel'));
+    await phone.tapButton(t('common.more'));
     await phone.tapButton(t('common.edit'));
+    await expect(phone.findText(t('notices.editHint'))).toBeVisible();
     await captureScreen(phone, 'notice-edit');
     await phone.goBack();
     await phone.goBack();
@@ -61,23 +69,40 @@ describeInBothLanguages(() => {
     await captureScreen(phone, 'update-receipts');
     await phone.goBack();
     await phone.openSection('notices');
-    phone.network.injectFault(/^GET \/receipts/, 'error');
+    await expect(phone.findText('하루 일과와 통화 시간 안내')).toBeVisible();
+    await captureScreen(phone, 'notices-teacher');
+    const resumeRequests = phone.network.pauseRequests(/^GET \/receipts/);
     await phone.tapButton(/하루 일과/);
+    await captureScreen(phone, 'receipts-loading');
+    phone.network.injectFault(/^GET \/receipts/, 'error');
+    resumeRequests();
     await expect(phone.findControl('button', phone.t('common.retry'))).toBeVisible();
     await captureScreen(phone, 'receipts-error');
+    phone.network.restore();
+    await phone.tapButton(phone.t('common.retry'));
+    await expect(phone.findControl('button', phone.t('receipts.showList'))).toBeVisible();
+    await captureScreen(phone, 'notice-teacher');
   });
 
   test('notice states', async ({ server, openAppAs }) => {
     const adminApi = await server.signInAs('admin');
     for (const { id } of await adminApi.listItems<{ id: string }>('/notices'))
       await adminApi.sendRequest('delete', `/notices/${id}`);
-    const phone = await openAppAs('alumni-parent', { link: 'anbu://notice/missing' });
+    const phone = await openAppAs('alumni-parent');
     const { t } = phone;
+    await captureLoadStates(phone, 'notice', /^GET \/notices\/missing/, () =>
+      phone.launchApp({ as: 'alumni-parent@example.com', link: 'anbu://notice/missing' })
+    );
     await expect(phone.findText(t('common.notAvailable'))).toBeVisible();
     await captureScreen(phone, 'notice-not-available');
     await phone.goBack();
     await captureLoadStates(phone, 'notices', /^GET \/notices/, () => phone.openSection('notices'));
     await expect(phone.findText(t('notices.emptyTitle'))).toBeVisible();
     await captureScreen(phone, 'notices-empty');
+
+    const admin = await openAppAs('admin');
+    await admin.openSection('notices');
+    await expect(admin.findText(t('notices.emptyOfficeHint'))).toBeVisible();
+    await captureScreen(admin, 'notices-office-empty');
   });
 });

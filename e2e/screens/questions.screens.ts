@@ -1,5 +1,5 @@
 import { attachPhotos } from '../support/flows';
-import { captureScreen, describeInBothLanguages } from '../support/screenshots';
+import { captureLoadStates, captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { expect, test } from '../support/test';
 import { createThread, startRequest } from '../support/threads';
 
@@ -12,8 +12,13 @@ describeInBothLanguages(() => {
     await captureScreen(phone, 'questions-parent', { isMain: true });
     await phone.tapButton(/이 바닷가/);
     await captureScreen(phone, 'question-seen', { isMain: true });
+    await phone.tapButton(t('questions.close'));
+    await captureScreen(phone, 'question-close');
+    await phone.tapButton(t('common.cancel'));
     await phone.tapButton(t('common.more'));
+    await captureScreen(phone, 'question-menu');
     await phone.tapButton(t('common.edit'));
+    await expect(phone.findControl('heading', t('questions.editTitle'))).toBeVisible();
     await captureScreen(phone, 'question-edit');
     await phone.goBack();
     await phone.goBack();
@@ -28,6 +33,8 @@ describeInBothLanguages(() => {
     await phone.tapButton(t('questions.submit'));
     await expect(phone.findText(t('common.outbox.waiting'))).toBeVisible();
     await captureScreen(phone, 'questions-offline');
+    await phone.tapButton(/이 바닷가/);
+    await captureScreen(phone, 'question-offline');
   });
 
   test('questions of staff', async ({ openAppAs }) => {
@@ -39,8 +46,12 @@ describeInBothLanguages(() => {
     await phone.tapButton(t('questions.writeToFamily'));
     await phone.tapButton(t('questions.staffSubmit'));
     await captureScreen(phone, 'question-new-invalid');
+    await phone.tapButton(new RegExp(`^${t('questions.child')}: `));
+    await captureScreen(phone, 'question-child-picker');
+    await phone.tapButton(t('common.close'));
     await phone.goBack();
     await phone.tapButton(/침대 자리/);
+    await captureScreen(phone, 'question-teacher', { isMain: true });
     await phone.tapButton(t('questions.changeStatus'));
     await captureScreen(phone, 'question-status-menu');
 
@@ -49,24 +60,30 @@ describeInBothLanguages(() => {
     await admin.findControl('tab', t('questions.statuses.answered')).click();
     await expect(admin.findText(/감기약 복용/)).toBeVisible();
     await captureScreen(admin, 'questions-admin-filtered');
+    await admin.tapButton(/감기약 복용/);
+    await captureScreen(admin, 'question-office');
+
+    const foreignTeacher = await openAppAs('foreign-teacher');
+    await foreignTeacher.openTab('Questions');
+    await expect(foreignTeacher.findText(/침대 자리/)).toBeVisible();
+    await captureScreen(foreignTeacher, 'questions-foreign-teacher');
   });
 
   test('question states', async ({ server, openAppAs }) => {
-    const phone = await openAppAs('new-parent', { link: 'anbu://thread/missing' });
+    const phone = await openAppAs('new-parent');
     const { t } = phone;
+    await captureLoadStates(phone, 'question', /^GET \/threads\/missing/, () =>
+      phone.launchApp({ as: 'new-parent@example.com', link: 'anbu://thread/missing' })
+    );
     await expect(phone.findText(t('common.notAvailable'))).toBeVisible();
     await captureScreen(phone, 'question-not-available');
     await phone.goBack();
-    phone.network.injectFault(/^GET \/threads\?status=closed/, 'error');
-    phone.network.injectFault(/^GET \/threads/, { delayMs: 3000 });
-    await phone.openTab('Questions');
-    await captureScreen(phone, 'questions-loading');
+    await captureLoadStates(phone, 'questions', /^GET \/threads/, () => phone.openTab('Questions'));
     await expect(phone.findText(t('questions.emptyTitle'))).toBeVisible();
     await captureScreen(phone, 'questions-empty');
     await phone.findControl('tab', t('questions.statuses.closed')).click();
-    await expect(phone.findText(t('common.loadFailed'))).toBeVisible();
-    await captureScreen(phone, 'questions-error');
-    phone.network.restore();
+    await expect(phone.findText(t('questions.emptyFilterHint'))).toBeVisible();
+    await captureScreen(phone, 'questions-empty-filter');
     await phone.findControl('tab', t('questions.allStatuses')).click();
     await createThread(
       await server.signInAs('new-parent'),
