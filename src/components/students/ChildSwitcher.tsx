@@ -31,6 +31,7 @@ export function ChildSwitcher({ allowsAll }: ChildSwitcherProps) {
   const hasChoice = students.length > 1;
   const shown = allowsAll && hasChoice ? filterStudent : student;
   const name = shown ? formatStudentName(shown) : t('common.students.all');
+  const shortName = shown ? extractGivenName(name) : t('child.picker.all');
   const pillContent = (
     <>
       {shown ? (
@@ -39,7 +40,7 @@ export function ChildSwitcher({ allowsAll }: ChildSwitcherProps) {
         <IconTile icon="people" tone="navy" size={PORTRAIT_SIZE} />
       )}
       <Typography variant="label" numberOfLines={1} style={styles.name}>
-        {shown && isNarrow ? extractGivenName(name) : name}
+        {isNarrow ? shortName : name}
       </Typography>
     </>
   );

@@ -5,6 +5,7 @@ export const child: Translation<typeof korean> = {
   title: 'Child profile',
   grade: 'Grade {{grade}}',
   picker: {
+    all: 'All',
     emptyTitle: 'No children to choose',
     emptyHint: 'Children appear here once they are enrolled.',
   },

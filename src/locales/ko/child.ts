@@ -2,6 +2,7 @@ export const child = {
   title: '아이 정보',
   grade: '{{grade}}학년',
   picker: {
+    all: '전체',
     emptyTitle: '고를 수 있는 아이가 없어요',
     emptyHint: '캠프에 등록된 아이가 생기면 여기에 나타나요.',
   },

@@ -29,8 +29,9 @@ export function AmountFields({ name, studentName, hidesNote, nextFieldName }: Am
       name: `${name}.${field}`,
       label: t(`allowance.${field}`),
       'aria-label': joinDetails(studentName, t(`allowance.${field}`)),
-      onNext: nextName ? () => setFocus(nextName) : undefined,
-    };
+      returnKeyType: nextName ? 'next' : 'done',
+      onSubmitEditing: () => nextName && setFocus(nextName),
+    } as const;
   }
 
   return (

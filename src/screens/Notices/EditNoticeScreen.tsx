@@ -50,7 +50,7 @@ function EditNoticeForm({ notice }: { notice: Notice }) {
       isSaving={saving.isPending}
       onSave={form.handleSubmit((values) => saving.mutate(values))}
       onDiscard={closeForm}>
-      <NoticeContentFields form={form} />
+      <NoticeContentFields control={form.control} />
       <MessageBanner tone="navy" icon="information-circle" message={t('notices.editHint')} />
     </EditFormLayout>
   );

@@ -88,7 +88,7 @@ function NewNoticeForm({ sessions, sessionId }: { sessions: Session[]; sessionId
           }
         />
       </Surface>
-      <NoticeContentFields form={form} />
+      <NoticeContentFields control={control} />
       <RowGroup>
         <ToggleRow
           title={t('notices.pin')}

@@ -1,4 +1,4 @@
-import type { UseFormReturn } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '../../components/forms/FormTextField';
@@ -8,9 +8,8 @@ import { NOTICE_LIMITS, type NoticeValues } from './noticeForm';
 const BODY_MIN_HEIGHT = 168;
 
 /** The fields that an admin can also edit later. */
-export function NoticeContentFields({ form }: { form: UseFormReturn<NoticeValues> }) {
+export function NoticeContentFields({ control }: { control: Control<NoticeValues> }) {
   const { t } = useTranslation();
-  const { control, setFocus } = form;
   return (
     <Surface>
       <FormTextField
@@ -19,7 +18,7 @@ export function NoticeContentFields({ form }: { form: UseFormReturn<NoticeValues
         label={t('notices.title')}
         placeholder={t('notices.titleHint')}
         limits={NOTICE_LIMITS.title}
-        onNext={() => setFocus('body')}
+        returnKeyType="next"
       />
       <FormTextField
         multiline

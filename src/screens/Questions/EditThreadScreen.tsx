@@ -64,7 +64,7 @@ function EditThreadForm({ thread }: { thread: Thread }) {
       isSaving={saving.isPending}
       onSave={form.handleSubmit((values) => saving.mutate(values))}
       onDiscard={closeForm}>
-      <ThreadContentFields form={form} images={images} />
+      <ThreadContentFields control={form.control} images={images} />
     </EditFormLayout>
   );
 }

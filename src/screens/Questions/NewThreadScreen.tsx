@@ -65,7 +65,7 @@ export function NewThreadScreen({ route }: ScreenProps<'NewThread'>) {
         />
       }>
       <ChildField control={form.control} />
-      <ThreadContentFields form={form} images={images} />
+      <ThreadContentFields control={form.control} images={images} />
     </FormLayout>
   );
 }

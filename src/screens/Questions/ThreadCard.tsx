@@ -19,7 +19,10 @@ export function ThreadCard({ thread }: { thread: Thread }) {
   const navigation = useNavigation();
   const isStaff = useCurrentUser().role !== 'parent';
   const { id, status, category, imageKey, needsAnswer, replyCount, student } = thread;
-  const shownTime = isStaff && needsAnswer ? thread.openedAt : thread.lastActivityAt;
+  const timeText =
+    isStaff && needsAnswer
+      ? formatAge(thread.openedAt)
+      : formatAge(thread.lastActivityAt, formatDay);
   const hasFooter = isStaff || needsAnswer || replyCount > 0;
 
   return (
@@ -32,7 +35,7 @@ export function ThreadCard({ thread }: { thread: Thread }) {
             {thread.hasUnread && <Tag tone="brand" label={t('questions.unread')} />}
           </Row>
           <Typography variant="small" color="muted">
-            {formatAge(shownTime, formatDay)}
+            {timeText}
           </Typography>
         </Row>
         <Row gap="md" align="flex-start">

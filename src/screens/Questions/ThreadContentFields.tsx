@@ -1,21 +1,22 @@
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '../../components/forms/FormTextField';
 import { AttachmentField } from '../../components/media/AttachmentField';
 import type { AttachmentDraft } from '../../components/media/useAttachmentDraft';
 import { FieldFrame, SegmentedControl, Surface } from '../../components/ui';
+import { useCurrentUser } from '../../context/AccountContext';
 import { THREAD_CATEGORIES, THREAD_LIMITS, type ThreadValues } from './threadForm';
 
 interface ThreadContentFieldsProps {
-  form: UseFormReturn<ThreadValues>;
+  control: Control<ThreadValues>;
   images: AttachmentDraft;
 }
 
 /** The fields that the creator can also edit later. */
-export function ThreadContentFields({ form, images }: ThreadContentFieldsProps) {
+export function ThreadContentFields({ control, images }: ThreadContentFieldsProps) {
   const { t } = useTranslation();
-  const { control, setFocus } = form;
+  const hintGroup = useCurrentUser().role === 'parent' ? 'parentHints' : 'staffHints';
   const { value: category, onChange } = useController({ control, name: 'category' }).field;
   return (
     <>
@@ -35,16 +36,16 @@ export function ThreadContentFields({ form, images }: ThreadContentFieldsProps) 
           control={control}
           name="title"
           label={t('questions.titleLabel')}
-          placeholder={t(`questions.titleHints.${category}`)}
+          placeholder={t(`questions.${hintGroup}.${category}`)}
           limits={THREAD_LIMITS.title}
-          onNext={() => setFocus('body')}
+          returnKeyType="next"
         />
         <FormTextField
           multiline
           control={control}
           name="body"
           label={t('questions.body')}
-          placeholder={t('questions.bodyHint')}
+          placeholder={t(`questions.${hintGroup}.body`)}
           limits={THREAD_LIMITS.body}
         />
       </Surface>

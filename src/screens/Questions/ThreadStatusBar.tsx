@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton, Row, showConfirmation, showMenu, Tag } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { ThreadPermissions } from '../../rules/threadPermissions';
 import { setThreadStatus, type Thread, type ThreadStatus } from '../../services/threads';
 import { sizes, spacing } from '../../theme/tokens';
@@ -16,6 +17,7 @@ interface ThreadStatusBarProps {
 /** The thread's status, and the change that the user may make to it. */
 export function ThreadStatusBar({ thread, permissions }: ThreadStatusBarProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { canSetStatus, canClose } = permissions;
   const statusChange = useApiMutation({
     send: (status: ThreadStatus) => setThreadStatus(thread.id, status),
@@ -47,12 +49,12 @@ export function ThreadStatusBar({ thread, permissions }: ThreadStatusBarProps) {
   const hasAction = canSetStatus || canClose;
   return (
     <Row spread style={{ minHeight: sizes.touchTarget, marginVertical: -spacing.sm }}>
-      <Row fill wrap style={{ rowGap: spacing.xs }}>
+      <Row fill wrap style={{ rowGap: spacing.xs, paddingVertical: spacing.sm }}>
         <Tag
           {...threadStatusStyles[thread.status]}
           label={t(`questions.statuses.${thread.status}`)}
         />
-        <SeenNote thread={thread} />
+        <SeenNote thread={thread} hidesTime={isNarrow} />
       </Row>
       {hasAction && (
         <ActionButton
