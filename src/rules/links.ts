@@ -7,7 +7,7 @@ const URL_CHARACTER = /[\w\-.~:/?#[\]@!$&'()*+,;=%À-ÖØ-öø-ÿ]/;
 // A Korean particle follows a URL without a space, so Hangul belongs to the URL only where it
 // starts a part of it, or where a slash or a file extension follows.
 const LEADING_HANGUL = /[/?#=+_-][가-힣]+/;
-const INNER_HANGUL = /[가-힣]+(?=[\w-]*(?:\/|\.[a-z]))/;
+const INNER_HANGUL = /[가-힣]+(?=[\w가-힣-]*(?:\/|\.[a-z]))/;
 const URL_PART = [LEADING_HANGUL, INNER_HANGUL, URL_CHARACTER]
   .map(({ source }) => source)
   .join('|');
