@@ -43,6 +43,12 @@ test('the device token is reported with its platform', async () => {
   });
 });
 
+test('the Android channel of alerts has a sound', async () => {
+  await registerDevice(createNativeNotifier());
+
+  expect(notifee.createChannel).toHaveBeenCalledWith(expect.objectContaining({ sound: 'default' }));
+});
+
 test('a push that launched the app is reported once the app subscribes', () => {
   Notifications.getLastNotificationResponse.mockReturnValue({ notification: push });
   const listener = jest.fn();

@@ -2,6 +2,7 @@ import notifee, { AndroidImportance, EventType, type Event } from '@notifee/reac
 import * as Notifications from 'expo-notifications';
 import { AppState, Platform } from 'react-native';
 
+import { palette } from '../../theme/tokens';
 import type { Notifier } from '../adapters';
 
 /** The same id is the default channel of remote pushes in app.config.ts. */
@@ -77,6 +78,8 @@ export function createNativeNotifier(): Notifier {
           id: CHANNEL_ID,
           name: channelName,
           importance: AndroidImportance.HIGH,
+          // Notifee's channels are silent by default, and a channel cannot be changed later.
+          sound: 'default',
         });
         await Notifications.requestPermissionsAsync();
         reportToken(await Notifications.getDevicePushTokenAsync());
@@ -106,9 +109,11 @@ export function createNativeNotifier(): Notifier {
         id,
         title,
         data: { alertId: id },
+        ios: { sound: 'default' },
         android: {
           channelId: CHANNEL_ID,
           smallIcon: 'notification_icon',
+          color: palette.brandFill,
           pressAction: { id: 'default' },
         },
       });
