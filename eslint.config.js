@@ -91,12 +91,10 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
-          paths: [
-            ...NATIVE_ONLY_MODULES.map((name) => ({
-              name,
-              message: 'Use an adapter from platform/.',
-            })),
-          ],
+          paths: NATIVE_ONLY_MODULES.map((name) => ({
+            name,
+            message: 'Use an adapter from platform/.',
+          })),
         },
       ],
     },

@@ -1,12 +1,19 @@
 import * as Haptics from 'expo-haptics';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { SystemServices } from '../adapters';
 
-const hapticPlayers = {
+const iosHapticPlayers = {
   selection: () => Haptics.selectionAsync(),
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+};
+
+/** Unlike the calls above, these obey Android's touch feedback setting. Every API level has them. */
+const ANDROID_HAPTICS = {
+  selection: Haptics.AndroidHaptics.Clock_Tick,
+  success: Haptics.AndroidHaptics.Context_Click,
+  error: Haptics.AndroidHaptics.Long_Press,
 };
 
 let isLaunchLinkReported = false;
@@ -22,5 +29,8 @@ export const nativeSystem: SystemServices = {
   },
   openUrl: (url) => Linking.openURL(url),
   openSettings: () => Linking.openSettings(),
-  playHaptic: (kind) => void hapticPlayers[kind](),
+  playHaptic(kind) {
+    if (Platform.OS === 'android') void Haptics.performAndroidHapticsAsync(ANDROID_HAPTICS[kind]);
+    else void iosHapticPlayers[kind]();
+  },
 };
