@@ -71,6 +71,7 @@ test("a teacher's page unassigns a student beyond its first rows", async ({
 
   await admin.tapButton(admin.t('common.more'));
   await admin.tapButton('Unassign Jiwoo Choi');
+  await expect(admin.findText(/Upcoming video lessons are cancelled/)).toBeVisible();
   await admin.tapButton('Unassign');
 
   await expect(admin.findText('Teacher unassigned')).toBeVisible();

@@ -59,3 +59,17 @@ test('a save that fails after its form was left is reported, and the draft is ke
   await admin.tapButton('Edit');
   await expect(admin.findControl('textbox', 'Session name')).toHaveValue('Renamed camp');
 });
+
+test('dates that leave out an allowance week are refused, naming the week', async ({
+  openAppAs,
+}) => {
+  const admin = await openAppAs('admin');
+  await openCampSession(admin);
+  await admin.tapButton('Edit');
+  await admin.tapButton(/^First day of camp/);
+  await admin.page.locator('input[type=date]').fill('2027-01-12');
+
+  await admin.tapButton('Save');
+
+  await expect(admin.findText(/^The week of Jan 4 has allowance entries/)).toBeVisible();
+});

@@ -136,3 +136,16 @@ test("a student's page opens the sections for that student", async ({ server, op
   await expect(admin.findText('Harin swam.')).toBeVisible();
   await expect(admin.findText('Jiwoo ran.')).toHaveCount(0);
 });
+
+test("viewing a student's page leaves the tabs on all children", async ({ server, openAppAs }) => {
+  await (await server.signInAs('korean-teacher')).postUpdate('jiwoo', 'Jiwoo ran.');
+  const admin = await openAppAs('admin');
+  await openStudent(admin, 'Harin Yoo');
+  await expect(admin.findText("This student's records")).toBeVisible();
+
+  await admin.goBack();
+  await admin.goBack();
+  await admin.openSection('life');
+
+  await expect(admin.findText('Jiwoo ran.')).toBeVisible();
+});

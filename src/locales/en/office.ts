@@ -58,6 +58,7 @@ export const office: Translation<typeof korean> = {
     campStart: 'First day of camp',
     campEnd: 'Last day of camp',
     campEndHint: 'Four months of home school start the next day.',
+    campEndEditHint: 'Home school and its unopened missions move with this day.',
     homeSchoolEnd: 'Home school ends',
     coordinates: 'Coordinates',
     coordinatesExample: 'e.g. 10.2897, 124.0003',
@@ -169,6 +170,7 @@ export const office: Translation<typeof korean> = {
     invite: 'Send invitation',
     inviteAgain: 'Resend invitation',
     invitationSent: 'Invitation sent',
+    lessonsCancelled: 'Upcoming video lessons are cancelled, and cannot be restored.',
     deactivate: {
       label: 'Deactivate account',
       title: 'Deactivate {{name}}?',
@@ -293,6 +295,12 @@ export const office: Translation<typeof korean> = {
   },
   errors: {
     invalid_camp_dates: 'Check the dates. The last day cannot be before the first.',
+    camp_dates_exclude_allowance:
+      'The week of {{weekStart}} has allowance entries. Keep that week in the camp, or remove them first.',
+    camp_dates_exclude_lesson:
+      'Home school would end on {{homeSchoolEnd}}. Move or cancel the later video lessons first.',
+    camp_dates_exclude_mission:
+      "Home school would end on {{homeSchoolEnd}}, before week {{weekNo}}'s mission is due. Change its due date first.",
     external_id_taken: 'Another student of this session has this ID.',
     consent_set_by_parent: 'A parent has decided, so only a parent can change it.',
     invalid_email: 'Enter a valid email address.',

@@ -36,6 +36,7 @@ export const privacy: Translation<typeof korean> = {
     },
     exportFirst:
       "To keep the photos and documents, first download the record from your child's page in Profile.",
+    lessonsCancelled: 'Your upcoming video lessons are cancelled.',
     requestCode: 'Send confirmation code',
     codeTitle: 'Enter the code from your email',
     codeHint: 'We sent a 6-digit code to {{email}}.',

@@ -55,6 +55,7 @@ export const office = {
     campStart: '캠프 첫날',
     campEnd: '캠프 마지막 날',
     campEndHint: '다음 날부터 4개월 동안 홈스쿨이 이어져요.',
+    campEndEditHint: '바꾸면 홈스쿨 기간과 아직 열리지 않은 미션도 함께 옮겨져요.',
     homeSchoolEnd: '홈스쿨 마지막 날',
     coordinates: '위도, 경도',
     coordinatesExample: '예: 10.2897, 124.0003',
@@ -160,6 +161,7 @@ export const office = {
     invite: '초대 메일 보내기',
     inviteAgain: '초대 메일 다시 보내기',
     invitationSent: '초대 메일을 보냈어요',
+    lessonsCancelled: '예정된 화상 수업은 취소되고, 되돌릴 수 없어요.',
     deactivate: {
       label: '계정 사용 중지',
       title: '{{name}}님의 계정 사용을 중지할까요?',
@@ -284,6 +286,12 @@ export const office = {
   },
   errors: {
     invalid_camp_dates: '날짜를 확인해 주세요. 마지막 날은 첫날보다 빠를 수 없어요.',
+    camp_dates_exclude_allowance:
+      '{{weekStart}} 주의 용돈 기록이 있어요. 그 주를 캠프 기간에 넣거나 기록을 먼저 삭제해 주세요.',
+    camp_dates_exclude_lesson:
+      '홈스쿨이 {{homeSchoolEnd}}에 끝나게 돼요. 그 뒤의 화상 수업을 먼저 옮기거나 취소해 주세요.',
+    camp_dates_exclude_mission:
+      '홈스쿨이 {{weekNo}}주차 미션 마감 전인 {{homeSchoolEnd}}에 끝나게 돼요. 미션 마감일을 먼저 바꿔 주세요.',
     external_id_taken: '이 캠프에 같은 학생번호가 이미 있어요.',
     consent_set_by_parent: '보호자가 직접 정해서 보호자만 바꿀 수 있어요.',
     invalid_email: '이메일 주소를 확인해 주세요.',

@@ -32,6 +32,7 @@ export const privacy = {
       },
     },
     exportFirst: '사진과 서류를 간직하려면 내 정보 › 우리 아이에서 기록을 먼저 내려받아 주세요.',
+    lessonsCancelled: '예정된 화상 수업은 모두 취소돼요.',
     requestCode: '확인 코드 받기',
     codeTitle: '메일로 받은 코드를 입력해 주세요',
     codeHint: '{{email}} 주소로 6자리 코드를 보냈어요.',

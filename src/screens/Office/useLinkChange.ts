@@ -35,6 +35,7 @@ export function useLinkChange(onChanged?: () => void) {
   function confirmLinkChange(request: LinkRequest, firstStudent: StudentNames | undefined) {
     const { change, account, studentIds } = request;
     const textKey = getTextKey(request);
+    const cancelsLessons = change === 'remove' && account.role === 'foreign_teacher';
     showConfirmation({
       title: t(`${textKey}.title`),
       message: [
@@ -44,6 +45,7 @@ export function useLinkChange(onChanged?: () => void) {
           : t('office.students.count', { count: studentIds.length }),
         '',
         t(`office.links.${change}Hint`),
+        ...(cancelsLessons ? [t('office.accounts.lessonsCancelled')] : []),
       ].join('\n'),
       confirmLabel: t(`${textKey}.confirm`),
       isDestructive: change === 'remove',

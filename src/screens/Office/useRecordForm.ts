@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { showFailure } from '../../components/feedback';
+import { showErrorMessage } from '../../components/feedback';
 import { useDraftForm } from '../../components/forms/useDraftForm';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
@@ -17,6 +17,7 @@ type RecordFormOptions<Values extends FieldValues, Saved> = Parameters<
   save: (values: Values, options: RequestOptions) => Promise<Saved>;
   /** The field beside which each of the server's refusals is shown. */
   fieldsByErrorCode: Record<string, Path<Values>>;
+  describeSaveError?: (error: unknown) => string;
   /** Asks before the valid values are saved, and calls `saveValues` to proceed. */
   confirmSave?: (values: Values, saveValues: () => void) => void;
   /** Runs even if the user has left the form meanwhile. */
@@ -38,6 +39,7 @@ export function useRecordForm<Values extends FieldValues, Saved>(
   const {
     save,
     fieldsByErrorCode,
+    describeSaveError = describeError,
     confirmSave = (_values, saveValues) => saveValues(),
     onSaved,
     replaceForm,
@@ -59,9 +61,9 @@ export function useRecordForm<Values extends FieldValues, Saved>(
 
   function showSaveError(error: unknown) {
     const field = error instanceof ApiError ? fieldsByErrorCode[error.code] : undefined;
-    if (field && navigation.isFocused())
-      form.setError(field, { message: describeError(error) }, { shouldFocus: true });
-    else showFailure(error);
+    const message = describeSaveError(error);
+    if (field && navigation.isFocused()) form.setError(field, { message }, { shouldFocus: true });
+    else showErrorMessage(message);
   }
 
   return {

@@ -68,6 +68,13 @@ function ExplanationStep({ onCodeSent }: { onCodeSent: () => void }) {
       {role === 'parent' && (
         <MessageBanner tone="blue" icon="albums" message={t('privacy.deletion.exportFirst')} />
       )}
+      {role === 'foreign_teacher' && (
+        <MessageBanner
+          tone="amber"
+          icon="videocam"
+          message={t('privacy.deletion.lessonsCancelled')}
+        />
+      )}
       {unsentCount > 0 && (
         <MessageBanner
           tone="amber"

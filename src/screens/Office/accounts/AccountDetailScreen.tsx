@@ -99,6 +99,8 @@ function ActivationRow({ account }: { account: AccountDetail }) {
     refreshes: OFFICE_TOPICS,
     successMessage: t(`${textKey}.done`),
   });
+  const hint = t(`${textKey}.hint`);
+  const cancelsLessons = isActive && account.role === 'foreign_teacher';
   return (
     <SummaryRow
       isDestructive={isActive}
@@ -108,7 +110,7 @@ function ActivationRow({ account }: { account: AccountDetail }) {
       onPress={() =>
         showConfirmation({
           title: t(`${textKey}.title`, { name: account.displayName }),
-          message: t(`${textKey}.hint`),
+          message: cancelsLessons ? `${hint}\n${t('office.accounts.lessonsCancelled')}` : hint,
           confirmLabel: t(`${textKey}.confirm`),
           isDestructive: isActive,
           onConfirm: change.mutate,

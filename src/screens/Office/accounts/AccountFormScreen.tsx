@@ -138,6 +138,7 @@ function AccountForm({ route, account }: AccountFormScreenProps & { account?: Ac
         <FormTextField
           control={control}
           name="displayName"
+          returnKeyType="next"
           label={t('office.name')}
           autoCapitalize="words"
           autoComplete="off"

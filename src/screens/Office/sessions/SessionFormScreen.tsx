@@ -14,6 +14,7 @@ import {
   buildSessionInput,
   buildSessionValues,
   computeDefaultCampEnd,
+  describeSessionError,
   sessionSchema,
   type SessionValues,
 } from './sessionForm';
@@ -48,7 +49,14 @@ function SessionForm({ sessionId, title, defaultValues }: SessionFormProps) {
       sessionId
         ? editSession(sessionId, buildSessionInput(values))
         : createSession(buildSessionInput(values), options),
-    fieldsByErrorCode: { invalid_camp_dates: 'campEnd', invalid_time_zone: 'timeZone' },
+    fieldsByErrorCode: {
+      invalid_camp_dates: 'campEnd',
+      camp_dates_exclude_allowance: 'campEnd',
+      camp_dates_exclude_lesson: 'campEnd',
+      camp_dates_exclude_mission: 'campEnd',
+      invalid_time_zone: 'timeZone',
+    },
+    describeSaveError: describeSessionError,
   });
   const { control } = form;
   const campStart = useController({ control, name: 'campStart' });
@@ -77,7 +85,7 @@ function SessionForm({ sessionId, title, defaultValues }: SessionFormProps) {
         <DateTimeField
           mode="date"
           label={t('office.sessions.campEnd')}
-          hint={t('office.sessions.campEndHint')}
+          hint={sessionId ? t('office.sessions.campEndEditHint') : t('office.sessions.campEndHint')}
           value={campEnd.field.value}
           minimum={campStart.field.value}
           onChange={campEnd.field.onChange}
@@ -88,6 +96,7 @@ function SessionForm({ sessionId, title, defaultValues }: SessionFormProps) {
         <FormTextField
           control={control}
           name="coordinates"
+          returnKeyType="next"
           label={t('office.sessions.coordinates')}
           hint={t('office.sessions.coordinatesHint')}
           placeholder={t('office.sessions.coordinatesExample')}
@@ -97,6 +106,7 @@ function SessionForm({ sessionId, title, defaultValues }: SessionFormProps) {
         <FormTextField
           control={control}
           name="address"
+          returnKeyType="next"
           label={t('office.optional', { label: t('office.sessions.address') })}
         />
         <FormTextField

@@ -4,7 +4,9 @@ import * as yup from 'yup';
 import { buildIntegerSchema, buildTextSchema } from '../../../components/forms/schemas';
 import { getServerNow } from '../../../context/account';
 import { i18n } from '../../../locales';
-import { translateErrorCode } from '../../../locales/errorMessage';
+import { describeError, translateErrorCode } from '../../../locales/errorMessage';
+import { formatDate } from '../../../locales/format';
+import { ApiError } from '../../../services/apiError';
 import { fieldLimits } from '../../../services/generated/limits';
 import type { SessionInput } from '../../../services/sessions';
 import type { Session } from '../../../services/students';
@@ -81,4 +83,15 @@ export function buildSessionInput({ coordinates, ...values }: SessionValues): Se
   const position = parseCoordinates(coordinates);
   if (!position) throw new Error(`coordinates "${coordinates}" were not validated`);
   return { ...values, ...position, weeklyAllowance: Number(values.weeklyAllowance) };
+}
+
+/** The server names dates as YYYY-MM-DD. */
+export function describeSessionError(error: unknown) {
+  if (!(error instanceof ApiError)) return describeError(error);
+  const { weekStart, homeSchoolEnd } = error.params;
+  return translateErrorCode(error.code, {
+    ...error.params,
+    ...(weekStart && { weekStart: formatDate(weekStart) }),
+    ...(homeSchoolEnd && { homeSchoolEnd: formatDate(homeSchoolEnd, 'dateWithYear') }),
+  });
 }

@@ -111,6 +111,7 @@ function EnrollmentForm({ route, navigation, student, sessions }: EnrollmentForm
         <FormTextField
           control={control}
           name="name"
+          returnKeyType="next"
           label={t('office.name')}
           autoComplete="off"
           autoCorrect={false}
@@ -118,6 +119,7 @@ function EnrollmentForm({ route, navigation, student, sessions }: EnrollmentForm
         <FormTextField
           control={control}
           name="englishName"
+          returnKeyType="next"
           label={t('office.optional', { label: t('office.students.englishName') })}
           autoCapitalize="words"
           autoCorrect={false}
@@ -125,6 +127,7 @@ function EnrollmentForm({ route, navigation, student, sessions }: EnrollmentForm
         <FormTextField
           control={control}
           name="grade"
+          returnKeyType="next"
           label={t('office.optional', { label: t('office.students.grade') })}
         />
         <FormTextField

@@ -1,5 +1,4 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { SectionTiles } from '../../../components/SectionTiles';
@@ -15,7 +14,6 @@ import {
   Surface,
   Typography,
 } from '../../../components/ui';
-import { selectStudent } from '../../../context/account';
 import { useStudent } from '../../../hooks/useStudents';
 import { joinDetails } from '../../../locales/format';
 import { formatOtherStudentName, formatStudentName } from '../../../locales/names';
@@ -49,8 +47,6 @@ function EnrollmentCards({ student }: { student: Student }) {
   const { id: studentId, externalId, session } = student;
   const name = formatStudentName(student);
   const otherName = formatOtherStudentName(student);
-  // The section tiles open the selected child's records.
-  useFocusEffect(useCallback(() => selectStudent(studentId), [studentId]));
 
   return (
     <>
@@ -77,7 +73,7 @@ function EnrollmentCards({ student }: { student: Student }) {
       <MemberGroup student={student} kind="parent" />
       <MemberGroup student={student} kind="teacher" />
       <GroupHeading title={t('office.students.records')} />
-      <SectionTiles />
+      <SectionTiles studentId={studentId} />
       <RowGroup>
         <SummaryRow
           leading={<IconTile {...sectionStyles.health} />}
