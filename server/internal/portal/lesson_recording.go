@@ -31,7 +31,7 @@ func (p *Portal) AttachLessonRecording(ctx context.Context, user model.User, id 
 		if err := tx.db.Create(&recording).Error; err != nil {
 			return err
 		}
-		if err := tx.setLessonRecording(lesson, &recording.Key); err != nil {
+		if err := tx.setLessonRecording(lesson, recording.Key); err != nil {
 			return err
 		}
 		return tx.sendAlerts(buildLessonEvent(lesson, student, "%s의 수업 녹화 영상", "Lesson recording for %s"))
@@ -53,7 +53,7 @@ func (p *Portal) RemoveLessonRecording(ctx context.Context, user model.User, id 
 				return err
 			}
 		}
-		return tx.setLessonRecording(lesson, nil)
+		return tx.setLessonRecording(lesson, "")
 	})
 }
 
@@ -79,19 +79,15 @@ func requireLessonRecordable(viewer access.Viewer, lesson model.Lesson) error {
 	}
 }
 
-// setLessonRecording makes key, or nothing if it is nil, the recording. The earlier file is deleted
+// setLessonRecording makes key, or nothing if it is empty, the recording. The earlier file is deleted
 // with its alerts, which are the only ones that a lesson gets after its end.
-func (tx *transaction) setLessonRecording(lesson model.Lesson, key *string) error {
-	var keys []string
-	if key != nil {
-		keys = append(keys, *key)
-	}
-	if err := tx.setAttachments(model.TargetLesson.WithID(lesson.ID), keys, model.MimeMP4); err != nil {
+func (tx *transaction) setLessonRecording(lesson model.Lesson, key string) error {
+	if err := tx.setAttachment(model.TargetLesson.WithID(lesson.ID), key, model.MimeMP4); err != nil {
 		return err
 	}
 	if err := tx.db.Delete(&model.Alert{}, "target_id = ? AND created_at >= ?", lesson.ID, lesson.GetEndAt()).Error; err != nil {
 		return err
 	}
-	lesson.RecordingKey = key
+	lesson.RecordingKey = convertEmptyToNil(key)
 	return tx.saveLesson(lesson)
 }

@@ -28,11 +28,6 @@ func (p *Portal) UploadMedia(ctx context.Context, user model.User, upload media.
 	if err != nil {
 		return model.Media{}, err
 	}
-	return p.recordMedia(ctx, user, stored)
-}
-
-// recordMedia inserts the row of a stored file, or deletes the file if that fails.
-func (p *Portal) recordMedia(ctx context.Context, user model.User, stored model.Media) (model.Media, error) {
 	stored.UploadedBy, stored.CreatedAt = user.ID, model.NewInstant(p.Clock.Now())
 	if err := p.Database.Writer.WithContext(ctx).Create(&stored).Error; err != nil {
 		return model.Media{}, errors.Join(err, p.Files.Remove(stored.Key))
@@ -82,6 +77,14 @@ func (tx *transaction) setAttachments(target model.Target, keys []string, allowe
 	return tx.db.Delete(&model.Attachment{}, "target_id = ? AND media_key IN ?", target.ID, releasedKeys).Error
 }
 
+// setAttachment is setAttachments for a target that holds one file, or none if key is empty.
+func (tx *transaction) setAttachment(target model.Target, key string, allowedMimes ...string) error {
+	if key == "" {
+		return tx.setAttachments(target, nil)
+	}
+	return tx.setAttachments(target, []string{key}, allowedMimes...)
+}
+
 func (tx *transaction) attachUpload(target model.Target, key string, allowedMimes []string) error {
 	stored, err := tx.findMedia(key)
 	if err != nil && !errors.Is(err, model.ErrNotFound) {
@@ -97,10 +100,10 @@ func (tx *transaction) attachUpload(target model.Target, key string, allowedMime
 // setAvatar makes key, or nothing if it is empty, the image of a user or a student, and returns
 // the value for its avatar_url column.
 func (tx *transaction) setAvatar(target model.Target, key string) (*string, error) {
-	if key == "" {
-		return nil, tx.setAttachments(target, nil)
+	if err := tx.setAttachment(target, key, model.MimeJPEG); err != nil || key == "" {
+		return nil, err
 	}
-	return new("/media/" + key), tx.setAttachments(target, []string{key}, model.MimeJPEG)
+	return new("/media/" + key), nil
 }
 
 // RemoveUnattachedMedia deletes the uploads that no record took up in time.

@@ -11,6 +11,8 @@ import (
 	"anbu/server/internal/model"
 )
 
+const codeMissionWeekTaken = "mission_week_taken"
+
 var errMissionHasAnswers = model.NewError(model.KindConflict, "mission_has_answers",
 	"a mission with submitted answers cannot be removed or given a future opensAt")
 
@@ -163,8 +165,6 @@ func (tx *transaction) insertMission(session model.Session, content MissionConte
 	}
 	return mission, tx.db.Exec("INSERT INTO submissions SELECT * FROM blank_submissions WHERE mission_id = ?", mission.ID).Error
 }
-
-const codeMissionWeekTaken = "mission_week_taken"
 
 func (tx *transaction) saveMission(mission *model.Mission, session model.Session, content MissionContent) error {
 	if err := content.Validate(session); err != nil {

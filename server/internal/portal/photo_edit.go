@@ -2,7 +2,6 @@ package portal
 
 import (
 	"context"
-	"reflect"
 	"slices"
 
 	"anbu/server/internal/access"
@@ -43,7 +42,7 @@ func (p *Portal) EditPhoto(ctx context.Context, user model.User, id string, inpu
 }
 
 func (tx *transaction) applyPhotoEdit(photo model.Photo, input PhotoEditInput) error {
-	if input.Caption != nil && !reflect.DeepEqual(convertEmptyToNil(*input.Caption), photo.Caption) {
+	if input.Caption != nil && *input.Caption != convertNilToEmpty(photo.Caption) {
 		if err := tx.viewer.RequireRemovable(photo.UploadedBy, photo.CreatedAt); err != nil {
 			return err
 		}
@@ -64,18 +63,15 @@ func (tx *transaction) applyPhotoEdit(photo model.Photo, input PhotoEditInput) e
 // publishPhotoEdit runs edit, and tells everyone who may read the photo before or after it to reload.
 func (tx *transaction) publishPhotoEdit(id string, edit func() error) error {
 	target := model.TargetPhoto.WithID(id)
-	previousReaders, err := access.FindReaders(tx.db, target, tx.viewer.Now)
+	previousReaderIDs, err := access.FindReaderIDs(tx.db, target, tx.viewer.Now)
 	if err != nil {
 		return err
 	}
 	if err := edit(); err != nil {
 		return err
 	}
-	currentReaders, err := access.FindReaders(tx.db, target, tx.viewer.Now)
-	var readerIDs []string
-	for _, reader := range slices.Concat(previousReaders, currentReaders) {
-		readerIDs = append(readerIDs, reader.ID)
-	}
+	readerIDs, err := access.FindReaderIDs(tx.db, target, tx.viewer.Now)
+	readerIDs = append(readerIDs, previousReaderIDs...)
 	slices.Sort(readerIDs)
 	tx.emit(slices.Compact(readerIDs), eventRecordChanged, target)
 	return err

@@ -100,6 +100,13 @@ func convertEmptyToNil(text string) *string {
 	return &text
 }
 
+func convertNilToEmpty(text *string) string {
+	if text == nil {
+		return ""
+	}
+	return *text
+}
+
 // findFirst returns the first row of query, or nil if it has none.
 func findFirst[T any](query *gorm.DB) (*T, error) {
 	// GORM would allocate 20 elements for a slice without capacity.

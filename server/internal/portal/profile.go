@@ -34,12 +34,8 @@ func (p *Portal) EditProfile(ctx context.Context, user model.User, input Profile
 		if user, err = findReadable[model.User](tx.scope, target); err != nil {
 			return err
 		}
-		if input.DisplayName != nil {
-			user.DisplayName = *input.DisplayName
-		}
-		if input.Locale != nil {
-			user.Locale = *input.Locale
-		}
+		assignIfPresent(&user.DisplayName, input.DisplayName)
+		assignIfPresent(&user.Locale, input.Locale)
 		if input.AvatarKey != nil {
 			if user.AvatarURL, err = tx.setAvatar(target, *input.AvatarKey); err != nil {
 				return err

@@ -2,6 +2,8 @@ package portal
 
 import (
 	"context"
+	"maps"
+	"slices"
 
 	"anbu/server/internal/model"
 )
@@ -56,7 +58,8 @@ func (p *Portal) GetSession(ctx context.Context, user model.User, id string) (Se
 	return sessions[0], err
 }
 
-// findCurrentSessions returns the readable sessions that have not ended, latest first.
+// findCurrentSessions returns the readable sessions that have not ended, latest first. It decides
+// each phase in Go, because SQLite does not know time zones.
 func (s scope) findCurrentSessions() ([]SessionView, error) {
 	// No time zone is more than a day behind UTC.
 	earliestToday := model.NewDate(s.viewer.Now.Time()).AddDays(-1)
@@ -70,6 +73,20 @@ func (s scope) findCurrentSessions() ([]SessionView, error) {
 		}
 	}
 	return sessions, err
+}
+
+// ongoingSessionsByID holds the viewer's sessions that have not ended.
+type ongoingSessionsByID map[string]SessionView
+
+func (sessions ongoingSessionsByID) listIDs() []string { return slices.Collect(maps.Keys(sessions)) }
+
+func (s scope) findOngoingSessionsByID() (ongoingSessionsByID, error) {
+	sessions, err := s.findCurrentSessions()
+	sessionsByID := make(ongoingSessionsByID, len(sessions))
+	for _, session := range sessions {
+		sessionsByID[session.ID] = session
+	}
+	return sessionsByID, err
 }
 
 func collectSessionIDs(sessions []SessionView) []string {

@@ -110,21 +110,14 @@ func (p *Portal) GetReviewQueue(ctx context.Context, user model.User, request Pa
 	if err := s.viewer.Require(access.ReviewSubmission); err != nil {
 		return ReviewQueue{}, err
 	}
-	var sessions []model.Session
-	if err := s.queryReadable(model.TargetSession).Find(&sessions).Error; err != nil {
+	sessions, err := s.findCurrentSessions()
+	if err != nil {
 		return ReviewQueue{}, err
 	}
-	var activeSessionIDs []string
-	for _, session := range sessions {
-		if session.PhaseAt(s.viewer.Now) != model.PhaseEnded {
-			activeSessionIDs = append(activeSessionIDs, session.ID)
-		}
-	}
 	waiting := s.querySubmissionSummaries().
-		Where("submissions.status = 'submitted' AND mission.session_id IN ?", activeSessionIDs).Session(&gorm.Session{})
+		Where("submissions.status = 'submitted' AND mission.session_id IN ?", collectSessionIDs(sessions)).Session(&gorm.Session{})
 	var queue ReviewQueue
-	err := waiting.Select("count(*)").Scan(&queue.WaitingCount).Error
-	if err != nil {
+	if err := waiting.Select("count(*)").Scan(&queue.WaitingCount).Error; err != nil {
 		return ReviewQueue{}, err
 	}
 	queue.Page, err = findPage(waiting, request, submissionsOldestFirst)

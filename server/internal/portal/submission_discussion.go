@@ -14,7 +14,7 @@ func (tx *transaction) openSubmissionDiscussion(id string) (discussion, error) {
 	if err != nil {
 		return discussion{}, err
 	}
-	commenterIDs, err := tx.listCommenterIDs(id)
+	commenterIDs, err := tx.findCommenterIDs(id)
 	if err != nil {
 		return discussion{}, err
 	}

@@ -118,11 +118,7 @@ func (tx *transaction) saveReview(input ReviewInput) error {
 	if input.Revision != submission.Revision {
 		return errAnswerChanged
 	}
-	storedFeedback := ""
-	if submission.Feedback != nil {
-		storedFeedback = *submission.Feedback
-	}
-	if submission.Score != nil && *submission.Score == input.Score && storedFeedback == input.Feedback {
+	if submission.Score != nil && *submission.Score == input.Score && convertNilToEmpty(submission.Feedback) == input.Feedback {
 		return nil
 	}
 	submission.Status, submission.Score, submission.Feedback = model.SubmissionReviewed, &input.Score, convertEmptyToNil(input.Feedback)

@@ -4,9 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
-	"maps"
 	"math"
-	"slices"
 
 	"gorm.io/gorm"
 
@@ -128,22 +126,4 @@ func (s scope) queryThreads(sessions ongoingSessionsByID) *gorm.DB {
 	return s.queryReadable(model.TargetThread).
 		Joins("CROSS JOIN students student ON student.id = threads.student_id").
 		Joins("LEFT JOIN sessions ongoing_session ON ongoing_session.id = student.session_id AND ongoing_session.id IN ?", sessions.listIDs())
-}
-
-// ongoingSessionsByID holds the viewer's sessions that have not ended.
-type ongoingSessionsByID map[string]SessionView
-
-func (sessions ongoingSessionsByID) listIDs() []string { return slices.Collect(maps.Keys(sessions)) }
-
-// findOngoingSessionsByID decides each phase in Go, because SQLite does not know time zones.
-func (s scope) findOngoingSessionsByID() (ongoingSessionsByID, error) {
-	var sessions []model.Session
-	err := s.queryReadable(model.TargetSession).Find(&sessions).Error
-	ongoing := ongoingSessionsByID{}
-	for _, session := range sessions {
-		if view := newSessionView(session, s.viewer.Now); view.Phase != model.PhaseEnded {
-			ongoing[session.ID] = view
-		}
-	}
-	return ongoing, err
 }

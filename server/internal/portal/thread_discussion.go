@@ -15,7 +15,7 @@ func (tx *transaction) openThreadDiscussion(id string) (discussion, error) {
 	if err != nil {
 		return discussion{}, err
 	}
-	replierIDs, err := tx.listCommenterIDs(id)
+	replierIDs, err := tx.findCommenterIDs(id)
 	if err != nil {
 		return discussion{}, err
 	}

@@ -68,19 +68,11 @@ func (tx *transaction) setThreadContent(thread *model.Thread, content ThreadCont
 	if tx.viewer.Role == model.RoleParent {
 		thread.ParentMessageAt = &tx.viewer.Now
 	}
-	var imageKeys []string
-	if content.ImageKey != "" {
-		imageKeys = []string{content.ImageKey}
-	}
-	return tx.setAttachments(model.TargetThread.WithID(thread.ID), imageKeys, model.MimeJPEG)
+	return tx.setAttachment(model.TargetThread.WithID(thread.ID), content.ImageKey, model.MimeJPEG)
 }
 
 func getThreadContent(thread model.Thread) ThreadContent {
-	content := ThreadContent{Category: thread.Category, Title: thread.Title, Body: thread.Body}
-	if thread.ImageKey != nil {
-		content.ImageKey = *thread.ImageKey
-	}
-	return content
+	return ThreadContent{Category: thread.Category, Title: thread.Title, Body: thread.Body, ImageKey: convertNilToEmpty(thread.ImageKey)}
 }
 
 // EditThread replaces the content of the user's own thread. A parent's edit counts as not yet seen.

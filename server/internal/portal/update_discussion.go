@@ -15,7 +15,7 @@ func (tx *transaction) openUpdateDiscussion(id string) (discussion, error) {
 	if err != nil {
 		return discussion{}, err
 	}
-	commenterIDs, err := tx.listCommenterIDs(id)
+	commenterIDs, err := tx.findCommenterIDs(id)
 	if err != nil {
 		return discussion{}, err
 	}
