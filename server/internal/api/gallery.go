@@ -11,6 +11,4 @@ func (r *router) registerGalleryRoutes() {
 	handleCommand(r, newOperation("removePhotoBatch", "DELETE /photo-batches/{id}"), commandWithID(r.portal.RemovePhotoBatch))
 
 	handle(r, newOperation("listStudentsWithoutPhotos", "GET /students-without-photos"), r.portal.ListStudentsWithoutPhotos)
-	handle(r, newOperation("setPhotoConsent", "PUT /students/{id}/photo-consent"), withIDAndBody(r.portal.SetPhotoConsent))
-	handle(r, newOperation("setStudentAvatar", "PUT /students/{id}/avatar"), withIDAndBody(r.portal.SetStudentAvatar))
 }

@@ -4,8 +4,6 @@ import (
 	"github.com/gofiber/fiber/v3"
 
 	"anbu/server/internal/model"
-	"anbu/server/internal/portal"
-	"anbu/server/internal/workbook"
 )
 
 func (r *router) registerOfficeRoutes() {
@@ -38,10 +36,4 @@ func (r *router) registerOfficeRoutes() {
 	handle(r, newOperation("deactivateUser", "POST /users/{id}/deactivate"), withID(r.portal.DeactivateUser))
 	handle(r, newOperation("reactivateUser", "POST /users/{id}/reactivate"), withID(r.portal.ReactivateUser))
 	handle(r, newOperation("inviteUser", "POST /users/{id}/invitation"), withID(r.portal.InviteUser))
-}
-
-func sendWorkbook(c fiber.Ctx, file portal.WorkbookFile) error {
-	c.Set(fiber.HeaderContentType, workbook.ContentType)
-	setDownloadName(c, file.FileName)
-	return c.Send(file.Content)
 }

@@ -25,6 +25,8 @@ func (r *router) registerProfileRoutes() {
 		}, nil
 	})
 	handle(r, newOperation("editProfile", "PATCH /me"), withBody(r.portal.EditProfile))
+	handle(r, newOperation("setQuietHours", "PUT /me/quiet-hours"), withBody(r.portal.SetQuietHours))
+	handle(r, newOperation("clearQuietHours", "DELETE /me/quiet-hours"), withoutInput(r.portal.ClearQuietHours))
 	handleCommand(r, newOperation("registerDeviceToken", "PUT /me/device-token"),
 		commandWithBody(func(ctx context.Context, user model.User, input portal.DeviceTokenInput) error {
 			return r.portal.RegisterDeviceToken(ctx, user, getIdentity(ctx).LoginID, input)

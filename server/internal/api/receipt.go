@@ -5,6 +5,4 @@ func (r *router) registerReceiptRoutes() {
 	handle(r, newOperation("remindParents", "POST /receipts/reminders"), r.portal.RemindParents)
 	handle(r, newOperation("getAcknowledgement", "GET /acknowledgements"), r.portal.GetAcknowledgement)
 	handle(r, newOperation("acknowledgeUrgentItem", "POST /acknowledgements"), withBody(r.portal.AcknowledgeUrgentItem))
-	handle(r, newOperation("setQuietHours", "PUT /me/quiet-hours"), withBody(r.portal.SetQuietHours))
-	handle(r, newOperation("clearQuietHours", "DELETE /me/quiet-hours"), withoutInput(r.portal.ClearQuietHours))
 }

@@ -3,12 +3,17 @@ package api
 import (
 	"context"
 	"net/http"
+	"reflect"
+	"regexp"
 	"strings"
 
 	"github.com/danielgtaylor/huma/v2"
+	"github.com/gofiber/fiber/v3"
 
 	"anbu/server/internal/model"
 )
+
+var pathParameterPattern = regexp.MustCompile(`\{(\w+)\}`)
 
 // idParam is the request of a route whose path ends in, or contains, {id}.
 type idParam struct {
@@ -103,4 +108,22 @@ func commandWithBody[Body any](
 	return func(ctx context.Context, user model.User, request bodyRequest[Body]) error {
 		return run(ctx, user, request.Body)
 	}
+}
+
+// addFiberRoute adds a plain Fiber handler to the application and to the OpenAPI document.
+func (r *router) addFiberRoute(operation huma.Operation, contentType string, schema *huma.Schema, handler fiber.Handler) {
+	for _, match := range pathParameterPattern.FindAllStringSubmatch(operation.Path, -1) {
+		operation.Parameters = append(operation.Parameters,
+			&huma.Param{Name: match[1], In: "path", Required: true, Schema: &huma.Schema{Type: huma.TypeString}})
+	}
+	operation.Responses = map[string]*huma.Response{
+		"200":     {Description: http.StatusText(http.StatusOK), Content: map[string]*huma.MediaType{contentType: {Schema: schema}}},
+		"default": {Description: "Error", Content: map[string]*huma.MediaType{problemContentType: {Schema: getSchema[Problem](r)}}},
+	}
+	r.huma.OpenAPI().AddOperation(&operation)
+	r.app.Add([]string{operation.Method}, pathParameterPattern.ReplaceAllString(operation.Path, ":$1"), handler)
+}
+
+func getSchema[T any](r *router) *huma.Schema {
+	return r.huma.OpenAPI().Components.Schemas.Schema(reflect.TypeFor[T](), true, "")
 }

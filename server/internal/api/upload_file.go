@@ -4,7 +4,9 @@ import (
 	"errors"
 	"io"
 	"mime/multipart"
+	"net/url"
 	"os"
+	"unicode/utf8"
 
 	"github.com/gofiber/fiber/v3"
 
@@ -34,4 +36,12 @@ func openUploadedFile(c fiber.Ctx, header *multipart.FileHeader) (multipart.File
 		return nil, errors.Join(err, spooled.Close())
 	}
 	return spooled, nil
+}
+
+// decodeFileName undoes the percent-encoding that React Native applies to a part's file name.
+func decodeFileName(fileName string) string {
+	if decoded, err := url.PathUnescape(fileName); err == nil && utf8.ValidString(decoded) {
+		return decoded
+	}
+	return fileName
 }

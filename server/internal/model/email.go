@@ -3,6 +3,7 @@ package model
 import (
 	"net/mail"
 	"regexp"
+	"strings"
 )
 
 const maxEmailBytes = 254
@@ -19,3 +20,6 @@ func IsValidEmail(email string) bool {
 	parsed, err := mail.ParseAddress(email)
 	return err == nil && parsed.Address == email
 }
+
+// NormalizeEmail returns the form in which an address is stored and compared.
+func NormalizeEmail(email string) string { return strings.ToLower(strings.TrimSpace(email)) }

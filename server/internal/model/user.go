@@ -1,7 +1,5 @@
 package model
 
-import "strings"
-
 // Role determines what a user may do.
 type Role string
 
@@ -51,9 +49,6 @@ func NewUser(email, displayName string, role Role, now Instant) User {
 		CreatedAt:   now,
 	}
 }
-
-// NormalizeEmail returns the form in which an address is stored and compared.
-func NormalizeEmail(email string) string { return strings.ToLower(strings.TrimSpace(email)) }
 
 // IsPushEnabled reports the user's notification toggle for section.
 func (u User) IsPushEnabled(section Section) bool {

@@ -41,17 +41,6 @@ type LessonFilter struct {
 	StudentID string `query:"studentId" maxLength:"64" doc:"Without it, the list covers all of the user's students."`
 }
 
-// LessonTeacher is a foreign teacher who can give a child's lessons.
-type LessonTeacher struct {
-	ID string `json:"id"`
-	model.Author
-}
-
-// LessonTeacherList holds the teachers that the scheduling form offers.
-type LessonTeacherList struct {
-	Teachers []LessonTeacher `json:"teachers"`
-}
-
 // ListLessons returns the upcoming lessons, earliest first, or the past ones, latest first.
 func (p *Portal) ListLessons(ctx context.Context, user model.User, filter LessonFilter) (Page[LessonView], error) {
 	s := p.openReader(ctx, user)
@@ -131,30 +120,6 @@ func isLessonManager(viewer access.Viewer, lesson model.Lesson) bool {
 	return viewer.Can(access.Administer) || (viewer.Can(access.ScheduleLesson) && viewer.ID == lesson.TeacherID)
 }
 
-// ListLessonTeachers returns the teachers for whom user may schedule a student's lessons.
-func (p *Portal) ListLessonTeachers(ctx context.Context, user model.User, studentID string) (LessonTeacherList, error) {
-	s := p.openReader(ctx, user)
-	if err := s.requireReadable(model.TargetStudent.WithID(studentID)); err != nil {
-		return LessonTeacherList{}, err
-	}
-	if err := s.viewer.Require(access.ScheduleLesson); err != nil {
-		return LessonTeacherList{}, err
-	}
-	query := s.queryLessonTeachers(studentID)
-	if !s.viewer.Can(access.Administer) {
-		query = query.Where("users.id = ?", user.ID)
-	}
-	list := LessonTeacherList{Teachers: []LessonTeacher{}}
-	err := query.Order("users.display_name, users.id").Find(&list.Teachers).Error
-	return list, err
-}
-
-func (s scope) queryLessonTeachers(studentID string) *gorm.DB {
-	return s.db.Table("users").
-		Where("users.role = ? AND users.deactivated_at IS NULL", model.RoleForeignTeacher).
-		Where("users.id IN (SELECT user_id FROM active_links WHERE student_id = ?)", studentID)
-}
-
 func (s scope) findWritableLesson(id string) (model.Lesson, StudentView, error) {
 	lesson, err := findReadable[model.Lesson](s, model.TargetLesson.WithID(id))
 	if err != nil {
@@ -162,34 +127,6 @@ func (s scope) findWritableLesson(id string) (model.Lesson, StudentView, error) 
 	}
 	student, err := s.findWritableStudent(lesson.StudentID)
 	return lesson, student, err
-}
-
-// GetJoinableLesson returns a lesson whose call user may be in now, or the reason why not.
-func (p *Portal) GetJoinableLesson(ctx context.Context, user model.User, id string) (model.Lesson, error) {
-	return p.openReader(ctx, user).findJoinableLesson(id)
-}
-
-func (s scope) findJoinableLesson(id string) (model.Lesson, error) {
-	lesson, _, err := s.findWritableLesson(id)
-	if err != nil {
-		return model.Lesson{}, err
-	}
-	if !isLessonParticipant(s.viewer.User, lesson) {
-		return model.Lesson{}, model.ErrForbidden
-	}
-	return lesson, lesson.RequireJoinable(s.viewer.Now)
-}
-
-// MarkLessonLive records that the teacher has joined the call.
-func (p *Portal) MarkLessonLive(ctx context.Context, teacher model.User, id string) error {
-	return p.runTransaction(ctx, teacher, func(tx *transaction) error {
-		lesson, err := tx.findJoinableLesson(id)
-		if err != nil || lesson.Status == model.LessonLive {
-			return err
-		}
-		lesson.Status = model.LessonLive
-		return tx.saveLesson(lesson)
-	})
 }
 
 // saveLesson stores lesson and tells its readers.

@@ -6,6 +6,8 @@ import (
 	"crypto/rand"
 	"time"
 
+	"gorm.io/gorm"
+
 	"anbu/server/internal/access"
 	"anbu/server/internal/model"
 )
@@ -169,7 +171,37 @@ func (p *Portal) RemoveLesson(ctx context.Context, user model.User, id string) e
 	})
 }
 
-// revalidateCalls applies a change of a lesson to its running call.
-func (tx *transaction) revalidateCalls() {
-	tx.afterCommit = append(tx.afterCommit, tx.sockets.RevalidateCalls)
+// LessonTeacher is a foreign teacher who can give a child's lessons.
+type LessonTeacher struct {
+	ID string `json:"id"`
+	model.Author
+}
+
+// LessonTeacherList holds the teachers that the scheduling form offers.
+type LessonTeacherList struct {
+	Teachers []LessonTeacher `json:"teachers"`
+}
+
+// ListLessonTeachers returns the teachers for whom user may schedule a student's lessons.
+func (p *Portal) ListLessonTeachers(ctx context.Context, user model.User, studentID string) (LessonTeacherList, error) {
+	s := p.openReader(ctx, user)
+	if err := s.requireReadable(model.TargetStudent.WithID(studentID)); err != nil {
+		return LessonTeacherList{}, err
+	}
+	if err := s.viewer.Require(access.ScheduleLesson); err != nil {
+		return LessonTeacherList{}, err
+	}
+	query := s.queryLessonTeachers(studentID)
+	if !s.viewer.Can(access.Administer) {
+		query = query.Where("users.id = ?", user.ID)
+	}
+	list := LessonTeacherList{Teachers: []LessonTeacher{}}
+	err := query.Order("users.display_name, users.id").Find(&list.Teachers).Error
+	return list, err
+}
+
+func (s scope) queryLessonTeachers(studentID string) *gorm.DB {
+	return s.db.Table("users").
+		Where("users.role = ? AND users.deactivated_at IS NULL", model.RoleForeignTeacher).
+		Where("users.id IN (SELECT user_id FROM active_links WHERE student_id = ?)", studentID)
 }

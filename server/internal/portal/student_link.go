@@ -6,7 +6,6 @@ import (
 	"encoding/hex"
 	"slices"
 
-	"anbu/server/internal/access"
 	"anbu/server/internal/model"
 )
 
@@ -26,13 +25,6 @@ var (
 	parentLink  = &linkKind{"parent", []model.Role{model.RoleParent}, "link_parent", "unlink_parent"}
 	teacherLink = &linkKind{"teacher", []model.Role{model.RoleKoreanTeacher, model.RoleForeignTeacher}, "assign_teacher", "unassign_teacher"}
 )
-
-// StudentEnrollment is the part of a student that only the office sees.
-type StudentEnrollment struct {
-	Parents            []AccountSummary `json:"parents"`
-	Teachers           []AccountSummary `json:"teachers"`
-	ConsentSetByParent bool             `json:"consentSetByParent" doc:"If true, the office cannot change photoConsent."`
-}
 
 // ParentLinkRequest names a student and a parent.
 type ParentLinkRequest struct {
@@ -158,34 +150,4 @@ func (tx *transaction) recordLinkedEmail(studentID, email string) error {
 func digestLinkedEmail(studentID, email string) string {
 	digest := sha256.Sum256([]byte(studentID + " " + email))
 	return hex.EncodeToString(digest[:])
-}
-
-// loadEnrollments sets the Enrollment of each student, if the viewer is an admin.
-func (s scope) loadEnrollments(students []StudentView) error {
-	if !s.viewer.Can(access.Administer) {
-		return nil
-	}
-	enrollmentsByID := map[string]*StudentEnrollment{}
-	studentIDs := make([]string, len(students))
-	for index, student := range students {
-		students[index].Enrollment = &StudentEnrollment{Parents: []AccountSummary{}, Teachers: []AccountSummary{}, ConsentSetByParent: student.ConsentSetByParent}
-		studentIDs[index], enrollmentsByID[student.ID] = student.ID, students[index].Enrollment
-	}
-	var members []struct {
-		AccountSummary
-		StudentID string
-	}
-	err := s.queryAccounts().Joins("JOIN active_links link ON link.user_id = users.id").Select("users.*, link.student_id").
-		Where("link.student_id IN ?", studentIDs).Order("users.display_name, users.id").Find(&members).Error
-	if err != nil {
-		return err
-	}
-	for _, member := range members {
-		if enrollment := enrollmentsByID[member.StudentID]; member.Role == model.RoleParent {
-			enrollment.Parents = append(enrollment.Parents, member.AccountSummary)
-		} else {
-			enrollment.Teachers = append(enrollment.Teachers, member.AccountSummary)
-		}
-	}
-	return nil
 }

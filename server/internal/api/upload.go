@@ -2,14 +2,9 @@ package api
 
 import (
 	"context"
-	"mime"
-	"net/http"
 	"net/url"
 	"path"
-	"reflect"
-	"regexp"
 	"time"
-	"unicode/utf8"
 
 	"github.com/danielgtaylor/huma/v2"
 	"github.com/gofiber/fiber/v3"
@@ -26,8 +21,6 @@ const (
 	uploadMarginBytes = 4 * media.Megabyte
 	uploadTimeout     = 2 * time.Hour
 )
-
-var pathParameterPattern = regexp.MustCompile(`\{(\w+)\}`)
 
 type uploadRoute struct {
 	method      string
@@ -108,42 +101,4 @@ func handleUpload[Result any](
 		}
 		return c.JSON(result)
 	})
-}
-
-// decodeFileName undoes the percent-encoding that React Native applies to a part's file name.
-func decodeFileName(fileName string) string {
-	if decoded, err := url.PathUnescape(fileName); err == nil && utf8.ValidString(decoded) {
-		return decoded
-	}
-	return fileName
-}
-
-// handleDownload registers a route whose handler writes a file.
-func (r *router) handleDownload(operation huma.Operation, run func(fiber.Ctx, model.User) error) {
-	r.addFiberRoute(operation, fiber.MIMEOctetStream, &huma.Schema{Type: huma.TypeString, Format: "binary"}, func(c fiber.Ctx) error {
-		return run(c, getIdentity(c.Context()).User)
-	})
-}
-
-// setDownloadName sets Content-Disposition, with the name encoded so that Korean survives.
-func setDownloadName(c fiber.Ctx, fileName string) {
-	c.Set(fiber.HeaderContentDisposition, mime.FormatMediaType("attachment", map[string]string{"filename": fileName}))
-}
-
-// addFiberRoute adds a plain Fiber handler to the application and to the OpenAPI document.
-func (r *router) addFiberRoute(operation huma.Operation, contentType string, schema *huma.Schema, handler fiber.Handler) {
-	for _, match := range pathParameterPattern.FindAllStringSubmatch(operation.Path, -1) {
-		operation.Parameters = append(operation.Parameters,
-			&huma.Param{Name: match[1], In: "path", Required: true, Schema: &huma.Schema{Type: huma.TypeString}})
-	}
-	operation.Responses = map[string]*huma.Response{
-		"200":     {Description: http.StatusText(http.StatusOK), Content: map[string]*huma.MediaType{contentType: {Schema: schema}}},
-		"default": {Description: "Error", Content: map[string]*huma.MediaType{problemContentType: {Schema: getSchema[Problem](r)}}},
-	}
-	r.huma.OpenAPI().AddOperation(&operation)
-	r.app.Add([]string{operation.Method}, pathParameterPattern.ReplaceAllString(operation.Path, ":$1"), handler)
-}
-
-func getSchema[T any](r *router) *huma.Schema {
-	return r.huma.OpenAPI().Components.Schemas.Schema(reflect.TypeFor[T](), true, "")
 }
