@@ -30,8 +30,8 @@ const (
 	otherKoreanTeacher
 	otherForeignTeacher
 	// The next two belong to another session.
-	distantParent
-	distantTeacher
+	otherSessionParent
+	otherSessionTeacher
 	// The next two were linked to the child, and no longer are.
 	unlinkedParent
 	unassignedTeacher
@@ -41,8 +41,8 @@ const (
 	childMembers    = parent | staff
 	sessionTeachers = teachers | otherKoreanTeacher | otherForeignTeacher
 	sessionMembers  = childMembers | otherParent | sessionTeachers
-	allTeachers     = sessionTeachers | distantTeacher | unassignedTeacher
-	everyone        = sessionMembers | allTeachers | distantParent | unlinkedParent
+	allTeachers     = sessionTeachers | otherSessionTeacher | unassignedTeacher
+	everyone        = sessionMembers | allTeachers | otherSessionParent | unlinkedParent
 )
 
 // accessFixture is a camp with one record of each type about Student.
@@ -71,14 +71,14 @@ func createAccessUsers(t *testing.T) accessFixture {
 		parent: camp.Parent, koreanTeacher: camp.KoreanTeacher, foreignTeacher: camp.ForeignTeacher, admin: camp.Admin,
 		otherParent: camp.OtherParent, otherKoreanTeacher: camp.OtherTeacher,
 		otherForeignTeacher: camp.CreateUser("other-foreign-teacher@example.com", "Paolo", model.RoleForeignTeacher),
-		distantParent:       camp.CreateUser("distant-parent@example.com", "Distant", model.RoleParent),
-		distantTeacher:      camp.CreateUser("distant-teacher@example.com", "Distant", model.RoleForeignTeacher),
+		otherSessionParent:  camp.CreateUser("other-session-parent@example.com", "Other Session", model.RoleParent),
+		otherSessionTeacher: camp.CreateUser("other-session-teacher@example.com", "Other Session", model.RoleForeignTeacher),
 		unlinkedParent:      camp.CreateUser("unlinked-parent@example.com", "Unlinked", model.RoleParent),
 		unassignedTeacher:   camp.CreateUser("unassigned-teacher@example.com", "Unassigned", model.RoleKoreanTeacher),
 	}}
 	f.deactivated = camp.CreateUser("deactivated@example.com", "Deactivated", model.RoleParent)
 	camp.CreateStudent(camp.Session, "이하준", "Hajun", f.clients[otherForeignTeacher])
-	camp.CreateStudent(camp.CreateSession("2027-01-11", "2027-02-07"), "송다인", "Dain", f.clients[distantParent], f.clients[distantTeacher])
+	camp.CreateStudent(camp.CreateSession("2027-01-11", "2027-02-07"), "송다인", "Dain", f.clients[otherSessionParent], f.clients[otherSessionTeacher])
 	endedSession := camp.CreateSession("2026-01-05", "2026-02-01")
 	camp.CreateStudent(endedSession, "홍도윤", "Doyun", camp.ForeignTeacher)
 	for _, member := range []Client{f.clients[unlinkedParent], f.clients[unassignedTeacher], f.deactivated} {

@@ -127,7 +127,7 @@ var accessRows = []accessRow{
 	{"getSubmission", childMembers, "/submissions/{submission}", ""},
 	{"submitAnswer", parent | admin, "/answers", `{"submissionId":"{submission}","answer":"Text"}`},
 	{"reviewAnswer", foreignTeacher | admin, "/reviews", `{"submissionId":"{submission}","score":0,"revision":1}`},
-	{"getReviewQueue", missionManagers | distantTeacher, "/review-queue", ""},
+	{"getReviewQueue", missionManagers | otherSessionTeacher, "/review-queue", ""},
 	{"getMissionPlan", sessionMembers, "/sessions/{session}/missions", ""},
 	{"getMission", sessionMembers, "/missions/{mission}", ""},
 	{"getMission", sessionStaff, "/missions/{futureMission}", ""},

@@ -17,7 +17,7 @@ import (
 
 func requestDeletionCode(camp Camp, client Client) string {
 	client.Post("/me/deletion-code", nil).RequireSuccess()
-	return regexp.MustCompile(`\d{6}`).FindString(camp.Mailbox.ListMessages()[0].Body)
+	return readLatestCode(camp)
 }
 
 func deleteOwnAccount(camp Camp, client Client) {
@@ -48,7 +48,7 @@ func TestIncorrectDeletionCodeKeepsTheUserSignedIn(t *testing.T) {
 func TestSignInCodeDoesNotDeleteAnAccount(t *testing.T) {
 	t.Parallel()
 	camp := StartCamp(t)
-	code := requestCode(t, camp, camp.Parent.Email)
+	code := requestCode(camp, camp.Parent.Email)
 
 	camp.Parent.Post("/me/deletion", JSON{"code": code}).RequireProblem(http.StatusUnprocessableEntity, "code_expired")
 }
@@ -60,7 +60,7 @@ func TestAccountDeletionEmptiesEveryTableThatBelongsToTheUser(t *testing.T) {
 	camp.KoreanTeacher.Post("/receipts/reminders", target).RequireSuccess()
 	camp.Parent.WithHeader("Idempotency-Key", "first").PostComment(target, "감사합니다").RequireSuccess()
 	camp.Parent.Put("/me/device-token", JSON{"token": "abcd", "platform": "ios"}).RequireSuccess()
-	requestCode(t, camp, camp.Parent.Email)
+	requestCode(camp, camp.Parent.Email)
 	camp.Parent.Post("/openings", target).RequireSuccess()
 	var references []struct{ TableName, ColumnName string }
 	require.NoError(t, camp.Portal.Database.Reader.Raw(`
@@ -134,7 +134,7 @@ func TestEmailOfADeletedAccountCanBeRegisteredAgain(t *testing.T) {
 
 	registered := camp.CreateUser(camp.Parent.Email, "이수진", model.RoleParent)
 
-	verifyCode(camp, registered.Email, requestCode(t, camp, registered.Email)).RequireSuccess()
+	verifyCode(camp, registered.Email, requestCode(camp, registered.Email)).RequireSuccess()
 	registered.Get("/students/" + camp.Student.ID).RequireNotFound()
 }
 

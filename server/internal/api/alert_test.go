@@ -101,27 +101,3 @@ func TestUnlinkedParentLosesTheChildsAlerts(t *testing.T) {
 
 	assert.Empty(t, camp.Parent.ListAlerts())
 }
-
-func TestHomeCountsUnreadAlertsOfOneChild(t *testing.T) {
-	t.Parallel()
-	camp := StartCamp(t)
-	sibling := camp.CreateStudent(camp.Session, "김민준", "Minjun", camp.Parent)
-	update := camp.PostUpdate("Swam today")
-
-	home := Decode[portal.Home](camp.Parent.Get("/students/" + camp.Student.ID + "/home"))
-
-	assert.Equal(t, map[model.Section]int{model.SectionLife: 1}, home.UnreadCounts)
-	assert.Equal(t, &update, home.LatestUpdate)
-	assert.Equal(t, model.PhaseCamp, home.Student.Session.Phase)
-	assert.Empty(t, Decode[portal.Home](camp.Parent.Get("/students/"+sibling.ID+"/home")).UnreadCounts)
-}
-
-func TestStudentListHoldsOnlyLinkedChildren(t *testing.T) {
-	t.Parallel()
-	camp := StartCamp(t)
-
-	students := DecodeItems[portal.StudentView](camp.Parent.Get("/students"))
-
-	require.Len(t, students, 1)
-	assert.ElementsMatch(t, []string{camp.KoreanTeacher.ID, camp.ForeignTeacher.ID}, students[0].AssignedTeacherIDs)
-}

@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"anbu/server/dev/fake"
 	"anbu/server/internal/model"
 	"anbu/server/internal/portal"
 	"anbu/server/internal/server"
@@ -193,19 +194,15 @@ func TestCallEndsForBothSidesWhenItsLessonChanges(t *testing.T) {
 	}
 }
 
-// runningClock runs at normal speed from origin.
-type runningClock struct{ origin, startedAt time.Time }
-
-func (c runningClock) Now() time.Time { return c.origin.Add(time.Since(c.startedAt)) }
-
 func TestCallEndsAtItsEndTimeWithoutTheScheduledJob(t *testing.T) {
 	t.Parallel()
 	camp := StartCamp(t)
 	lesson := scheduleLesson(camp, 0)
-	camp.Restart(func(options *server.Options) {
-		options.Clock = runningClock{origin: lesson.EndAt.Time().Add(-3 * time.Second), startedAt: time.Now()}
-	})
+	runningClock := &fake.Clock{}
+	runningClock.Set(StartTime)
+	camp.Restart(func(options *server.Options) { options.Clock = runningClock })
 	socket := camp.Parent.ConnectSocket()
+	runningClock.Set(lesson.EndAt.Time().Add(-3 * time.Second))
 
 	socket.JoinCall(lesson.ID)
 
@@ -214,24 +211,19 @@ func TestCallEndsAtItsEndTimeWithoutTheScheduledJob(t *testing.T) {
 
 func TestCallEndsForAParticipantWhoLosesAccess(t *testing.T) {
 	t.Parallel()
-	for name, revoke := range map[string]func(*testing.T, runningCall){
-		"sign-out": func(_ *testing.T, call runningCall) { call.Parent.Post("/auth/sign-out", nil).RequireSuccess() },
-		"unlinking": func(_ *testing.T, call runningCall) {
-			call.RemoveLink(call.Student, call.Parent)
-			call.Portal.Sockets.Revalidate([]string{call.Parent.ID})
+	for name, revoke := range map[string]func(Camp){
+		"sign-out": func(camp Camp) { camp.Parent.Post("/auth/sign-out", nil).RequireSuccess() },
+		"unlinking": func(camp Camp) {
+			camp.Admin.Delete("/students/" + camp.Student.ID + "/parents/" + camp.Parent.ID).RequireSuccess()
 		},
-		"deactivation": func(t *testing.T, call runningCall) {
-			db := call.Portal.Database.Writer
-			require.NoError(t, db.Exec("UPDATE users SET deactivated_at = 1 WHERE id = ?", call.Parent.ID).Error)
-			call.Portal.Sockets.Revalidate([]string{call.Parent.ID})
-		},
+		"deactivation": func(camp Camp) { camp.Admin.Post("/users/"+camp.Parent.ID+"/deactivate", nil).RequireSuccess() },
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
 			call := startCall(t)
 			allocateRelay(t, call.parentDetails.IceServer, "udp")
 
-			revoke(t, call)
+			revoke(call.Camp)
 
 			assert.Equal(t, 0, call.Relay.CountAllocations())
 			assert.False(t, WaitForEvent[model.CallPeerLeftEvent](call.teacherSocket, model.EventCallPeerLeft).IsConnectionLost)

@@ -85,15 +85,34 @@ func TestOtherFamilyCannotReadOrWriteComments(t *testing.T) {
 	camp.OtherParent.Delete("/comments/" + comment.ID).RequireNotFound()
 }
 
-func TestOnlyItsAuthorEditsACommentWithinOneDay(t *testing.T) {
+func TestOnlyItsAuthorEditsAComment(t *testing.T) {
 	t.Parallel()
 	camp, target := startUpdateDiscussion(t)
 	path := "/comments/" + Decode[portal.CommentView](camp.Parent.PostComment(target, "Before")).ID
 
 	camp.KoreanTeacher.Put(path, JSON{"body": "After"}).RequireForbidden()
 	assert.Equal(t, "After", Decode[portal.CommentView](camp.Parent.Put(path, JSON{"body": "After"})).Body)
+}
+
+func TestCommentEditWindowClosesAfterOneDay(t *testing.T) {
+	t.Parallel()
+	camp, target := startUpdateDiscussion(t)
+	path := "/comments/" + Decode[portal.CommentView](camp.Parent.PostComment(target, "Before")).ID
+
 	camp.AdvanceClock(24*time.Hour + time.Millisecond)
+
 	camp.Parent.Put(path, JSON{"body": "Later"}).RequireProblem(http.StatusConflict, "edit_window_closed")
+}
+
+func TestEditedCommentLosesItsTranslation(t *testing.T) {
+	t.Parallel()
+	camp, target := startUpdateDiscussion(t)
+	path := "/comments/" + Decode[portal.CommentView](camp.Parent.PostComment(target, "감사합니다")).ID
+	require.NotNil(t, Decode[portal.CommentView](camp.KoreanTeacher.Put(path+"/translation", JSON{"translation": "Thank you"})).Translation)
+
+	camp.Parent.Put(path, JSON{"body": "약은 먹었나요?"}).RequireSuccess()
+
+	assert.Equal(t, 1, camp.CountRows("comments WHERE translation IS NULL"))
 }
 
 func TestRemovingACommentRemovesItsAlert(t *testing.T) {

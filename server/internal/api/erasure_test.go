@@ -104,23 +104,6 @@ func startDemoServer(t *testing.T) (*Server, Client, *fake.Clock) {
 	return s, s.CreateUser("erasing-admin@example.com", "Admin", model.RoleAdmin), clock
 }
 
-// insertTaggedPhoto stores a photo of students in batchID, and returns its media key.
-func insertTaggedPhoto(camp Camp, batchID string, students ...model.Student) string {
-	if camp.CountRows("photo_batches WHERE id = '"+batchID+"'") == 0 {
-		camp.InsertRecord(&model.PhotoBatch{ID: batchID, SessionID: camp.Session.ID, UploadedBy: camp.KoreanTeacher.ID})
-	}
-	photo := model.Photo{
-		ID: model.NewID(), SessionID: camp.Session.ID, BatchID: batchID,
-		ImageKey: camp.KoreanTeacher.UploadImage(), TakenAt: camp.Session.CampStart, UploadedBy: camp.KoreanTeacher.ID,
-	}
-	camp.InsertRecord(&photo)
-	camp.InsertRecord(&model.Attachment{MediaKey: photo.ImageKey, TargetType: model.TargetPhoto, TargetID: photo.ID})
-	for _, student := range students {
-		camp.InsertRecord(&model.PhotoTag{PhotoID: photo.ID, StudentID: student.ID})
-	}
-	return photo.ImageKey
-}
-
 func TestEveryTableIsReachedBySessionErasureOrListedAsOutside(t *testing.T) {
 	t.Parallel()
 
@@ -169,13 +152,14 @@ func TestErasingSessionsLeavesNoRowOrFile(t *testing.T) {
 func TestErasingAStudentRemovesTaggedPhotosAndEmptyBatches(t *testing.T) {
 	t.Parallel()
 	camp := StartCamp(t)
-	insertTaggedPhoto(camp, "emptied", camp.Student)
-	insertTaggedPhoto(camp, "shared", camp.Student, camp.OtherStudent)
-	keptKey := insertTaggedPhoto(camp, "shared", camp.OtherStudent)
+	createGalleryPhoto(camp, camp.Admin, camp.Student)
+	sharedBatch := createPhotoBatch(camp, camp.Admin,
+		buildPhotoInput(camp.Admin, camp.Student, camp.OtherStudent), buildPhotoInput(camp.Admin, camp.OtherStudent))
+	keptKey := sharedBatch.Photos[1].ImageKey
 
 	camp.Admin.Delete("/students/" + camp.Student.ID).RequireSuccess()
 
-	assert.Equal(t, []string{"shared"}, selectStrings(t, camp.Server, "SELECT id FROM photo_batches"))
+	assert.Equal(t, []string{sharedBatch.ID}, selectStrings(t, camp.Server, "SELECT id FROM photo_batches"))
 	assert.Equal(t, []string{keptKey, keptKey + ".thumbnail"}, listMediaFileNames(t, camp.Server))
 }
 

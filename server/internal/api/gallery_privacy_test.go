@@ -1,6 +1,7 @@
 package api_test
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -142,36 +143,6 @@ func TestGalleryConsentRefusalIsReportedToTheParentAsDecided(t *testing.T) {
 	assert.True(t, DecodeItems[portal.StudentView](camp.Parent.Get("/students"))[0].ConsentSetByParent)
 }
 
-func TestStudentAvatarIsVisibleOnlyToTheChildsReaders(t *testing.T) {
-	t.Parallel()
-	camp := StartCamp(t)
-
-	student := Decode[portal.StudentView](camp.Parent.Put("/students/"+camp.Student.ID+"/avatar", JSON{"avatarKey": camp.Parent.UploadImage()}))
-
-	camp.ForeignTeacher.Get(*student.AvatarURL).RequireSuccess()
-	camp.OtherParent.Get(*student.AvatarURL).RequireNotFound()
-}
-
-func TestStudentAvatarIsSetOnlyByAParentOrAnAdmin(t *testing.T) {
-	t.Parallel()
-	camp := StartCamp(t)
-	path := "/students/" + camp.Student.ID + "/avatar"
-
-	camp.Admin.Put(path, JSON{"avatarKey": camp.Admin.UploadImage()}).RequireSuccess()
-	camp.KoreanTeacher.Put(path, JSON{"avatarKey": ""}).RequireForbidden()
-	camp.OtherParent.Put(path, JSON{"avatarKey": ""}).RequireNotFound()
-}
-
-func TestStudentAvatarRemovalDeletesTheImage(t *testing.T) {
-	t.Parallel()
-	camp := StartCamp(t)
-	path := "/students/" + camp.Student.ID + "/avatar"
-	camp.Parent.Put(path, JSON{"avatarKey": camp.Parent.UploadImage()}).RequireSuccess()
-
-	assert.Nil(t, Decode[portal.StudentView](camp.Parent.Put(path, JSON{"avatarKey": ""})).AvatarURL)
-	assert.Zero(t, camp.CountRows("media"))
-}
-
 func TestRefusingAConsentThatIsAlreadyOffProtectsItFromARosterImport(t *testing.T) {
 	t.Parallel()
 	camp := StartCamp(t)
@@ -182,4 +153,43 @@ func TestRefusingAConsentThatIsAlreadyOffProtectsItFromARosterImport(t *testing.
 	importRoster(camp, "Student ID,Name,Photo consent\n07,한지민,Y\n")
 
 	assert.False(t, findImportedStudent(camp).PhotoConsent)
+}
+
+func TestOfficeCannotOverrideAParentsConsent(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	camp.Parent.Put("/students/"+camp.Student.ID+"/photo-consent", JSON{"photoConsent": true}).RequireSuccess()
+
+	camp.Admin.Put("/students/"+camp.Student.ID, JSON{"name": "김서연", "photoConsent": false}).
+		RequireProblem(http.StatusConflict, "consent_set_by_parent")
+}
+
+func createBatchWithCaptionedPortrait(camp Camp) {
+	portrait := buildPhotoInput(camp.KoreanTeacher, camp.Student)
+	portrait.Caption = "서연이 생일"
+	createPhotoBatch(camp, camp.KoreanTeacher, portrait, buildPhotoInput(camp.KoreanTeacher))
+}
+
+func TestUnlinkRemovesTheChildsPhotosFromAnAlertThatASiblingKeepsReadable(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	camp.CreateStudent(camp.Session, "김서준", "Seojun", camp.Parent)
+	createBatchWithCaptionedPortrait(camp)
+	require.Equal(t, []string{"새 사진 2장 서연이 생일"}, listPhotoAlertTexts(camp.Parent))
+
+	camp.Admin.Delete("/students/" + camp.Student.ID + "/parents/" + camp.Parent.ID).RequireSuccess()
+
+	assert.Equal(t, []string{"새 사진 1장"}, listPhotoAlertTexts(camp.Parent))
+}
+
+func TestOfficeConsentWithdrawalRemovesTheChildsPhotosFromOtherFamiliesAlerts(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	camp.Admin.Put("/students/"+camp.Student.ID, JSON{"name": "김서연", "photoConsent": true}).RequireSuccess()
+	createBatchWithCaptionedPortrait(camp)
+	require.Equal(t, []string{"새 사진 2장 서연이 생일"}, listPhotoAlertTexts(camp.OtherParent))
+
+	camp.Admin.Put("/students/"+camp.Student.ID, JSON{"name": "김서연", "photoConsent": false}).RequireSuccess()
+
+	assert.Equal(t, []string{"새 사진 1장"}, listPhotoAlertTexts(camp.OtherParent))
 }

@@ -150,7 +150,7 @@ func TestHealthNoteIsDeletedWithItsStudent(t *testing.T) {
 	camp := StartCamp(t)
 	putHealthNote(camp.Parent, camp.Student, "새우", 0).RequireSuccess()
 
-	require.NoError(t, camp.Portal.Database.Writer.Delete(&camp.Student).Error)
+	camp.Admin.Delete("/students/" + camp.Student.ID).RequireSuccess()
 
 	assert.Zero(t, camp.CountRows("health_notes"))
 }

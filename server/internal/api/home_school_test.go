@@ -223,11 +223,18 @@ func TestReviewedAnswerCannotBeEdited(t *testing.T) {
 	postMissionAnswer(f.Parent, id, "Second").RequireProblem(http.StatusConflict, "answer_already_reviewed")
 }
 
-func TestReviewNeedsTheCurrentAnswer(t *testing.T) {
+func TestReviewNeedsAnAnswer(t *testing.T) {
 	t.Parallel()
 	f := startHomeSchool(t)
 	_, id := f.createMission(1)
+
 	postMissionReview(f.ForeignTeacher, id, 0, 85).RequireProblem(http.StatusConflict, "answer_not_submitted")
+}
+
+func TestReviewOfAChangedAnswerIsRefused(t *testing.T) {
+	t.Parallel()
+	f := startHomeSchool(t)
+	_, id := f.createMission(1)
 	loaded := Decode[portal.SubmissionDetail](postMissionAnswer(f.Parent, id, "First"))
 	postMissionAnswer(f.Parent, id, "First", f.Parent.UploadImage()).RequireSuccess()
 
@@ -302,7 +309,7 @@ func TestOnlyPermittedRolesAnswerAndReview(t *testing.T) {
 	postMissionReview(f.Admin, id, 1, 85).RequireSuccess()
 }
 
-func TestAnswerAndReviewLimits(t *testing.T) {
+func TestAnswerOutsideItsLimitsIsRefused(t *testing.T) {
 	t.Parallel()
 	f := startHomeSchool(t)
 	_, id := f.createMission(1)
@@ -310,11 +317,28 @@ func TestAnswerAndReviewLimits(t *testing.T) {
 
 	postMissionAnswer(f.Parent, id, " ").RequireProblem(status, "answer_empty")
 	postMissionAnswer(f.Parent, id, strings.Repeat("가", 3001)).RequireProblem(status, "invalid_input")
-	postMissionAnswer(f.Parent, id, "Answer", uploadMissionPDF(f.Parent, "answer.pdf")).RequireProblem(status, "invalid_media_key")
-	postMissionAnswer(f.Parent, id, "Answer", f.OtherParent.UploadImage()).RequireProblem(status, "invalid_media_key")
 	postMissionAnswer(f.Parent, id, strings.Repeat("가", 3000)).RequireSuccess()
-	postMissionReview(f.ForeignTeacher, id, 1, -1).RequireProblem(status, "invalid_input")
-	postMissionReview(f.ForeignTeacher, id, 1, 101).RequireProblem(status, "invalid_input")
+}
+
+func TestAnswerTakesOnlyTheParentsOwnImages(t *testing.T) {
+	t.Parallel()
+	f := startHomeSchool(t)
+	_, id := f.createMission(1)
+
+	for _, key := range []string{uploadMissionPDF(f.Parent, "answer.pdf"), f.OtherParent.UploadImage()} {
+		postMissionAnswer(f.Parent, id, "Answer", key).RequireProblem(http.StatusUnprocessableEntity, "invalid_media_key")
+	}
+}
+
+func TestScoreOutsideItsLimitsIsRefused(t *testing.T) {
+	t.Parallel()
+	f := startHomeSchool(t)
+	_, id := f.createMission(1)
+	postMissionAnswer(f.Parent, id, "Answer").RequireSuccess()
+
+	for _, score := range []int{-1, 101} {
+		postMissionReview(f.ForeignTeacher, id, 1, score).RequireProblem(http.StatusUnprocessableEntity, "invalid_input")
+	}
 	postMissionReview(f.ForeignTeacher, id, 1, 100).RequireSuccess()
 }
 

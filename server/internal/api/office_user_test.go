@@ -2,11 +2,9 @@ package api_test
 
 import (
 	"net/http"
-	"regexp"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"anbu/server/internal/model"
 	"anbu/server/internal/portal"
@@ -64,14 +62,12 @@ func TestRoleOfAUserInUseIsFixed(t *testing.T) {
 func TestEmailChangeRevokesLoginsAndCodes(t *testing.T) {
 	t.Parallel()
 	camp := StartCamp(t)
-	anonymous := camp.NewClient("")
-	anonymous.Post("/auth/request-code", JSON{"email": camp.Parent.Email}).RequireSuccess()
-	code := regexp.MustCompile(`\d{6}`).FindString(camp.Mailbox.ListMessages()[0].Body)
+	code := requestCode(camp, camp.Parent.Email)
 
 	editOfficeParent(camp, "sujin@example.com", "parent").RequireSuccess()
 
 	camp.Parent.Get("/me").RequireProblem(http.StatusUnauthorized, "unauthenticated")
-	anonymous.Post("/auth/verify", JSON{"email": "sujin@example.com", "code": code}).RequireProblem(http.StatusUnprocessableEntity, "code_expired")
+	verifyCode(camp, "sujin@example.com", code).RequireProblem(http.StatusUnprocessableEntity, "code_expired")
 }
 
 func TestDeactivationEndsSocketsAndPushes(t *testing.T) {
@@ -109,59 +105,10 @@ func TestLastAdminCannotBeDeactivated(t *testing.T) {
 func TestOfficeCannotSeeOrEditADeletedAccount(t *testing.T) {
 	t.Parallel()
 	camp := StartCamp(t)
-	require.NoError(t, camp.Portal.Database.Writer.Model(&camp.Parent.User).Update("erased_at", 1).Error)
+	deleteOwnAccount(camp, camp.Parent)
 
 	assert.Len(t, DecodeItems[portal.AccountRow](camp.Admin.Get("/users?role=parent")), 1)
 	camp.Admin.Get("/users/" + camp.Parent.ID).RequireNotFound()
 	camp.Admin.Post("/users/"+camp.Parent.ID+"/reactivate", nil).RequireNotFound()
 	editOfficeParent(camp, "sujin@example.com", "parent").RequireNotFound()
-}
-
-func TestInvitationIsInTheUsersLanguage(t *testing.T) {
-	t.Parallel()
-	camp := StartCamp(t)
-
-	for greeting, invitee := range map[string]Client{"안녕하세요, 이수진님": camp.Parent, "Hello Maria": camp.ForeignTeacher} {
-		assert.NotNil(t, Decode[portal.AccountDetail](camp.Admin.Post("/users/"+invitee.ID+"/invitation", nil)).InvitedAt)
-		message := camp.Mailbox.ListMessages()[0]
-		assert.Equal(t, invitee.Email, message.To)
-		assert.Contains(t, message.Body, greeting)
-	}
-}
-
-func TestSessionInvitationsReachEachUninvitedParentOnce(t *testing.T) {
-	t.Parallel()
-	camp := StartCamp(t)
-	path := "/sessions/" + camp.Session.ID + "/invitations?limit=1"
-
-	first := Decode[portal.Page[portal.InvitationResult]](camp.Admin.Post(path, nil))
-	second := Decode[portal.Page[portal.InvitationResult]](camp.Admin.Post(path+"&cursor="+first.NextCursor, nil))
-
-	assert.Equal(t, []string{camp.Parent.ID, camp.OtherParent.ID}, []string{first.Items[0].UserID, second.Items[0].UserID})
-	assert.Empty(t, DecodeItems[portal.InvitationResult](camp.Admin.Post(path, nil)))
-	assert.Len(t, camp.Mailbox.ListMessages(), 2)
-}
-
-func TestFailedInvitationIsReportedAndNotRecorded(t *testing.T) {
-	t.Parallel()
-	camp := StartCamp(t)
-	camp.Mailbox.Close()
-
-	camp.Admin.Post("/users/"+camp.Parent.ID+"/invitation", nil).RequireProblem(http.StatusServiceUnavailable, "mail_unavailable")
-	results := DecodeItems[portal.InvitationResult](camp.Admin.Post("/sessions/"+camp.Session.ID+"/invitations", nil))
-
-	require.Len(t, results, 2)
-	assert.False(t, results[0].Sent || results[1].Sent)
-	assert.Zero(t, camp.CountRows("users WHERE invited_at IS NOT NULL"))
-}
-
-func TestRefusedAddressFailsOnlyItsOwnInvitation(t *testing.T) {
-	t.Parallel()
-	camp := StartCamp(t)
-	createOfficeParent(camp, "mistyped@example.invalid", camp.Student)
-
-	results := DecodeItems[portal.InvitationResult](camp.Admin.Post("/sessions/"+camp.Session.ID+"/invitations", nil))
-
-	require.Len(t, results, 3)
-	assert.Equal(t, []bool{true, true, false}, []bool{results[0].Sent, results[1].Sent, results[2].Sent})
 }

@@ -43,29 +43,19 @@ func (f homeSchoolFixture) downloadExport(t *testing.T) map[string]string {
 	return entries
 }
 
-// insertExportedPhoto stores a gallery photo of 2027-01-10 and returns its media key.
-func (f homeSchoolFixture) insertExportedPhoto(caption string, tagged ...model.Student) string {
-	batch := model.PhotoBatch{ID: model.NewID(), SessionID: f.Session.ID, UploadedBy: f.KoreanTeacher.ID}
-	photo := model.Photo{
-		ID: model.NewID(), SessionID: f.Session.ID, BatchID: batch.ID, ImageKey: f.KoreanTeacher.UploadImage(),
-		Caption: &caption, TakenAt: "2027-01-10", UploadedBy: f.KoreanTeacher.ID,
-	}
-	f.InsertRecord(&batch)
-	f.InsertRecord(&photo)
-	f.InsertRecord(&model.Attachment{MediaKey: photo.ImageKey, TargetType: model.TargetPhoto, TargetID: photo.ID})
-	for _, student := range tagged {
-		f.InsertRecord(&model.PhotoTag{PhotoID: photo.ID, StudentID: student.ID})
-	}
+// createExportedPhoto adds a gallery photo of 2027-01-10 and returns its media key.
+func (f homeSchoolFixture) createExportedPhoto(caption string, tagged ...model.Student) string {
+	photo := buildPhotoInput(f.Admin, tagged...)
+	photo.Caption, photo.TakenAt = caption, "2027-01-10"
+	createPhotoBatch(f.Camp, f.Admin, photo)
 	return photo.ImageKey
 }
 
-func (f homeSchoolFixture) insertExportedDocument(student model.Student, title, fileName string, byteCount int) {
-	file := Decode[model.Media](f.Admin.Upload("/media", fileName, []byte("%PDF-1.4\n"+strings.Repeat("x", byteCount))))
-	document := model.Document{
-		ID: model.NewID(), StudentID: student.ID, Type: "e_ticket", Title: title, FileKey: file.Key, Mime: file.Mime, UploadedBy: f.Admin.ID,
-	}
-	f.InsertRecord(&document)
-	f.InsertRecord(&model.Attachment{MediaKey: file.Key, TargetType: model.TargetDocument, TargetID: document.ID})
+func (f homeSchoolFixture) createExportedDocument(student model.Student, title, fileName string, byteCount int) {
+	file := Decode[model.Media](f.Admin.Upload("/media", fileName, []byte(documentPDF+strings.Repeat("x", byteCount))))
+	input := buildDocumentInput(student, file.Key)
+	input["title"] = title
+	f.Admin.Post("/documents", input).RequireSuccess()
 }
 
 func TestRecordExportHoldsTheWholeRecordAfterTheSessionEnded(t *testing.T) {
@@ -74,9 +64,9 @@ func TestRecordExportHoldsTheWholeRecordAfterTheSessionEnded(t *testing.T) {
 	imageKey := f.KoreanTeacher.UploadImage()
 	update := f.PostUpdate("수영했어요", imageKey)
 	f.Parent.PostComment(model.TargetUpdate.WithID(update.ID), "감사합니다").RequireSuccess()
-	f.insertExportedPhoto("호핑투어", f.Student)
-	f.insertExportedDocument(f.Student, "귀국 항공권", "항공권 #1.pdf", 1)
-	f.insertExportedDocument(f.Student, "변경된 항공권", "항공권 #1.pdf", 1)
+	f.createExportedPhoto("호핑투어", f.Student)
+	f.createExportedDocument(f.Student, "귀국 항공권", "항공권 #1.pdf", 1)
+	f.createExportedDocument(f.Student, "변경된 항공권", "항공권 #1.pdf", 1)
 	_, id := f.createMission(1, uploadMissionPDF(f.ForeignTeacher, "worksheet.pdf"))
 	postMissionAnswer(f.Parent, id, "I am home.", f.Parent.UploadImage()).RequireSuccess()
 	postMissionReview(f.ForeignTeacher, id, 1, 0).RequireSuccess()
@@ -101,8 +91,8 @@ func TestRecordExportHoldsTheWholeRecordAfterTheSessionEnded(t *testing.T) {
 func TestRecordExportOmitsWhatTheParentMayNotSee(t *testing.T) {
 	t.Parallel()
 	f := startHomeSchool(t)
-	f.insertExportedPhoto("Hidden caption", f.OtherStudent)
-	f.insertExportedDocument(f.OtherStudent, "Hidden document", "hidden.pdf", 1)
+	f.createExportedPhoto("Hidden caption", f.OtherStudent)
+	f.createExportedDocument(f.OtherStudent, "Hidden document", "hidden.pdf", 1)
 	f.OtherTeacher.Post("/updates", buildPost("life", f.OtherStudent)).RequireSuccess()
 	_, id := f.createMission(2, f.ForeignTeacher.UploadImage())
 	f.ForeignTeacher.PostComment(model.TargetSubmission.WithID(id), "Hidden comment").RequireSuccess()
@@ -133,8 +123,8 @@ func TestRecordExportEscapesUserText(t *testing.T) {
 	update := f.PostUpdate(markup)
 	f.KoreanTeacher.Put("/updates/"+update.ID+"/translation", JSON{"translation": markup}).RequireSuccess()
 	f.Parent.PostComment(model.TargetUpdate.WithID(update.ID), markup).RequireSuccess()
-	f.insertExportedPhoto(markup)
-	f.insertExportedDocument(f.Student, markup, "<script>.pdf", 1)
+	f.createExportedPhoto(markup)
+	f.createExportedDocument(f.Student, markup, "<script>.pdf", 1)
 	_, id := f.createMission(1)
 	postMissionAnswer(f.Parent, id, markup).RequireSuccess()
 
@@ -153,7 +143,7 @@ func TestRecordExportUsesTheParentsLanguage(t *testing.T) {
 	f.KoreanTeacher.Post("/updates", academic).RequireSuccess()
 
 	assert.Regexp(t, `(?s)김서연의 캠프 앨범.*푹 잠.*말하기 ★★★★☆`, f.downloadExport(t)["index.html"])
-	require.NoError(t, f.Portal.Database.Writer.Model(&f.Parent.User).Update("locale", model.LocaleEnglish).Error)
+	f.Parent.Patch("/me", JSON{"locale": "en"}).RequireSuccess()
 	assert.Regexp(t, `(?s)Seoyeon&#39;s camp album.*Slept well.*Speaking ★★★★☆`, f.downloadExport(t)["index.html"])
 }
 
@@ -163,7 +153,7 @@ func TestRecordExportSummaryStatesTheExactSize(t *testing.T) {
 	sharedKey := f.KoreanTeacher.UploadImage()
 	f.PostUpdate("First", sharedKey)
 	f.PostUpdate("Second", sharedKey)
-	f.insertExportedDocument(f.Student, "Contract", "contract.pdf", 200_000)
+	f.createExportedDocument(f.Student, "Contract", "contract.pdf", 200_000)
 
 	summary := Decode[portal.RecordExportSummary](f.Parent.Get(f.getExportPath() + "/summary"))
 	response := f.Parent.Get(f.getExportPath())
@@ -180,8 +170,8 @@ func TestRecordExportSummaryStatesTheExactSize(t *testing.T) {
 func TestFailedRecordExportIsNotAnArchive(t *testing.T) {
 	t.Parallel()
 	f := startHomeSchool(t)
-	f.insertExportedDocument(f.Student, "Contract", "contract.pdf", 200_000)
-	require.NoError(t, os.Truncate(f.Portal.Files.GetPath(f.insertExportedPhoto("Damaged")), 10))
+	f.createExportedDocument(f.Student, "Contract", "contract.pdf", 200_000)
+	require.NoError(t, os.Truncate(f.Portal.Files.GetPath(f.createExportedPhoto("Damaged")), 10))
 
 	content, err := io.ReadAll(f.Parent.StartDownload(f.getExportPath()))
 
@@ -194,7 +184,7 @@ func TestFailedRecordExportIsNotAnArchive(t *testing.T) {
 func TestUnlinkingEndsAPreparedRecordExport(t *testing.T) {
 	t.Parallel()
 	f := startHomeSchool(t)
-	f.insertExportedPhoto("Untagged")
+	f.createExportedPhoto("Untagged")
 	export, err := f.Portal.PrepareRecordExport(t.Context(), f.Parent.User, f.Student.ID)
 	require.NoError(t, err)
 

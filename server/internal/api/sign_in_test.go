@@ -16,13 +16,19 @@ import (
 	"anbu/server/internal/api"
 	"anbu/server/internal/auth"
 	"anbu/server/internal/model"
+	"anbu/server/internal/server"
 	. "anbu/server/internal/servertest"
 )
 
-func requestCode(t *testing.T, camp Camp, email string) string {
-	t.Helper()
+var emailedCodePattern = regexp.MustCompile(`\d{6}`)
+
+func readLatestCode(camp Camp) string {
+	return emailedCodePattern.FindString(camp.Mailbox.ListMessages()[0].Body)
+}
+
+func requestCode(camp Camp, email string) string {
 	camp.NewClient("").Post("/auth/request-code", JSON{"email": email}).RequireSuccess()
-	return regexp.MustCompile(`\d{6}`).FindString(camp.Mailbox.ListMessages()[0].Body)
+	return readLatestCode(camp)
 }
 
 func verifyCode(camp Camp, email, code string) Response {
@@ -34,7 +40,7 @@ func buildIncorrectCode(code string) string { return code[:5] + string('0'+(code
 func TestEmailedCodeSignsIn(t *testing.T) {
 	t.Parallel()
 	camp := StartCamp(t)
-	code := requestCode(t, camp, "  Parent@Example.com ")
+	code := requestCode(camp, "  Parent@Example.com ")
 
 	result := Decode[auth.SignInResult](verifyCode(camp, "parent@example.com", code))
 
@@ -44,8 +50,8 @@ func TestEmailedCodeSignsIn(t *testing.T) {
 func TestCodeEmailIsInTheUsersLanguage(t *testing.T) {
 	t.Parallel()
 	camp := StartCamp(t)
-	requestCode(t, camp, camp.Parent.Email)
-	requestCode(t, camp, camp.ForeignTeacher.Email)
+	requestCode(camp, camp.Parent.Email)
+	requestCode(camp, camp.ForeignTeacher.Email)
 
 	messages := camp.Mailbox.ListMessages()
 	assert.Equal(t, "Your Anbu sign-in code", messages[0].Subject)
@@ -64,7 +70,7 @@ func TestUnknownEmailGetsNoCode(t *testing.T) {
 func TestCodeIsSingleUse(t *testing.T) {
 	t.Parallel()
 	camp := StartCamp(t)
-	code := requestCode(t, camp, camp.Parent.Email)
+	code := requestCode(camp, camp.Parent.Email)
 	verifyCode(camp, camp.Parent.Email, code).RequireSuccess()
 
 	verifyCode(camp, camp.Parent.Email, code).RequireProblem(http.StatusUnprocessableEntity, "code_expired")
@@ -73,7 +79,7 @@ func TestCodeIsSingleUse(t *testing.T) {
 func TestCodeExpiresAfterTenMinutes(t *testing.T) {
 	t.Parallel()
 	camp := StartCamp(t)
-	code := requestCode(t, camp, camp.Parent.Email)
+	code := requestCode(camp, camp.Parent.Email)
 	camp.AdvanceClock(10 * time.Minute)
 
 	verifyCode(camp, camp.Parent.Email, code).RequireProblem(http.StatusUnprocessableEntity, "code_expired")
@@ -82,7 +88,7 @@ func TestCodeExpiresAfterTenMinutes(t *testing.T) {
 func TestConcurrentGuessesShareFiveAttempts(t *testing.T) {
 	t.Parallel()
 	camp := StartCamp(t)
-	code := requestCode(t, camp, camp.Parent.Email)
+	code := requestCode(camp, camp.Parent.Email)
 	var comparedCount atomic.Int32
 	var guesses sync.WaitGroup
 	for range 12 {
@@ -102,7 +108,7 @@ func TestCodeRequestsAreLimitedPerEmail(t *testing.T) {
 	t.Parallel()
 	camp := StartCamp(t)
 	for range 5 {
-		requestCode(t, camp, camp.Parent.Email)
+		requestCode(camp, camp.Parent.Email)
 	}
 
 	camp.NewClient("").Post("/auth/request-code", JSON{"email": camp.Parent.Email}).RequireProblem(http.StatusTooManyRequests, "too_many_codes")
@@ -120,7 +126,7 @@ func TestThirtyTeachersSignInFromOneAddress(t *testing.T) {
 	var signedInCount atomic.Int32
 	for _, message := range camp.Mailbox.ListMessages() {
 		requests.Go(func() {
-			if verifyCode(camp, message.To, regexp.MustCompile(`\d{6}`).FindString(message.Body)).Status == http.StatusOK {
+			if verifyCode(camp, message.To, emailedCodePattern.FindString(message.Body)).Status == http.StatusOK {
 				signedInCount.Add(1)
 			}
 		})
@@ -161,12 +167,59 @@ func TestTokenLastsThroughHomeSchool(t *testing.T) {
 func TestLogsHoldNoCodeTokenOrMessageBody(t *testing.T) {
 	t.Parallel()
 	camp := StartCamp(t)
-	code := requestCode(t, camp, camp.Parent.Email)
+	code := requestCode(camp, camp.Parent.Email)
 	token := Decode[auth.SignInResult](verifyCode(camp, camp.Parent.Email, code)).Token
 	camp.NewClient(token).PostComment(model.TargetUpdate.WithID(camp.PostUpdate("private post").ID), "private comment").RequireSuccess()
 
 	require.Contains(t, camp.ReadLogs(), "route=/comments")
 	for _, secret := range []string{code, token, "private", camp.Parent.Email} {
 		assert.NotContains(t, camp.ReadLogs(), secret)
+	}
+}
+
+func TestSMTPOutageIsReportedAndUsesUpNoCodes(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	camp.Mailbox.Close()
+
+	for range 6 {
+		camp.NewClient("").Post("/auth/request-code", JSON{"email": camp.Parent.Email}).
+			RequireProblem(http.StatusServiceUnavailable, "mail_unavailable")
+	}
+
+	assert.Zero(t, camp.CountRows("one_time_codes"))
+}
+
+func TestJobRemovesOnlyExpiredCodes(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	requestCode(camp, camp.Parent.Email)
+	camp.AdvanceClock(24*time.Hour + time.Millisecond)
+	requestCode(camp, camp.OtherParent.Email)
+
+	camp.Scheduler.RunAllNow()
+
+	assert.Equal(t, []string{camp.OtherParent.ID}, selectStrings(t, camp.Server, "SELECT user_id FROM one_time_codes"))
+}
+
+func TestSignInLimitBehindAProxyFollowsTheRealClient(t *testing.T) {
+	t.Parallel()
+	for name, forwardedForFormat := range map[string]string{
+		"forged entry before the proxy's": "198.51.100.%d, 203.0.113.7",
+		"addresses of one IPv6 network":   "2001:db8::%x",
+	} {
+		t.Run(name, func(t *testing.T) {
+			s := Start(t, func(options *server.Options) { options.Config.TrustedProxies = []string{"127.0.0.1"} })
+			parent := s.CreateUser("parent@example.com", "이수진", model.RoleParent)
+			sendGuess := func(forwardedFor string) Response {
+				return s.NewClient("").WithHeader("X-Forwarded-For", forwardedFor).Post("/auth/verify", JSON{"email": parent.Email, "code": "000000"})
+			}
+			for index := range 60 {
+				sendGuess(fmt.Sprintf(forwardedForFormat, index)).RequireProblem(http.StatusUnprocessableEntity, "code_expired")
+			}
+
+			sendGuess(fmt.Sprintf(forwardedForFormat, 60)).RequireProblem(http.StatusTooManyRequests, "too_many_requests")
+			sendGuess("203.0.113.8").RequireProblem(http.StatusUnprocessableEntity, "code_expired")
+		})
 	}
 }

@@ -2,6 +2,7 @@ package api_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -66,4 +67,22 @@ func TestShutdownClosesOpenSockets(t *testing.T) {
 	camp.Restart()
 
 	socket.RequireClosed()
+}
+
+func TestEventThatImmediatelyFollowsTheHandshakeIsHandled(t *testing.T) {
+	t.Parallel()
+	const connectPacket = "40"
+	camp := StartCamp(t)
+	lesson := scheduleLesson(camp, 5*time.Minute)
+	anonymous := camp.Parent
+	anonymous.Token = ""
+
+	for range 30 {
+		// A refused handshake leaves the transport open, so the next one needs no wait for its reply.
+		socket, _ := anonymous.AttemptSocket()
+		socket.WritePacket(connectPacket, JSON{"token": camp.Parent.Token})
+
+		assert.Nil(t, socket.AttemptJoin(lesson.ID).Error)
+		socket.Close()
+	}
 }
