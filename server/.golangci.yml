@@ -20,6 +20,9 @@ linters:
           files: ['**/internal/api/**', '**/internal/realtime/**', '**/internal/jobs/**', '!$test']
           deny:
             - { pkg: gorm.io, desc: queries belong in portal }
+            - { pkg: anbu/server/internal/api, desc: only server assembles the top layer }
+            - { pkg: anbu/server/internal/realtime, desc: only server assembles the top layer }
+            - { pkg: anbu/server/internal/jobs, desc: only server assembles the top layer }
         portal:
           files: ['**/internal/portal/**', '!$test']
           deny:
@@ -27,6 +30,18 @@ linters:
             - { pkg: anbu/server/internal/realtime, desc: portal is below realtime }
             - { pkg: anbu/server/internal/jobs, desc: portal is below jobs }
             - { pkg: github.com/gofiber, desc: HTTP belongs in api }
+            - { pkg: github.com/danielgtaylor/huma, desc: HTTP belongs in api }
+        support:
+          files:
+            - '**/internal/{album,auth,backup,config,database,mail,media,relay,roster,workbook}/**'
+            - '!$test'
+          deny:
+            - { pkg: anbu/server/internal/api, desc: it is above the support packages }
+            - { pkg: anbu/server/internal/realtime, desc: it is above the support packages }
+            - { pkg: anbu/server/internal/jobs, desc: it is above the support packages }
+            - { pkg: anbu/server/internal/portal, desc: it is above the support packages }
+            - { pkg: anbu/server/internal/alert, desc: it is above the support packages }
+            - { pkg: anbu/server/internal/access, desc: it is above the support packages }
         alert:
           files: ['**/internal/alert/**', '!$test']
           list-mode: lax
