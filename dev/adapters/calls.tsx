@@ -51,6 +51,7 @@ function BrowserRecordingPlayer({ url, headers, onError }: RecordingPlayerProps)
 
 export const browserCalls: CallAdapter = {
   requestPermission: async (device) => !isDenied(device),
+  hasPermission: async (device) => !isDenied(device),
   openStream: (constraints) => navigator.mediaDevices.getUserMedia(constraints),
   releaseStream: (stream: MediaStream) => stream.getTracks().forEach((track) => track.stop()),
 
@@ -67,7 +68,7 @@ export const browserCalls: CallAdapter = {
     start: () => undefined,
     stop: () => undefined,
     hasWiredHeadset: async () => false,
-    setSpeakerOn: async () => undefined,
+    setRoute: async () => undefined,
   },
   StreamView: BrowserStreamView,
   RecordingPlayer: BrowserRecordingPlayer,

@@ -64,13 +64,15 @@ export interface PeerListeners {
   onStateChange(state: PeerConnectionState): void;
 }
 
+/** Both `automatic` and `private` prefer a headset. Without one they use the speaker and the earpiece. */
+export type AudioRoute = 'automatic' | 'speaker' | 'private';
+
 /** Where a call is heard. */
 export interface CallAudio {
   start(): void;
   stop(): void;
   hasWiredHeadset(): Promise<boolean>;
-  /** Off means the headset if there is one, or else the earpiece. */
-  setSpeakerOn(isOn: boolean): Promise<void>;
+  setRoute(route: AudioRoute): Promise<void>;
 }
 
 export interface StreamViewProps {
@@ -89,6 +91,8 @@ export interface RecordingPlayerProps {
 export interface CallAdapter {
   /** Asks the user if they have not answered yet. */
   requestPermission(device: CaptureDevice): Promise<boolean>;
+  /** Never asks the user. */
+  hasPermission(device: CaptureDevice): Promise<boolean>;
   openStream(constraints: StreamConstraints): Promise<CallStream>;
   /** Frees the devices of a stream from `openStream`. */
   releaseStream(stream: CallStream): void;

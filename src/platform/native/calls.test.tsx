@@ -9,11 +9,14 @@ const webRtc = {
   addListener: jest.fn(),
   removeListeners: jest.fn(),
   requestPermission: jest.fn(),
-  getUserMedia: jest.fn((_constraints, resolve) =>
-    resolve('stream-1', [
-      { id: 'audio-1', kind: 'audio', readyState: 'live', settings: {} },
-      { id: 'video-1', kind: 'video', readyState: 'live', settings: {} },
-    ])
+  checkPermission: jest.fn(),
+  getUserMedia: jest.fn((constraints, resolve) =>
+    resolve(
+      'stream-1',
+      ['audio', 'video']
+        .filter((kind) => constraints[kind])
+        .map((kind) => ({ id: `${kind}-1`, kind, readyState: 'live', settings: {} }))
+    )
   ),
   mediaStreamRemoveTrack: jest.fn(),
   mediaStreamTrackSetEnabled: jest.fn(),
@@ -71,6 +74,15 @@ test.each([true, false])("requestPermission returns the user's answer %s", async
   expect(await nativeCalls.requestPermission('camera')).toBe(isGranted);
 });
 
+test.each([true, false])('hasPermission returns %s without a request', async (isGranted) => {
+  webRtc.checkPermission.mockResolvedValue(isGranted ? 'granted' : 'denied');
+  jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(isGranted);
+
+  expect(await nativeCalls.hasPermission('camera')).toBe(isGranted);
+  expect(webRtc.requestPermission).not.toHaveBeenCalled();
+  expect(PermissionsAndroid.request).not.toHaveBeenCalled();
+});
+
 test('releaseStream frees each native track and the stream', async () => {
   nativeCalls.releaseStream(await nativeCalls.openStream(CONSTRAINTS));
 
@@ -105,19 +117,28 @@ test('the local view is drawn above a remote one', async () => {
   expect(screen.root.props).toMatchObject({ streamURL: 'stream-1', zOrder: 1 });
 });
 
+test('a stream without video has no native view', async () => {
+  const stream = await nativeCalls.openStream({ audio: true, video: false });
+
+  render(<nativeCalls.StreamView isLocal={false} stream={stream} />);
+
+  expect(screen.toJSON()).toBeNull();
+});
+
 test.each([
-  [true, 1],
-  [false, -1],
-])('setSpeakerOn(%s) sends the native flag %d', async (isOn, expectedFlag) => {
-  await nativeCalls.audio.setSpeakerOn(isOn);
+  ['automatic', 0],
+  ['speaker', 1],
+  ['private', -1],
+] as const)('the %s route sends the native flag %d', async (route, expectedFlag) => {
+  await nativeCalls.audio.setRoute(route);
 
   expect(inCallManager.setForceSpeakerphoneOn).toHaveBeenCalledWith(expectedFlag);
 });
 
-test('turning the speaker off selects a plugged-in headset on Android only', async () => {
+test('the private route selects a plugged-in headset on Android only', async () => {
   inCallManager.getIsWiredHeadsetPluggedIn.mockResolvedValueOnce(true);
 
-  await nativeCalls.audio.setSpeakerOn(false);
+  await nativeCalls.audio.setRoute('private');
 
   expect(inCallManager.chooseAudioRoute.mock.calls).toEqual(
     Platform.OS === 'android' ? [['WIRED_HEADSET']] : []

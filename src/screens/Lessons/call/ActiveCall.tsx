@@ -48,7 +48,7 @@ export function ActiveCall(props: CallViewProps & { connection: ConnectionState 
         </Typography>
         <RemainingTime lesson={lesson} />
       </Row>
-      <View style={styles.stage}>
+      <View style={styles.videoArea}>
         <PeerView lesson={lesson} connection={connection} />
         <SelfView state={state} style={styles.selfView} />
       </View>
@@ -131,7 +131,12 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.lg },
   name: { flexShrink: 1 },
   timer: { fontVariant: ['tabular-nums'] },
-  stage: { flex: 1, marginHorizontal: spacing.sm, borderRadius: radii.sheet, overflow: 'hidden' },
+  videoArea: {
+    flex: 1,
+    marginHorizontal: spacing.sm,
+    borderRadius: radii.sheet,
+    overflow: 'hidden',
+  },
   placeholder: {
     ...StyleSheet.absoluteFill,
     justifyContent: 'center',

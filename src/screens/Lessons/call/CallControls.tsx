@@ -67,7 +67,9 @@ export function DeviceButtons({ session, state }: { session: CallSession; state:
     if (status === 'denied') {
       showConfirmation({
         title: t(`common.permissions.${device}.title`),
-        message: t('lessons.call.permissionHint'),
+        message: t(
+          state.connection ? 'lessons.call.permissionHintInCall' : 'lessons.call.permissionHint'
+        ),
         confirmLabel: t('common.permissions.openSettings'),
         onConfirm: () => getAdapters().system.openSettings(),
       });

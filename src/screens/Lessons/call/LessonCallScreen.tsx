@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ActionButton, EmptyPlaceholder, FormLayout, ScrollLayout } from '../../../components/ui';
@@ -43,7 +44,14 @@ function LessonCall({ lesson, onRejoin }: { lesson: Lesson; onRejoin: () => void
   const state = useStore(session.store);
   useEffect(() => {
     void session.open();
-    return () => session.close();
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') session.enterBackground();
+      if (appState === 'active') void session.enterForeground();
+    });
+    return () => {
+      subscription.remove();
+      session.close();
+    };
   }, [session]);
 
   const props = { lesson, session, state };

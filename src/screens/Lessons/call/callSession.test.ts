@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import type { Socket } from 'socket.io-client';
 
 import { installAdapters, type PlatformAdapters } from '../../../platform/adapters';
-import type { PeerListeners, StreamConstraints } from '../../../platform/calls';
+import type { CaptureDevice, PeerListeners, StreamConstraints } from '../../../platform/calls';
 import { createCallSession } from './callSession';
 
 const ICE_SERVER = { urls: ['turn:127.0.0.1:3478'], username: 'user', credential: 'secret' };
@@ -24,10 +24,12 @@ function createFakeConnection(listeners: PeerListeners) {
 function createFixture() {
   const connections: ReturnType<typeof createFakeConnection>[] = [];
   const calls = {
-    requestPermission: async () => true,
+    requestPermission: jest.fn(async (_device: CaptureDevice) => true),
+    hasPermission: jest.fn(async () => false),
     openStream: jest.fn(async ({ audio, video }: StreamConstraints) => {
       const kinds = [audio && 'audio', video && 'video'].filter(Boolean);
-      return { getTracks: () => kinds.map((kind) => ({ kind, enabled: true })) };
+      const tracks = kinds.map((kind) => ({ kind, enabled: true }));
+      return { getTracks: () => tracks };
     }),
     releaseStream: jest.fn(),
     createPeerConnection: (_configuration: unknown, listeners: PeerListeners) =>
@@ -35,8 +37,8 @@ function createFixture() {
     audio: {
       start: jest.fn(),
       stop: jest.fn(),
-      hasWiredHeadset: async () => false,
-      setSpeakerOn: jest.fn(),
+      hasWiredHeadset: jest.fn(async () => false),
+      setRoute: jest.fn(),
     },
   };
   installAdapters({ calls } as unknown as PlatformAdapters);
@@ -57,7 +59,11 @@ function createFixture() {
     listSent('call:join')[0][2](null, ack);
     await jest.advanceTimersByTimeAsync(0);
   }
-  return { calls, connections, server, session, listSent, joinCall };
+  const listEnabledKinds = () =>
+    (session.store.getState().localMedia?.stream?.getTracks() ?? [])
+      .filter(({ enabled }) => enabled)
+      .map(({ kind }) => kind);
+  return { calls, connections, server, session, listSent, listEnabledKinds, joinCall };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -140,4 +146,83 @@ test('after the server ends the call, a reconnection does not join again', async
   server.emit('connect');
 
   expect(listSent('call:join')).toHaveLength(1);
+});
+
+describe('the background', () => {
+  test('disables both tracks and tells the other side', async () => {
+    const { session, listSent, listEnabledKinds, joinCall } = createFixture();
+    await joinCall({ call: { iceServer: ICE_SERVER, peer: PEER } });
+
+    session.enterBackground();
+
+    expect(listEnabledKinds()).toEqual([]);
+    expect(listSent('call:media').at(-1)[1]).toEqual({ isMicrophoneOn: false, isCameraOn: false });
+  });
+
+  test('a return enables only the devices that were on', async () => {
+    const { session, listEnabledKinds, joinCall } = createFixture();
+    await joinCall({ call: { iceServer: ICE_SERVER, peer: PEER } });
+    session.toggleDevice('microphone');
+    session.enterBackground();
+
+    await session.enterForeground();
+
+    expect(listEnabledKinds()).toEqual(['video']);
+  });
+
+  test('a return to the preview opens a camera that was allowed in Settings', async () => {
+    const { calls, session, listEnabledKinds } = createFixture();
+    calls.requestPermission.mockImplementation(async (device) => device === 'microphone');
+    await session.open();
+    calls.requestPermission.mockResolvedValue(true);
+    calls.hasPermission.mockResolvedValue(true);
+
+    await session.enterForeground();
+
+    expect(listEnabledKinds()).toEqual(['audio', 'video']);
+    expect(calls.releaseStream).toHaveBeenCalledTimes(1);
+  });
+
+  // On Android each request pauses the app, so a request on return would repeat without end.
+  test('a return does not request a permission that is still denied', async () => {
+    const { calls, session } = createFixture();
+    calls.requestPermission.mockResolvedValue(false);
+    await session.open();
+    calls.requestPermission.mockClear();
+
+    await session.enterForeground();
+
+    expect(calls.requestPermission).not.toHaveBeenCalled();
+  });
+});
+
+describe('the audio route', () => {
+  test('stays automatic when the call connects, so that a headset is used', async () => {
+    const { calls, connections, joinCall } = createFixture();
+    await joinCall({ call: { iceServer: ICE_SERVER, peer: PEER } });
+
+    connections[0]?.listeners.onStateChange('connected');
+
+    expect(calls.audio.setRoute).toHaveBeenLastCalledWith('automatic');
+  });
+
+  test('shows the speaker as off with a wired headset', async () => {
+    const { calls, session, joinCall } = createFixture();
+    calls.audio.hasWiredHeadset.mockResolvedValue(true);
+
+    await joinCall({ call: { iceServer: ICE_SERVER } });
+
+    expect(session.store.getState().isSpeakerOn).toBe(false);
+  });
+
+  test("keeps the user's choice when the call connects", async () => {
+    const { calls, connections, session, joinCall } = createFixture();
+    await joinCall({ call: { iceServer: ICE_SERVER, peer: PEER } });
+    session.toggleSpeaker();
+    calls.audio.setRoute.mockClear();
+
+    connections[0]?.listeners.onStateChange('connected');
+
+    expect(calls.audio.setRoute).toHaveBeenCalledWith('private');
+  });
 });

@@ -2,7 +2,7 @@ import type { Socket } from 'socket.io-client';
 import { createStore } from 'zustand';
 
 import { getAdapters } from '../../../platform/adapters';
-import type { CaptureDevice } from '../../../platform/calls';
+import type { AudioRoute, CaptureDevice } from '../../../platform/calls';
 import {
   openCallConnection,
   type CallConnection,
@@ -10,7 +10,13 @@ import {
   type ConnectionState,
   type MediaState,
 } from './callConnection';
-import { buildCameraConstraints, findTrack, openLocalMedia, type LocalMedia } from './localMedia';
+import {
+  buildCameraConstraints,
+  findTrack,
+  hasNewPermission,
+  openLocalMedia,
+  type LocalMedia,
+} from './localMedia';
 
 export interface CallState extends MediaState {
   /** Absent until the user has answered the permission requests. */
@@ -38,17 +44,29 @@ export function createCallSession(lessonId: string) {
   let connection: CallConnection | undefined;
   /** Incremented by `close`, so that devices that open after it are released. */
   let generation = 0;
+  let isInBackground = false;
+  let audioRoute: AudioRoute = 'automatic';
 
   const getStream = () => store.getState().localMedia?.stream;
 
+  /** What is captured now. The store holds the user's choice. */
   function getMediaState(): MediaState {
     const { isMicrophoneOn, isCameraOn } = store.getState();
-    return { isMicrophoneOn, isCameraOn };
+    return {
+      isMicrophoneOn: isMicrophoneOn && !isInBackground,
+      isCameraOn: isCameraOn && !isInBackground,
+    };
+  }
+
+  function applyMediaState() {
+    const { isMicrophoneOn, isCameraOn } = getMediaState();
+    for (const track of getStream()?.getTracks() ?? [])
+      track.enabled = track.kind === 'video' ? isCameraOn : isMicrophoneOn;
+    connection?.sendMediaState();
   }
 
   async function open() {
     const openedGeneration = generation;
-    const hasWiredHeadset = await calls.audio.hasWiredHeadset();
     const localMedia = await openLocalMedia();
     if (openedGeneration !== generation) {
       if (localMedia.stream) calls.releaseStream(localMedia.stream);
@@ -58,34 +76,57 @@ export function createCallSession(lessonId: string) {
       localMedia,
       isMicrophoneOn: localMedia.devices.microphone === 'ready',
       isCameraOn: localMedia.devices.camera === 'ready',
-      isSpeakerOn: !hasWiredHeadset,
     });
+    applyMediaState();
   }
 
   function close(ending?: CallEnding) {
     generation += 1;
-    if (connection) calls.audio.stop();
     connection?.close();
+    // iOS refuses to deactivate an audio session that still plays or records.
+    if (connection) calls.audio.stop();
     connection = undefined;
     const stream = getStream();
     store.setState({ ...INITIAL_STATE, ending }, true);
     if (stream) calls.releaseStream(stream);
   }
 
-  function applyAudioRoute() {
-    void calls.audio.setSpeakerOn(store.getState().isSpeakerOn);
+  /**
+   * Both systems take the devices from an app in the background. Android does not restart the
+   * camera on return unless its track is disabled and enabled again.
+   */
+  function enterBackground() {
+    isInBackground = true;
+    applyMediaState();
+  }
+
+  async function enterForeground() {
+    isInBackground = false;
+    applyMediaState();
+    const { localMedia } = store.getState();
+    if (!localMedia || !(await hasNewPermission(localMedia))) return;
+    if (connection || localMedia !== store.getState().localMedia) return;
+    close();
+    await open();
+  }
+
+  async function applyAudioRoute() {
+    await calls.audio.setRoute(audioRoute);
+    const hasWiredHeadset = await calls.audio.hasWiredHeadset();
+    if (audioRoute === 'automatic') store.setState({ isSpeakerOn: !hasWiredHeadset });
   }
 
   function handleConnectionChange(next: ConnectionState) {
     const wasConnected = store.getState().connection?.status === 'connected';
     store.setState({ connection: next });
     // WebRTC configures the iOS audio session when media starts, which resets the route.
-    if (next.status === 'connected' && !wasConnected) applyAudioRoute();
+    if (next.status === 'connected' && !wasConnected) void applyAudioRoute();
   }
 
   function join(socket: Socket) {
     if (connection) return;
     calls.audio.start();
+    void applyAudioRoute();
     connection = openCallConnection({
       socket,
       lessonId,
@@ -97,12 +138,11 @@ export function createCallSession(lessonId: string) {
   }
 
   function toggleDevice(device: CaptureDevice) {
-    const track = findTrack(getStream(), device);
-    if (!track) return;
-    const isOn = !track.enabled;
-    track.enabled = isOn;
-    store.setState(device === 'camera' ? { isCameraOn: isOn } : { isMicrophoneOn: isOn });
-    connection?.sendMediaState();
+    if (!findTrack(getStream(), device)) return;
+    store.setState(({ isCameraOn, isMicrophoneOn }) =>
+      device === 'camera' ? { isCameraOn: !isCameraOn } : { isMicrophoneOn: !isMicrophoneOn }
+    );
+    applyMediaState();
   }
 
   async function flipCamera() {
@@ -112,9 +152,21 @@ export function createCallSession(lessonId: string) {
   }
 
   function toggleSpeaker() {
-    store.setState(({ isSpeakerOn }) => ({ isSpeakerOn: !isSpeakerOn }));
-    applyAudioRoute();
+    const isSpeakerOn = !store.getState().isSpeakerOn;
+    store.setState({ isSpeakerOn });
+    audioRoute = isSpeakerOn ? 'speaker' : 'private';
+    void applyAudioRoute();
   }
 
-  return { store, open, close, join, toggleDevice, flipCamera, toggleSpeaker };
+  return {
+    store,
+    open,
+    close,
+    enterBackground,
+    enterForeground,
+    join,
+    toggleDevice,
+    flipCamera,
+    toggleSpeaker,
+  };
 }

@@ -9,6 +9,7 @@ export interface LocalMedia {
   devices: Record<CaptureDevice, DeviceStatus>;
 }
 
+const CAPTURE_DEVICES = ['camera', 'microphone'] as const;
 const TRACK_KINDS = { camera: 'video', microphone: 'audio' } as const;
 
 /** 480p keeps a call usable on the camp's Wi-Fi. */
@@ -23,6 +24,14 @@ export function buildCameraConstraints(isFrontCamera: boolean): CameraConstraint
 
 export function findTrack(stream: CallStream | undefined, device: CaptureDevice) {
   return stream?.getTracks().find(({ kind }) => kind === TRACK_KINDS[device]);
+}
+
+/** Tells whether the user has allowed, in Settings, a device that `localMedia` lacks. */
+export async function hasNewPermission({ devices }: LocalMedia) {
+  const { calls } = getAdapters();
+  const deniedDevices = CAPTURE_DEVICES.filter((device) => devices[device] === 'denied');
+  const answers = await Promise.all(deniedDevices.map((device) => calls.hasPermission(device)));
+  return answers.includes(true);
 }
 
 async function tryOpenStream(audio: boolean, video: boolean) {
