@@ -1,27 +1,25 @@
-import type { DemoServer } from './support/demoServer';
 import {
-  buildLessonLink,
   findJoinButtons,
   joinCall,
+  prepareLesson,
   scheduleLesson,
-  setMorningClock,
   waitForRemoteFrames,
 } from './support/lessons';
 import type { Phone } from './support/phone';
 import { expect, test } from './support/test';
 
-/** Schedules a lesson that starts in 5 minutes. */
-async function prepareLesson(server: DemoServer) {
-  const getInstant = await setMorningClock(server);
-  const teacherApi = await server.signInAs('foreign-teacher');
-  const lessonId = await scheduleLesson(teacherApi, getInstant(5));
-  return { getInstant, teacherApi, lessonId, link: buildLessonLink(lessonId) };
-}
-
 const getStream = ({ page }: Phone, testId: 'local-stream' | 'remote-stream') =>
   page
     .getByTestId(testId)
     .evaluateHandle((video: HTMLVideoElement) => video.srcObject as MediaStream);
+
+/** The preview's AppState follows the page's visibility. */
+function setVisibility({ page }: Phone, visibilityState: DocumentVisibilityState) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+}
 
 /** Returns a function that lists the candidate types of the pair that the page's call uses. */
 async function observeCandidateTypes({ page }: Phone) {
@@ -67,9 +65,8 @@ test('acceptance check 12: Join opens a relayed call 5 minutes before, and is di
 });
 
 test('Join enables itself when the join window opens', async ({ server, openAppAs }) => {
-  const getInstant = await setMorningClock(server);
-  const lessonId = await scheduleLesson(await server.signInAs('foreign-teacher'), getInstant(30));
-  const parent = await openAppAs('new-parent', { link: buildLessonLink(lessonId) });
+  const { link } = await prepareLesson(server, 30);
+  const parent = await openAppAs('new-parent', { link });
   await expect(findJoinButtons(parent)).toBeDisabled();
 
   await parent.page.clock.setSystemTime(Date.now() + 21 * 60_000);
@@ -98,6 +95,55 @@ test('with the camera denied a parent joins with audio and sees the teacher', as
   ]);
   await parent.findControl('switch', 'Mic').click();
   await expect(teacher.findText('Harin Yoo is muted')).toBeVisible();
+});
+
+test('the teacher sees the camera go off while the parent is in another app', async ({
+  server,
+  openAppAs,
+}) => {
+  const { link } = await prepareLesson(server);
+  const parent = await openAppAs('new-parent', { link });
+  const teacher = await openAppAs('foreign-teacher', { link });
+  await joinCall(parent);
+  await joinCall(teacher);
+  await waitForRemoteFrames(teacher);
+
+  await setVisibility(parent, 'hidden');
+  await expect(teacher.findText('Camera is off')).toBeVisible();
+  await setVisibility(parent, 'visible');
+
+  await expect(teacher.findText('Camera is off')).toBeHidden();
+  await expect(teacher.findText('Harin Yoo is muted')).toBeHidden();
+});
+
+test('a camera that is turned off in the preview stays off in the call', async ({
+  server,
+  openAppAs,
+}) => {
+  const parent = await openAppAs('new-parent', { link: (await prepareLesson(server)).link });
+  await findJoinButtons(parent).click();
+  const stream = await getStream(parent, 'local-stream');
+
+  await parent.findControl('switch', 'Camera').click();
+  await parent.tapButton('Join now');
+
+  await expect(parent.findText('Waiting for Teacher Maria')).toBeVisible();
+  expect(await stream.evaluate((local) => local.getVideoTracks()[0]?.enabled)).toBe(false);
+});
+
+test('a phone that was replaced by another can join again', async ({ server, openAppAs }) => {
+  const { link } = await prepareLesson(server);
+  const firstPhone = await openAppAs('new-parent', { link });
+  const secondPhone = await openAppAs('new-parent', { link });
+  await joinCall(firstPhone);
+  await expect(firstPhone.findText('Waiting for Teacher Maria')).toBeVisible();
+  await joinCall(secondPhone);
+
+  await firstPhone.tapButton('Join again');
+  await firstPhone.tapButton('Join now');
+
+  await expect(firstPhone.findText('Waiting for Teacher Maria')).toBeVisible();
+  await expect(secondPhone.findText('Joined on another device')).toBeVisible();
 });
 
 test('a call resumes after a dropped link', async ({ server, openAppAs }) => {

@@ -1,20 +1,13 @@
-import {
-  buildLessonLink,
-  recordVideo,
-  scheduleLesson,
-  setMorningClock,
-  setStartTime,
-} from './support/lessons';
+import { prepareLesson, setStartTime } from './support/lessons';
 import { expect, test } from './support/test';
 
 test('an overlap is refused with its time, and a weekly series appears live for the parent', async ({
   server,
   openAppAs,
 }) => {
-  const getInstant = await setMorningClock(server);
-  const lessonId = await scheduleLesson(await server.signInAs('foreign-teacher'), getInstant(60));
-  const parent = await openAppAs('new-parent', { link: buildLessonLink(lessonId) });
-  const teacher = await openAppAs('foreign-teacher', { link: buildLessonLink(lessonId) });
+  const { link } = await prepareLesson(server, 60);
+  const parent = await openAppAs('new-parent', { link });
+  const teacher = await openAppAs('foreign-teacher', { link });
 
   await teacher.tapButton('Schedule');
   await setStartTime(teacher, '11:10');
@@ -31,15 +24,57 @@ test('an overlap is refused with its time, and a weekly series appears live for 
   await expect(parent.findText('1:00 PM camp time')).toHaveCount(2);
 });
 
+test('an admin chooses a child and a length, and the lesson goes to the assigned teacher', async ({
+  server,
+  openAppAs,
+}) => {
+  const { teacherApi } = await prepareLesson(server);
+  const admin = await openAppAs('admin');
+  await admin.openSection('lessons');
+  await admin.tapButton('Schedule');
+  await admin.tapButton('Schedule lesson');
+  await expect(admin.findText('Choose a child')).toBeVisible();
+
+  await admin.tapButton(/^Child: /);
+  await admin.findControl('radio', /Harin/).click();
+  await admin.tapButton('Length: 25 min');
+  await admin.findControl('radio', '40 min').click();
+  await expect(admin.findControl('button', 'Length: 40 min')).toBeVisible();
+  await admin.tapButton('Schedule lesson');
+
+  await expect
+    .poll(() => teacherApi.listItems('/lessons?period=upcoming&studentId=harin'))
+    .toMatchObject([{ durationMin: 20 }, { durationMin: 40, teacherId: 'foreign-teacher' }]);
+});
+
+test('a lost response does not block the next lesson', async ({ server, openAppAs }) => {
+  const { link } = await prepareLesson(server);
+  const teacher = await openAppAs('foreign-teacher', { link });
+  await teacher.tapButton('Schedule');
+  await setStartTime(teacher, '14:00');
+  teacher.network.injectFault(/^POST \/lessons/, 'lose-response');
+  await teacher.tapButton('Schedule lesson');
+  await expect(teacher.findText(teacher.t('common.errors.unreachable'))).toBeVisible();
+  teacher.network.restore();
+  await teacher.goBack();
+
+  await teacher.tapButton('Schedule');
+  await setStartTime(teacher, '16:00');
+  await teacher.tapButton('Schedule lesson');
+
+  await expect(teacher.findText('Lesson scheduled')).toBeVisible();
+  await expect(teacher.findText('2:00 PM')).toBeVisible();
+  await expect(teacher.findText('4:00 PM')).toBeVisible();
+});
+
 test('an admin moves, cancels and deletes a lesson, and the parent sees each change', async ({
   server,
   openAppAs,
 }) => {
-  const getInstant = await setMorningClock(server);
-  const lessonId = await scheduleLesson(await server.signInAs('foreign-teacher'), getInstant(60));
+  const { link } = await prepareLesson(server, 60);
   const parent = await openAppAs('new-parent');
   await parent.openSection('lessons');
-  const admin = await openAppAs('admin', { link: buildLessonLink(lessonId) });
+  const admin = await openAppAs('admin', { link });
   async function chooseAction(label: string) {
     await admin.tapButton(/^More: Harin Yoo/);
     await admin.tapButton(label);
@@ -60,42 +95,10 @@ test('an admin moves, cancels and deletes a lesson, and the parent sees each cha
   await expect(parent.findText('No upcoming lessons')).toBeVisible();
 });
 
-test("a recording is uploaded after a retry, and the parent's alert leads to it playing and seeking", async ({
-  server,
-  openAppAs,
-}) => {
-  const getInstant = await setMorningClock(server);
-  const lessonId = await scheduleLesson(await server.signInAs('foreign-teacher'), getInstant(30));
-  await server.setClock(getInstant(60));
-  const teacher = await openAppAs('foreign-teacher', { link: buildLessonLink(lessonId) });
-  await teacher.tapButton(/^Add recording: Harin Yoo/);
-  const file = await recordVideo(teacher);
-  teacher.network.injectFault(/^POST .*recording/, 'error');
-  await teacher.pickFiles('Choose a video', file);
-  await expect(teacher.findControl('button', 'Retry')).toBeVisible();
-  teacher.network.restore();
-  await teacher.tapButton('Retry');
-  await expect(teacher.findControl('button', 'Replace video')).toBeVisible();
-
-  const parent = await openAppAs('new-parent');
-  await parent.openTab('Alerts');
-  await parent.tapButton(/Lesson recording for Harin Yoo/);
-  await parent.tapButton(/^Watch recording/);
-
-  const video = parent.page.locator('video');
-  await video.evaluate((element: HTMLVideoElement) => element.play());
-  await expect(video).toHaveJSProperty('ended', true);
-  await video.evaluate((element: HTMLVideoElement) => void (element.currentTime = 1));
-  await expect(video).toHaveJSProperty('seeking', false);
-  await expect(video).toHaveJSProperty('currentTime', 1);
-  await expect(video).toHaveJSProperty('videoWidth', 320);
-});
-
 test("another family's lesson is not available by its id", async ({ server, openAppAs }) => {
-  const getInstant = await setMorningClock(server);
-  const lessonId = await scheduleLesson(await server.signInAs('foreign-teacher'), getInstant(60));
+  const { link } = await prepareLesson(server, 60);
 
-  const parent = await openAppAs('parent', { link: buildLessonLink(lessonId) });
+  const parent = await openAppAs('parent', { link });
 
   await expect(parent.findText('Not available')).toBeVisible();
 });

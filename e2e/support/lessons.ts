@@ -10,7 +10,7 @@ const MINUTE_MS = 60_000;
  * Sets the clock to 10:00 in Seoul, two days after DEMO_TIME, when the demo teacher is
  * free. Returns a function that gives the instant some minutes later.
  */
-export async function setMorningClock(server: DemoServer) {
+async function setMorningClock(server: DemoServer) {
   const now = new Date(DEMO_TIME.getTime() + 2 * 24 * 60 * MINUTE_MS);
   now.setUTCHours(1, 0, 0, 0);
   await server.setClock(now);
@@ -30,6 +30,30 @@ export async function scheduleLesson(teacherApi: ApiClient, startAt: Date) {
 }
 
 export const buildLessonLink = (lessonId: string) => `anbu://lesson/${lessonId}`;
+
+/** Sets the morning clock and schedules a lesson that starts `minuteCount` minutes later. */
+export async function prepareLesson(server: DemoServer, minuteCount = 5) {
+  const getInstant = await setMorningClock(server);
+  const teacherApi = await server.signInAs('foreign-teacher');
+  const lessonId = await scheduleLesson(teacherApi, getInstant(minuteCount));
+  const fetchLesson = () =>
+    teacherApi.sendRequest<Schemas['LessonView']>('get', `/lessons/${lessonId}`);
+  return { getInstant, teacherApi, lessonId, link: buildLessonLink(lessonId), fetchLesson };
+}
+
+/** Prepares a lesson from 10:30 to 10:50, and sets the clock to 11:00. */
+export async function prepareFinishedLesson(server: DemoServer) {
+  const lesson = await prepareLesson(server, 30);
+  await server.setClock(lesson.getInstant(60));
+  return lesson;
+}
+
+/** Opens the recording screen of the first lesson, by its "add" or "watch" button. */
+export const openRecording = (phone: Phone, action: 'add' | 'watch') =>
+  phone
+    .findControl('button', new RegExp(`^${phone.t(`lessons.recording.${action}`)}: `))
+    .first()
+    .click();
 
 export const findJoinButtons = (phone: Phone) =>
   phone.findControl('button', new RegExp(`^${phone.t('lessons.join')}: `));

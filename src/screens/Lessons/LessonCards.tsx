@@ -49,7 +49,7 @@ function useTeacherDetail(lesson: Lesson) {
 export function LessonCard({ lesson, onMove }: LessonCardProps) {
   const { role } = useCurrentUser();
   const teacherDetail = useTeacherDetail(lesson);
-  const isNear = differenceInHours(lesson.startAt, useServerNow()) < JOIN_BUTTON_LEAD_HOURS;
+  const isStartingSoon = differenceInHours(lesson.startAt, useServerNow()) < JOIN_BUTTON_LEAD_HOURS;
   const isCancelled = lesson.status === 'cancelled';
   return (
     <Surface>
@@ -86,7 +86,7 @@ export function LessonCard({ lesson, onMove }: LessonCardProps) {
           <LessonMenuButton lesson={lesson} onMove={onMove} />
         </View>
       </Row>
-      {lesson.canJoin && isNear && <JoinButton lesson={lesson} />}
+      {lesson.canJoin && isStartingSoon && <JoinButton lesson={lesson} />}
       <RecordingButton lesson={lesson} />
     </Surface>
   );
@@ -117,8 +117,13 @@ export function FeaturedLessonCard({ lesson, onMove }: LessonCardProps) {
         <CounterpartPortrait lesson={lesson} />
         <Column fill gap="xxs">
           <Typography variant="label" color="inverse" numberOfLines={2}>
-            {joinDetails(formatCounterpartName(lesson, role), teacherDetail)}
+            {formatCounterpartName(lesson, role)}
           </Typography>
+          {teacherDetail && (
+            <Typography variant="small" color="inverseMuted" numberOfLines={1}>
+              {teacherDetail}
+            </Typography>
+          )}
           <Typography variant="small" color="inverseMuted">
             {joinDetails(
               formatDuration(lesson.durationMin),
@@ -134,7 +139,7 @@ export function FeaturedLessonCard({ lesson, onMove }: LessonCardProps) {
 }
 
 const styles = StyleSheet.create({
-  timeColumn: { minWidth: 80 },
+  timeColumn: { minWidth: 84 },
   bar: { width: 3, alignSelf: 'stretch', borderRadius: radii.pill },
   name: { flexShrink: 1 },
   menu: { marginHorizontal: -spacing.sm },

@@ -19,6 +19,7 @@ import { useCurrentUser } from '../../context/AccountContext';
 import { useMarkSectionRead } from '../../hooks/useReadState';
 import { useSelectedStudent } from '../../hooks/useStudents';
 import type { ScreenProps } from '../../navigation/stack';
+import { isSessionReadOnly } from '../../rules/readOnly';
 import type { Lesson, LessonPeriod } from '../../services/lessons';
 import { sectionStyles } from '../../theme/sections';
 import { FeaturedLessonCard, LessonCard } from './LessonCards';
@@ -71,13 +72,14 @@ function LessonList({ linked, requestedPeriod, onPeriodChange }: LessonListProps
   const navigation = useNavigation();
   const { role } = useCurrentUser();
   const { filterStudent } = useSelectedStudent();
-  const isReadOnly = filterStudent?.session.phase === 'ended';
-  const period = requestedPeriod ?? (isReadOnly ? 'past' : 'upcoming');
+  const hasEnded = filterStudent?.session.phase === 'ended';
+  const isReadOnly = filterStudent && isSessionReadOnly(role, filterStudent.session);
+  const period = requestedPeriod ?? (hasEnded ? 'past' : 'upcoming');
   const { query, items } = useLessons(period, filterStudent?.id);
   const [movedLesson, setMovedLesson] = useState<Lesson>();
   useMarkSectionRead('lessons', query.data && { studentId: filterStudent?.id });
 
-  const canSchedule = (role === 'foreign_teacher' || role === 'admin') && !isReadOnly;
+  const canSchedule = (role === 'foreign_teacher' || role === 'admin') && !hasEnded;
   const isLinkedShown = linked && (!filterStudent || filterStudent.id === linked.studentId);
   const featured = isLinkedShown
     ? linked

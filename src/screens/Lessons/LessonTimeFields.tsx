@@ -1,40 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { DateTimeField } from '../../components/forms/DateTimeField';
-import { PickerField, showMenu } from '../../components/ui';
 import { getServerNow } from '../../context/account';
 import { fieldLimits } from '../../services/generated/limits';
+import { ChoiceField } from './ChoiceField';
 import { buildLessonTime, buildTimeValues, type TimeValues } from './lessonForm';
 import { formatCampTime, formatDuration } from './lessonTexts';
 
 const { minimum, maximum } = fieldLimits.LessonTime.durationMin;
 const DURATIONS_MIN = [minimum, 15, 20, 25, 30, 40, 45, 50, 60, 90, maximum];
-
-interface ChoiceFieldProps<Value> {
-  label: string;
-  hint?: string;
-  choices: Value[];
-  value: Value;
-  formatChoice: (value: Value) => string;
-  onChange: (value: Value) => void;
-}
-
-export function ChoiceField<Value>(props: ChoiceFieldProps<Value>) {
-  const { label, hint, choices, value, formatChoice, onChange } = props;
-  const options = choices.map((choice) => ({
-    label: formatChoice(choice),
-    isSelected: choice === value,
-    onSelect: () => onChange(choice),
-  }));
-  return (
-    <PickerField
-      label={label}
-      hint={hint}
-      valueText={formatChoice(value)}
-      onPress={() => showMenu(label, options)}
-    />
-  );
-}
 
 interface LessonTimeFieldsProps {
   values: TimeValues;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Column, MessageBanner, ModalSheet } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { moveLesson, type Lesson } from '../../services/lessons';
-import { buildLessonTime, buildTimeValues } from './lessonForm';
+import { buildLessonTime, buildTimeValues, type TimeValues } from './lessonForm';
 import { describeSchedulingError } from './lessonTexts';
 import { LessonTimeFields } from './LessonTimeFields';
 
@@ -18,6 +18,12 @@ export function MoveLessonSheet({ lesson, onClose }: { lesson: Lesson; onClose: 
     isErrorInline: true,
     onSuccess: onClose,
   });
+
+  function changeValues(nextValues: TimeValues) {
+    setValues(nextValues);
+    if (move.isError) move.reset();
+  }
+
   const footer = (
     <Column gap="sm">
       {move.error && <MessageBanner message={describeSchedulingError(move.error)} />}
@@ -30,7 +36,7 @@ export function MoveLessonSheet({ lesson, onClose }: { lesson: Lesson; onClose: 
   );
   return (
     <ModalSheet isOpen title={t('lessons.move.title')} onClose={onClose} footer={footer}>
-      <LessonTimeFields values={values} onChange={setValues} session={lesson} />
+      <LessonTimeFields values={values} onChange={changeValues} session={lesson} />
     </ModalSheet>
   );
 }

@@ -1,47 +1,64 @@
-import { addHours, addWeeks, startOfHour } from 'date-fns';
+import { addWeeks } from 'date-fns';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DiscardDraftButton } from '../../components/forms/DiscardDraftButton';
 import { useDraftForm } from '../../components/forms/useDraftForm';
 import { StudentPickerSheet } from '../../components/students/StudentPickerSheet';
 import { ActionButton, FormLayout, MessageBanner, PickerField, Surface } from '../../components/ui';
 import { getServerNow } from '../../context/account';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useStudent } from '../../hooks/useStudents';
 import { describeError } from '../../locales/errorMessage';
 import { formatDate } from '../../locales/format';
 import { formatAuthorName, formatStudentName } from '../../locales/names';
 import type { ScreenProps } from '../../navigation/stack';
+import { readDraft } from '../../offline/drafts';
 import { fieldLimits } from '../../services/generated/limits';
 import { scheduleLessons } from '../../services/lessons';
-import { buildLessonTime, buildTimeValues, scheduleSchema } from './lessonForm';
+import { ChoiceField } from './ChoiceField';
+import {
+  buildLessonTime,
+  chooseInitialSlot,
+  scheduleSchema,
+  type ScheduleValues,
+} from './lessonForm';
 import { describeSchedulingError } from './lessonTexts';
-import { ChoiceField, LessonTimeFields } from './LessonTimeFields';
+import { LessonTimeFields } from './LessonTimeFields';
 import { useLessonTeachers } from './queries';
 
-const DEFAULT_DURATION_MIN = 25;
+const DRAFT_KEY = 'lesson-new';
 const WEEK_COUNTS = Array.from(
   { length: fieldLimits.LessonInput.weekCount.maximum },
   (_, index) => index + 1
 );
 
-export function ScheduleLessonScreen({ route, navigation }: ScreenProps<'ScheduleLesson'>) {
+export function ScheduleLessonScreen({ route }: ScreenProps<'ScheduleLesson'>) {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const isAdmin = useCurrentUser().role === 'admin';
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // The key is not part of the draft, which outlives a lesson whose response was lost. The server
+  // refuses a second copy of a lesson as an overlap.
+  const [idempotencyKey, setIdempotencyKey] = useState(() => randomUUID());
   const routeStudentId = route.params?.studentId;
-  const { form, getIdempotencyKey, clearDraft } = useDraftForm({
-    draftKey: 'lesson-new',
+  const { form, clearDraft } = useDraftForm({
+    draftKey: DRAFT_KEY,
     schema: scheduleSchema,
     defaultValues: {
       studentId: '',
       teacherId: '',
-      slot: buildTimeValues(startOfHour(addHours(getServerNow(), 2)), DEFAULT_DURATION_MIN),
+      slot: chooseInitialSlot(undefined, getServerNow()),
       weekCount: 1,
     },
-    overrides: routeStudentId ? { studentId: routeStudentId } : undefined,
+    overrides: {
+      ...(routeStudentId && { studentId: routeStudentId }),
+      slot: chooseInitialSlot(readDraft<Partial<ScheduleValues>>(DRAFT_KEY)?.slot, getServerNow()),
+    },
   });
   const [studentId, teacherId, slot, weekCount] = useWatch({
     control: form.control,
@@ -53,27 +70,42 @@ export function ScheduleLessonScreen({ route, navigation }: ScreenProps<'Schedul
   const teachers = teacherQuery.data?.teachers;
   const teacher = teachers?.find(({ id }) => id === teacherId) ?? teachers?.[0];
   const lessonTime = buildLessonTime(slot);
+  const isSeries = weekCount > 1;
+
+  function closeForm() {
+    clearDraft();
+    closeScreen();
+  }
 
   const scheduling = useApiMutation({
     send: () =>
       scheduleLessons(
         { ...lessonTime, studentId, teacherId: teacher?.id, weekCount },
-        { idempotencyKey: getIdempotencyKey() }
+        { idempotencyKey }
       ),
     refreshes: ['lesson'],
-    successMessage: t('lessons.schedule.done', { count: weekCount }),
+    successMessage: isSeries
+      ? t('lessons.schedule.seriesDone', { count: weekCount })
+      : t('lessons.schedule.done'),
     isErrorInline: true,
-    onSuccess: () => {
-      clearDraft();
-      navigation.goBack();
-    },
+    onSuccess: closeForm,
   });
+
+  const changeField: typeof form.setValue = (name, value) => {
+    form.setValue(name, value, { shouldValidate: true });
+    setIdempotencyKey(randomUUID());
+    if (scheduling.isError) scheduling.reset();
+  };
 
   const footer = (
     <>
       {scheduling.error && <MessageBanner message={describeSchedulingError(scheduling.error)} />}
       <ActionButton
-        label={t('lessons.schedule.submit', { count: weekCount })}
+        label={
+          isSeries
+            ? t('lessons.schedule.submitSeries', { count: weekCount })
+            : t('lessons.schedule.submit')
+        }
         isBusy={scheduling.isPending}
         disabled={isAdmin && student !== undefined && !teacher}
         onPress={form.handleSubmit(() => scheduling.mutate())}
@@ -86,13 +118,17 @@ export function ScheduleLessonScreen({ route, navigation }: ScreenProps<'Schedul
       onClose={() => setIsPickerOpen(false)}
       selectedIds={[studentId]}
       isEligible={({ session }) => session.phase !== 'ended'}
-      onChange={([id = '']) => form.setValue('studentId', id, { shouldValidate: true })}
+      onChange={([id = '']) => changeField('studentId', id)}
     />
   );
   const lastDate = formatDate(addWeeks(lessonTime.startAt, weekCount - 1), 'dateWithWeekday');
 
   return (
-    <FormLayout title={t('lessons.schedule.title')} footer={footer} overlays={studentPicker}>
+    <FormLayout
+      title={t('lessons.schedule.title')}
+      trailing={<DiscardDraftButton onDiscard={closeForm} />}
+      footer={footer}
+      overlays={studentPicker}>
       <Surface>
         <PickerField
           label={t('lessons.fields.child')}
@@ -106,7 +142,7 @@ export function ScheduleLessonScreen({ route, navigation }: ScreenProps<'Schedul
             choices={teachers}
             value={teacher}
             formatChoice={formatAuthorName}
-            onChange={({ id }) => form.setValue('teacherId', id)}
+            onChange={({ id }) => changeField('teacherId', id)}
           />
         )}
         {teachers?.length === 0 && (
@@ -123,17 +159,17 @@ export function ScheduleLessonScreen({ route, navigation }: ScreenProps<'Schedul
         <LessonTimeFields
           values={slot}
           session={student?.session}
-          onChange={(values) => form.setValue('slot', values)}
+          onChange={(values) => changeField('slot', values)}
         />
         <ChoiceField
           label={t('lessons.fields.repeat')}
-          hint={weekCount > 1 ? t('lessons.schedule.lastLesson', { date: lastDate }) : undefined}
+          hint={isSeries ? t('lessons.schedule.lastLesson', { date: lastDate }) : undefined}
           choices={WEEK_COUNTS}
           value={weekCount}
           formatChoice={(count) =>
             count === 1 ? t('lessons.schedule.once') : t('lessons.schedule.weekly', { count })
           }
-          onChange={(count) => form.setValue('weekCount', count)}
+          onChange={(count) => changeField('weekCount', count)}
         />
       </Surface>
     </FormLayout>

@@ -1,8 +1,10 @@
-import { format, parseISO } from 'date-fns';
+import { addHours, format, isBefore, parseISO, startOfHour } from 'date-fns';
 import * as yup from 'yup';
 
 import { i18n } from '../../locales';
 import type { LessonTime } from '../../services/lessons';
+
+const DEFAULT_DURATION_MIN = 25;
 
 /** `date` (YYYY-MM-DD) and `time` (HH:mm) are in the phone's zone. */
 export interface TimeValues {
@@ -36,4 +38,11 @@ export function buildTimeValues(startAt: Date | string, durationMin: number): Ti
 
 export function buildLessonTime({ date, time, durationMin }: TimeValues): LessonTime {
   return { startAt: parseISO(`${date}T${time}`).toISOString(), durationMin };
+}
+
+/** Returns `draftSlot` unless it is absent or has passed, and else a full hour soon after `now`. */
+export function chooseInitialSlot(draftSlot: TimeValues | undefined, now: Date) {
+  if (draftSlot && isBefore(now, buildLessonTime(draftSlot).startAt)) return draftSlot;
+  const durationMin = draftSlot?.durationMin ?? DEFAULT_DURATION_MIN;
+  return buildTimeValues(startOfHour(addHours(now, 2)), durationMin);
 }

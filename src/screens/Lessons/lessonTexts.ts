@@ -1,9 +1,15 @@
-import { differenceInMinutes, isBefore, isSameYear } from 'date-fns';
+import { differenceInCalendarDays, differenceInMinutes, isBefore, isSameYear } from 'date-fns';
 
 import { getServerNow } from '../../context/account';
 import { i18n } from '../../locales';
 import { describeError, translateErrorCode } from '../../locales/errorMessage';
-import { formatDate, formatDayAndTime, formatTime } from '../../locales/format';
+import {
+  formatDate,
+  formatDay,
+  formatDayAndTime,
+  formatTime,
+  joinDetails,
+} from '../../locales/format';
 import { formatAuthorName, formatStudentName } from '../../locales/names';
 import type { Role } from '../../services/account';
 import { ApiError } from '../../services/apiError';
@@ -22,10 +28,12 @@ export function formatDuration(durationMin: number) {
   return i18n.t('lessons.duration', { count: durationMin });
 }
 
+/** The date, after "Today", "Tomorrow" or "Yesterday" where one applies. */
 export function formatLessonDay(startAt: string) {
-  return formatDate(
-    startAt,
-    isSameYear(startAt, getServerNow()) ? 'dateWithWeekday' : 'dateWithYear'
+  const now = getServerNow();
+  return joinDetails(
+    Math.abs(differenceInCalendarDays(startAt, now)) <= 1 && formatDay(startAt),
+    formatDate(startAt, isSameYear(startAt, now) ? 'dateWithWeekday' : 'dateWithYear')
   );
 }
 

@@ -1,7 +1,7 @@
 import { getFormPageOptions, Stack } from '../../navigation/stack';
 import { LessonCallScreen } from './call/LessonCallScreen';
 import { LessonListScreen } from './LessonListScreen';
-import { LessonRecordingScreen } from './LessonRecordingScreen';
+import { LessonRecordingScreen } from './recording/LessonRecordingScreen';
 import { ScheduleLessonScreen } from './ScheduleLessonScreen';
 
 export type LessonsParams = {

@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showFailure, showSuccess } from '../../components/feedback';
-import { refreshTopics } from '../../offline/queryCache';
-import { getAdapters, type SourceFile } from '../../platform/adapters';
-import { attachRecording, MAX_RECORDING_BYTES } from '../../services/lessons';
-import { assertFileSize } from '../../services/media';
+import { showFailure, showSuccess } from '../../../components/feedback';
+import { refreshTopics } from '../../../offline/queryCache';
+import { getAdapters, type SourceFile } from '../../../platform/adapters';
+import { attachRecording, MAX_RECORDING_BYTES } from '../../../services/lessons';
+import { assertFileSize } from '../../../services/media';
 
 export interface RecordingUpload {
   file: SourceFile;
@@ -22,9 +22,13 @@ export function useRecordingUpload(lessonId: string) {
   const cancelUpload = () => controllerRef.current?.abort();
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function sendFile(file: SourceFile) {
+  function createSignal() {
     controllerRef.current = new AbortController();
-    const { signal } = controllerRef.current;
+    return controllerRef.current.signal;
+  }
+
+  async function sendFile(file: SourceFile) {
+    const signal = createSignal();
     setUpload({ file, fraction: 0 });
     try {
       assertFileSize(file, MAX_RECORDING_BYTES);
@@ -43,10 +47,11 @@ export function useRecordingUpload(lessonId: string) {
 
   // iOS converts the video before the picker returns, which can take minutes.
   async function pickAndSendFile() {
+    const signal = createSignal();
     setIsPicking(true);
     const file = await getAdapters().picker.pickVideo().catch(showFailure);
     setIsPicking(false);
-    if (file) await sendFile(file);
+    if (file && !signal.aborted) await sendFile(file);
   }
 
   return { upload, isPicking, pickAndSendFile, sendFile, cancelUpload };
