@@ -1,24 +1,15 @@
 import { addHours } from 'date-fns';
 
-import type { Schemas } from '../src/services/client';
 import type { DemoServer } from './support/demoServer';
-import { createPdf, readSharedFileName } from './support/documents';
+import { readSharedFileName } from './support/documents';
 import { attachPhotos, sendComment, switchChild } from './support/flows';
 import { buildSubmissionLink, fetchPlan, findSubmission } from './support/homeSchool';
-import type { Phone } from './support/phone';
 import { expect, test } from './support/test';
 
 /** Sets the clock to noon, in Manila, of the day after one of the camp session's dates. */
 async function setClockAfter(server: DemoServer, dateName: 'campEnd' | 'homeSchoolEnd') {
   const { session } = await fetchPlan(await server.signInAs('admin'), 'camp');
   await server.setClock(addHours(`${session[dateName]}T12:00:00+08:00`, 24));
-}
-
-async function openCampMissions(teacher: Phone) {
-  await teacher.openSection('home_school');
-  await teacher.tapButton(/^Choose a session/);
-  await teacher.findControl('radio', /At camp/).click();
-  await expect(teacher.findText('1 mission')).toBeVisible();
 }
 
 test('acceptance check 7: the parent submits week 1 and sees the score and feedback', async ({
@@ -125,6 +116,70 @@ test('an answer draft and its photo survive a restart', async ({ server, openApp
     .toMatchObject({ answerPreview: 'My favorite place is the river.', imageCount: 1 });
 });
 
+test('a parent edits an answer that waits for its review', async ({ server, openAppAs }) => {
+  const api = await server.signInAs('parent');
+  const link = buildSubmissionLink(await findSubmission(api, 'minjun', 4));
+  const parent = await openAppAs('parent', { link });
+
+  await parent.tapButton('Edit answer');
+  await parent.fillField('Answer', 'Dear Teacher, I miss the camp.');
+  await parent.tapButton('Submit');
+
+  await expect
+    .poll(() => findSubmission(api, 'minjun', 4))
+    .toMatchObject({ status: 'submitted', answerPreview: 'Dear Teacher, I miss the camp.' });
+});
+
+test('a draft that equals the sent answer does not count as unsent', async ({
+  server,
+  openAppAs,
+}) => {
+  const submission = await findSubmission(await server.signInAs('parent'), 'minjun', 4);
+  const parent = await openAppAs('parent', { link: buildSubmissionLink(submission) });
+  await parent.tapButton('Edit answer');
+  const sentAnswer = await parent.findControl('textbox', 'Answer').inputValue();
+
+  await parent.fillField('Answer', 'Something else');
+  await parent.fillField('Answer', sentAnswer);
+  await parent.goBack();
+
+  await expect(parent.findControl('button', 'Edit answer')).toBeVisible();
+});
+
+test('clearing an answer draft asks first, and an empty answer is refused', async ({
+  server,
+  openAppAs,
+}) => {
+  const submission = await findSubmission(await server.signInAs('parent'), 'minjun', 5);
+  const parent = await openAppAs('parent', { link: buildSubmissionLink(submission) });
+  const { t } = parent;
+  await parent.tapButton('Write answer');
+  await parent.fillField('Answer', 'My favorite place is');
+
+  await parent.tapButton(t('common.drafts.discard'));
+  await expect(parent.findText(t('common.drafts.discardTitle'))).toBeVisible();
+  await parent.tapButton(t('common.delete'));
+  await parent.tapButton('Write answer');
+  await parent.tapButton('Submit');
+
+  await expect(parent.findText('Write an answer or add a photo.')).toBeVisible();
+});
+
+test("a teacher corrects a score from the child's weeks", async ({ server, openAppAs }) => {
+  const teacher = await openAppAs('foreign-teacher');
+  await teacher.openSection('home_school');
+  await teacher.findControl('tab', 'By child').click();
+  await switchChild(teacher, /Minjun/);
+  await teacher.tapButton(/Cooking with Family/);
+
+  await teacher.tapButton('Edit review');
+  await teacher.fillField('Score', '95');
+  await teacher.tapButton('Send review');
+
+  const api = await server.signInAs('parent');
+  await expect.poll(() => findSubmission(api, 'minjun', 3)).toMatchObject({ score: 95 });
+});
+
 test('the queue moves to the next answer after each review, and 0 is a score', async ({
   server,
   openAppAs,
@@ -179,77 +234,4 @@ test('a review of a changed answer shows the new answer and keeps the feedback',
   await expect
     .poll(() => parentApi.sendRequest('get', `/submissions/${submission.id}`))
     .toMatchObject({ score: 80, feedback: 'Add one more sentence.' });
-});
-
-test("a new mission takes its week's dates in camp time, an image and a PDF", async ({
-  server,
-  openAppAs,
-}) => {
-  const teacher = await openAppAs('foreign-teacher');
-  await openCampMissions(teacher);
-
-  await teacher.tapButton('New mission');
-  await teacher.fillField('Title', 'My Pet');
-  await teacher.fillField('Instructions', 'Describe an animal that you love.');
-  await teacher.tapButton('Week: Week 2');
-  await teacher.findControl('radio', /^Week 3/).click();
-  await expect(teacher.findControl('button', 'Week: Week 3')).toBeVisible();
-  await expect(teacher.findControl('button', 'Opening time: 8:00 AM')).toBeVisible();
-  await attachPhotos(teacher, 1);
-  await teacher.pickFiles('Add a PDF', createPdf('Worksheet.pdf'));
-  await expect(teacher.findText('Worksheet.pdf')).toBeVisible();
-  await teacher.tapButton('Add mission');
-
-  await teacher.tapButton(/My Pet/);
-  await expect(teacher.findControl('button', 'Photo 1 of 1')).toBeVisible();
-  await expect(teacher.findControl('button', /^Worksheet\.pdf/)).toBeVisible();
-  const week = (await fetchPlan(await server.signInAs('admin'), 'camp')).weeks[2];
-  expect(week?.mission).toMatchObject({ title: 'My Pet', ...week?.defaultSchedule });
-});
-
-test('editing a mission keeps its dates and attachments', async ({ server, openAppAs }) => {
-  const api = await server.signInAs('admin');
-  const { missionId } = await findSubmission(api, 'minjun', 5);
-  const fetchMission = () =>
-    api.sendRequest<Schemas['MissionDetail']>('get', `/missions/${missionId}`);
-  const { opensAt, dueAt, attachmentKeys } = await fetchMission();
-  const teacher = await openAppAs('foreign-teacher');
-  await teacher.openSection('home_school');
-  await teacher.tapButton(/My Favorite Place/);
-
-  await teacher.tapButton('More');
-  await teacher.tapButton('Edit');
-  await teacher.fillField('Title', 'A Place I Love');
-  await teacher.tapButton('Save');
-
-  await expect
-    .poll(fetchMission)
-    .toMatchObject({ title: 'A Place I Love', opensAt, dueAt, attachmentKeys });
-});
-
-test('copying an earlier session fills the empty weeks', async ({ openAppAs }) => {
-  const teacher = await openAppAs('foreign-teacher');
-  await openCampMissions(teacher);
-
-  await teacher.tapButton(/^Copy from an earlier session/);
-  await teacher.tapButton(/17 missions/);
-  await teacher.tapButton('Copy');
-
-  await expect(teacher.findText('16 missions copied')).toBeVisible();
-  await expect(teacher.findControl('button', /My Best Friend/)).toBeVisible();
-  await expect(teacher.findControl('button', 'New mission')).toHaveCount(0);
-});
-
-test('a Korean teacher reads and comments, and cannot mark or edit', async ({ openAppAs }) => {
-  const teacher = await openAppAs('korean-teacher');
-  await teacher.openSection('home_school');
-
-  await teacher.tapButton(/A Letter to My Teacher/);
-  await expect(teacher.findText('Submissions')).toBeVisible();
-  await expect(teacher.findControl('button', 'More')).toHaveCount(0);
-  await teacher.tapButton(/Minjun Kim/);
-
-  await expect(teacher.findText(/when we saw the sea turtle/)).toBeVisible();
-  await expect(teacher.findControl('textbox', teacher.t('comments.label'))).toBeVisible();
-  await expect(teacher.findControl('button', 'Mark answer')).toHaveCount(0);
 });

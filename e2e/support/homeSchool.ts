@@ -1,5 +1,7 @@
 import type { Schemas } from '../../src/services/client';
 import type { ApiClient } from './api';
+import type { Phone } from './phone';
+import { expect } from './test';
 
 const fetchOverview = (api: ApiClient, studentId: string) =>
   api.sendRequest<Schemas['HomeSchoolOverview']>('get', `/students/${studentId}/home-school`);
@@ -14,3 +16,12 @@ export async function findSubmission(api: ApiClient, studentId: string, weekNo: 
 }
 
 export const buildSubmissionLink = ({ id }: { id: string }) => `anbu://submission/${id}`;
+
+/** Opens, from Home, the missions of the demo session that is at camp. It has one mission. */
+export async function openCampMissions(phone: Phone) {
+  const { t } = phone;
+  await phone.openSection('home_school');
+  await phone.tapButton(new RegExp(`^${t('homeSchool.plan.chooseSession')}`));
+  await phone.findControl('radio', new RegExp(t('common.phases.camp'))).click();
+  await expect(phone.findText(t('homeSchool.plan.missionCount', { count: 1 }))).toBeVisible();
+}

@@ -1,5 +1,6 @@
 import type { WeekStatus } from '../services/submissions';
 import {
+  canDeleteMission,
   computeWeekStatus,
   convertToLocalSchedule,
   convertToMissionSchedule,
@@ -62,3 +63,15 @@ describe('a schedule around midnight in Manila', () => {
     expect(convertToMissionSchedule(local, 'Asia/Manila')).toEqual(instants);
   });
 });
+
+test.each([
+  ['foreign_teacher', 0, 0, true],
+  ['foreign_teacher', 1, 0, false],
+  ['foreign_teacher', 0, 1, false],
+  ['admin', 1, 1, true],
+] as const)(
+  'canDeleteMission for %s with %d waiting and %d reviewed answers is %s',
+  (role, waitingCount, reviewedCount, expected) => {
+    expect(canDeleteMission(role, { waitingCount, reviewedCount })).toBe(expected);
+  }
+);

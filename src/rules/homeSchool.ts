@@ -2,11 +2,22 @@ import { TZDate } from '@date-fns/tz';
 import { format, isAfter, isBefore, parse, parseISO } from 'date-fns';
 
 import type { Role } from '../services/account';
-import type { Mission, MissionSchedule } from '../services/missions';
+import type { Mission, MissionDetail, MissionSchedule } from '../services/missions';
 import type { HomeSchoolWeek, Submission, WeekStatus } from '../services/submissions';
 
 export function canOpenReviewQueue(role: Role) {
   return role === 'foreign_teacher' || role === 'admin';
+}
+
+type AnswerCounts = Pick<MissionDetail, 'waitingCount' | 'reviewedCount'>;
+
+export function countAnswers({ waitingCount, reviewedCount }: AnswerCounts) {
+  return waitingCount + reviewedCount;
+}
+
+/** For a mission that the user manages. Only an admin may delete one that has answers. */
+export function canDeleteMission(role: Role, mission: AnswerCounts) {
+  return role === 'admin' || countAnswers(mission) === 0;
 }
 
 /**

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ReadOnlyBanner } from '../../components/ReadOnlyBanner';
 import { GroupHeading, RowGroup, ScrollLayout } from '../../components/ui';
+import { useCurrentUser } from '../../context/AccountContext';
 import { groupWeeks } from '../../rules/homeSchool';
+import { isSessionReadOnly } from '../../rules/readOnly';
 import type { HomeSchoolOverview, HomeSchoolWeek } from '../../services/submissions';
 import { CurrentWeekCard } from './CurrentWeekCard';
 import { IntroCards } from './IntroCards';
@@ -23,13 +25,14 @@ export function ChildWeeksView({ studentId, toolbar }: { studentId: string; tool
 
 function ChildWeeks({ overview }: { overview: HomeSchoolOverview }) {
   const { t } = useTranslation();
+  const { role } = useCurrentUser();
   const { weeks, currentWeekNo, student } = overview;
   const { current, recent, later } = groupWeeks(weeks, currentWeekNo);
   const [firstWeek] = weeks;
   const isBeforeStart = !current && recent.length === 0;
   return (
     <>
-      {student.session.phase === 'ended' && <ReadOnlyBanner />}
+      {isSessionReadOnly(role, student.session) && <ReadOnlyBanner />}
       {isBeforeStart && firstWeek ? (
         <IntroCards startsAt={firstWeek.opensAt} weekCount={weeks.length} />
       ) : (

@@ -6,7 +6,7 @@ import { useCurrentUser } from '../../context/AccountContext';
 import { useServerNow } from '../../hooks/useServerNow';
 import { formatDayAndTime, joinDetails } from '../../locales/format';
 import type { HomeSchoolWeek, SubmissionSummary, WeekStatus } from '../../services/submissions';
-import { useAnswerDraftText } from './answerDraft';
+import { useUnsentAnswer } from './answerDraft';
 import { formatDeadline, formatOutcome, formatWeek } from './labels';
 import { NavyHeading } from './NavyHeading';
 
@@ -47,7 +47,7 @@ function CurrentMission({ label, status, submission }: CurrentMissionProps) {
   const { role } = useCurrentUser();
   const now = useServerNow();
   const { id: submissionId, title, dueAt, score } = submission;
-  const hasDraft = useAnswerDraftText(submissionId) !== '';
+  const hasDraft = useUnsentAnswer(submissionId) !== '';
   const awaitsAnswer = status === 'not_started';
   const tag = awaitsAnswer ? formatDeadline(dueAt, now) : formatOutcome(status, score);
   const openDetail = () => navigation.navigate('SubmissionDetail', { submissionId });

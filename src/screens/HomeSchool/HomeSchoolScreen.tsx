@@ -17,7 +17,7 @@ export function HomeSchoolScreen() {
   const isStaff = useCurrentUser().role !== 'parent';
   const { students } = useSelectedStudent();
   const [tab, setTab] = useState<(typeof STAFF_TABS)[number]>('missionsTab');
-  const tabs = isStaff && (
+  const tabs = isStaff && students.length > 0 && (
     <SegmentedControl
       options={STAFF_TABS.map((value) => ({ value, label: t(`homeSchool.plan.${value}`) }))}
       value={tab}

@@ -1,30 +1,33 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { confirmDeletion } from '../../components/feedback';
 import { ReadOnlyBanner } from '../../components/ReadOnlyBanner';
 import {
   Column,
   GroupHeading,
-  IconAction,
   ListLayout,
   PagedList,
   ScrollLayout,
-  showMenu,
   Surface,
   Tag,
 } from '../../components/ui';
-import { useApiMutation } from '../../hooks/useApiMutation';
+import { useCurrentUser } from '../../context/AccountContext';
 import { useServerNow } from '../../hooks/useServerNow';
-import { formatDate, joinDetails } from '../../locales/format';
+import { joinDetails } from '../../locales/format';
 import type { ScreenProps } from '../../navigation/stack';
 import { computeWeekStatus } from '../../rules/homeSchool';
-import { removeMission, type MissionDetail } from '../../services/missions';
+import { isSessionReadOnly } from '../../rules/readOnly';
 import type { SubmissionSummary } from '../../services/submissions';
 import { spacing } from '../../theme/tokens';
-import { formatOutcome, formatTally, formatWeek, STATUS_TONES } from './labels';
+import {
+  formatOutcome,
+  formatSubmissionDate,
+  formatSubmittedCount,
+  formatWeek,
+  STATUS_TONES,
+} from './labels';
 import { MissionCard } from './MissionCard';
 import { MissionDates } from './MissionDates';
+import { MissionMenuButton } from './MissionMenuButton';
 import { NavyHeading } from './NavyHeading';
 import { useMission, useMissionSubmissions } from './queries';
 import { SubmissionRow } from './SubmissionRow';
@@ -32,6 +35,7 @@ import { SubmissionRow } from './SubmissionRow';
 /** A mission for staff, with the submission of each of their children. */
 export function MissionDetailScreen({ route, navigation }: ScreenProps<'MissionDetail'>) {
   const { t } = useTranslation();
+  const { role } = useCurrentUser();
   const now = useServerNow();
   const query = useMission(route.params.missionId);
   const submissions = useMissionSubmissions(route.params.missionId);
@@ -46,8 +50,7 @@ export function MissionDetailScreen({ route, navigation }: ScreenProps<'MissionD
       <SubmissionRow
         submission={submission}
         subtitle={joinDetails(
-          submittedAt && t('homeSchool.submittedOn', { date: formatDate(submittedAt) }),
-          isLate && t('homeSchool.late'),
+          submittedAt && formatSubmissionDate(submittedAt, isLate),
           commentCount > 0 && t('homeSchool.review.comments', { count: commentCount })
         )}
         trailing={<Tag tone={STATUS_TONES[status]} label={formatOutcome(status, score)} />}
@@ -58,7 +61,7 @@ export function MissionDetailScreen({ route, navigation }: ScreenProps<'MissionD
 
   const header = (
     <Column gap="md" style={{ marginBottom: spacing.md }}>
-      {mission.session.phase === 'ended' && !mission.canManage && <ReadOnlyBanner />}
+      {isSessionReadOnly(role, mission.session) && <ReadOnlyBanner />}
       <Surface variant="navy">
         <NavyHeading
           label={joinDetails(formatWeek(mission.weekNo), mission.session.name)}
@@ -67,7 +70,10 @@ export function MissionDetailScreen({ route, navigation }: ScreenProps<'MissionD
         <MissionDates showsOpening mission={mission} />
       </Surface>
       <MissionCard mission={mission} />
-      <GroupHeading title={t('homeSchool.mission.submissions')} detail={formatTally(mission)} />
+      <GroupHeading
+        title={t('homeSchool.mission.submissions')}
+        detail={formatSubmittedCount(mission)}
+      />
     </Column>
   );
   return (
@@ -88,39 +94,4 @@ export function MissionDetailScreen({ route, navigation }: ScreenProps<'MissionD
       />
     </ListLayout>
   );
-}
-
-function MissionMenuButton({ mission }: { mission: MissionDetail }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { id: missionId, sessionId, weekNo } = mission;
-  const removal = useApiMutation({
-    send: () => removeMission(missionId),
-    refreshes: ['mission'],
-    successMessage: t('common.deleted'),
-    onSuccess: () => navigation.goBack(),
-  });
-
-  function openMenu() {
-    showMenu(formatWeek(weekNo), [
-      {
-        label: t('common.edit'),
-        icon: 'pencil',
-        onSelect: () => navigation.navigate('MissionForm', { sessionId, weekNo, missionId }),
-      },
-      {
-        label: t('common.delete'),
-        icon: 'trash',
-        isDestructive: true,
-        onSelect: () =>
-          confirmDeletion(
-            t('homeSchool.mission.deleteTitle'),
-            t('homeSchool.mission.deleteHint'),
-            removal.mutate
-          ),
-      },
-    ]);
-  }
-
-  return <IconAction icon="ellipsis-horizontal" label={t('common.more')} onPress={openMenu} />;
 }

@@ -119,6 +119,9 @@ function MissionForm({ title, plan, week, mission }: MissionFormProps) {
           name="title"
           label={t('homeSchool.form.title')}
           limits={MISSION_LIMITS.title}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('body')}
         />
         <FormTextField
           multiline

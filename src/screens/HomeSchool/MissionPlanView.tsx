@@ -14,6 +14,7 @@ import { useCurrentUser } from '../../context/AccountContext';
 import { useSelectedStudent } from '../../hooks/useStudents';
 import { useSessions } from '../../hooks/useSessions';
 import { canOpenReviewQueue } from '../../rules/homeSchool';
+import { isSessionReadOnly } from '../../rules/readOnly';
 import type { MissionPlan } from '../../services/missions';
 import { sectionStyles } from '../../theme/sections';
 import { CopyMissionsRow } from './CopyMissionsRow';
@@ -34,7 +35,7 @@ export function MissionPlanView({ toolbar }: { toolbar: ReactNode }) {
     sessions[0];
   if (!session) {
     return (
-      <ScrollLayout title={t('common.sections.home_school')} query={query}>
+      <ScrollLayout title={t('common.sections.home_school')} query={query} toolbar={toolbar}>
         <EmptyPlaceholder
           {...sectionStyles.home_school}
           title={t('homeSchool.plan.noSessions')}
@@ -80,7 +81,7 @@ function SessionMissions({ sessionId, toolbar }: { sessionId: string; toolbar: R
       query={query}
       toolbar={toolbar}
       overlays={addButton}>
-      {plan?.session.phase === 'ended' && !plan.canManage && <ReadOnlyBanner />}
+      {plan && isSessionReadOnly(role, plan.session) && <ReadOnlyBanner />}
       {waitingCount > 0 && (
         <ReviewQueueCard
           waitingCount={waitingCount}

@@ -5,7 +5,7 @@ import { Glyph, SummaryRow, Tag } from '../../components/ui';
 import { formatDate, joinDetails } from '../../locales/format';
 import type { MissionPlan, MissionPlanWeek } from '../../services/missions';
 import { palette } from '../../theme/tokens';
-import { formatTally, formatWeek } from './labels';
+import { formatSubmittedCount, formatWeek } from './labels';
 import { WeekNumber } from './WeekNumber';
 
 export function PlanWeekRow({ plan, week }: { plan: MissionPlan; week: MissionPlanWeek }) {
@@ -34,7 +34,9 @@ export function PlanWeekRow({ plan, week }: { plan: MissionPlan; week: MissionPl
       leading={<WeekNumber weekNo={weekNo} tone={isOpen ? 'violet' : 'navy'} />}
       title={title}
       subtitle={
-        isOpen ? formatTally(mission) : t('homeSchool.opensOn', { date: formatDate(opensAt) })
+        isOpen
+          ? formatSubmittedCount(mission)
+          : t('homeSchool.opensOn', { date: formatDate(opensAt) })
       }
       trailing={
         waitingCount > 0 ? (

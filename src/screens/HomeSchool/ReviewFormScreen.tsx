@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 
+import { DiscardDraftButton } from '../../components/forms/DiscardDraftButton';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { buildIntegerSchema, buildTextSchema } from '../../components/forms/schemas';
 import { useDraftForm } from '../../components/forms/useDraftForm';
@@ -101,6 +102,11 @@ function ReviewForm({ submission, query, isFromQueue }: ReviewFormProps) {
     });
   }
 
+  function discardReview() {
+    clearDraft();
+    navigation.goBack();
+  }
+
   function renderFooter() {
     if (!canReview) return <ReadOnlyBanner />;
     if (readRevision.value !== revision) {
@@ -125,15 +131,13 @@ function ReviewForm({ submission, query, isFromQueue }: ReviewFormProps) {
     );
   }
 
+  const remainingTag = waitingCount > 0 && (
+    <Tag tone="violet" label={t('homeSchool.review.remaining', { count: waitingCount })} />
+  );
   return (
     <FormLayout
       title={t('homeSchool.review.title')}
-      trailing={
-        isFromQueue &&
-        waitingCount > 0 && (
-          <Tag tone="violet" label={t('homeSchool.review.remaining', { count: waitingCount })} />
-        )
-      }
+      trailing={isFromQueue ? remainingTag : <DiscardDraftButton onDiscard={discardReview} />}
       query={query}
       footer={renderFooter()}>
       <MissionCard isReference mission={submission.mission} />
@@ -144,6 +148,9 @@ function ReviewForm({ submission, query, isFromQueue }: ReviewFormProps) {
           control={form.control}
           name="score"
           inputMode="numeric"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('feedback')}
           label={t('homeSchool.review.score')}
           counter={`${LIMITS.score.minimum}–${LIMITS.score.maximum}`}
         />

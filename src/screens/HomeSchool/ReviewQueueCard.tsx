@@ -15,12 +15,12 @@ export function ReviewQueueCard({ waitingCount, actionLabel, onPress }: ReviewQu
       <Row spread wrap>
         <Column>
           <Typography color="inverseMuted">{t('homeSchool.review.queue')}</Typography>
-          <Row align="baseline">
+          <Row align="baseline" gap="xs">
             <Typography variant="figure" color="inverse">
               {waitingCount}
             </Typography>
             <Typography variant="small" color="inverseMuted">
-              {t('homeSchool.review.allSessions')}
+              {t('homeSchool.review.answerUnit', { count: waitingCount })}
             </Typography>
           </Row>
         </Column>

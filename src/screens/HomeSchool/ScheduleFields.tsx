@@ -47,14 +47,18 @@ export function ScheduleFields({ control, plan, missionId }: ScheduleFieldsProps
       <PickerField
         label={t('homeSchool.form.week')}
         valueText={formatWeek(weekField.value)}
-        hint={t('homeSchool.form.timeZoneHint', { timeZone })}
         onPress={() => showMenu(t('homeSchool.form.week'), weekOptions)}
       />
       <DateTimeField mode="date" maximum={homeSchoolEnd} {...buildFieldProps('opensDate')} />
-      <DateTimeField mode="time" {...buildFieldProps('opensTime')} />
+      <DateTimeField
+        mode="time"
+        hint={t('homeSchool.form.opensHint')}
+        {...buildFieldProps('opensTime')}
+      />
       <DateTimeField mode="date" maximum={homeSchoolEnd} {...buildFieldProps('dueDate')} />
       <DateTimeField
         mode="time"
+        hint={t('homeSchool.form.dueHint')}
         error={fieldState.error?.message}
         {...buildFieldProps('dueTime')}
       />

@@ -5,9 +5,10 @@ import { ListLayout, ScrollLayout, Surface, Typography } from '../../components/
 import { useCurrentUser } from '../../context/AccountContext';
 import { useRecordOpening } from '../../hooks/useReadState';
 import type { ScreenProps } from '../../navigation/stack';
+import { isSessionReadOnly } from '../../rules/readOnly';
 import type { Submission } from '../../services/submissions';
 import { AnswerCard } from './AnswerCard';
-import { useAnswerDraftText } from './answerDraft';
+import { useUnsentAnswer } from './answerDraft';
 import { MissionCard } from './MissionCard';
 import { useSubmission } from './queries';
 import { ReviewCard } from './ReviewCard';
@@ -23,7 +24,7 @@ export function SubmissionDetailScreen({ route }: ScreenProps<'SubmissionDetail'
   const title = t('homeSchool.mission.title');
   if (!submission) return <ScrollLayout title={title} query={query} />;
 
-  const isReadOnly = submission.student.session.phase === 'ended' && role !== 'admin';
+  const isReadOnly = isSessionReadOnly(role, submission.student.session);
   const header = (
     <>
       <SubmissionStatusCard submission={submission} />
@@ -52,8 +53,8 @@ export function SubmissionDetailScreen({ route }: ScreenProps<'SubmissionDetail'
 /** Keeps unsent text readable, also once the mission no longer accepts it. */
 function DraftCard({ submission }: { submission: Submission }) {
   const { t } = useTranslation();
-  const text = useAnswerDraftText(submission.id);
-  if (text === '' || text === submission.answer) return null;
+  const text = useUnsentAnswer(submission.id, submission.answer);
+  if (text === '') return null;
   return (
     <Surface>
       <Typography variant="smallLabel" color="amber">

@@ -7,7 +7,7 @@ import { joinDetails } from '../../locales/format';
 import { formatStudentName } from '../../locales/names';
 import { computeWeekStatus } from '../../rules/homeSchool';
 import type { Submission } from '../../services/submissions';
-import { useAnswerDraftText } from './answerDraft';
+import { useUnsentAnswer } from './answerDraft';
 import { formatDeadline, formatWeek } from './labels';
 import { MissionDates } from './MissionDates';
 import { NavyHeading } from './NavyHeading';
@@ -19,7 +19,7 @@ export function SubmissionStatusCard({ submission }: { submission: Submission })
   const now = useServerNow();
   const { id: submissionId, mission, student, canSubmit, canReview } = submission;
   const status = computeWeekStatus(submission.status, mission, now);
-  const hasDraft = useAnswerDraftText(submissionId) !== '';
+  const hasDraft = useUnsentAnswer(submissionId, submission.answer) !== '';
   const answerAction = status === 'submitted' ? 'edit' : 'write';
   return (
     <Surface variant="navy">

@@ -1,4 +1,5 @@
 import { useDraftValue } from '../../offline/drafts';
+import { normalizeText } from '../../rules/text';
 
 export interface AnswerValues {
   answer: string;
@@ -6,7 +7,9 @@ export interface AnswerValues {
 
 export const buildAnswerDraftKey = (submissionId: string) => `answer:${submissionId}`;
 
-/** Returns the text that was typed and not sent, or an empty string. */
-export function useAnswerDraftText(submissionId: string) {
-  return useDraftValue<AnswerValues>(buildAnswerDraftKey(submissionId))?.answer.trim() ?? '';
+/** Returns the draft's text if it differs from `sentAnswer`, and else an empty string. */
+export function useUnsentAnswer(submissionId: string, sentAnswer = '') {
+  const draft = useDraftValue<Partial<AnswerValues>>(buildAnswerDraftKey(submissionId));
+  const text = normalizeText(draft?.answer ?? '');
+  return text === sentAnswer ? '' : text;
 }

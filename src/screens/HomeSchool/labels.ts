@@ -1,6 +1,8 @@
 import { differenceInCalendarDays, isAfter } from 'date-fns';
 
 import { i18n } from '../../locales';
+import { formatDate } from '../../locales/format';
+import { countAnswers } from '../../rules/homeSchool';
 import type { MissionDetail } from '../../services/missions';
 import type { WeekStatus } from '../../services/submissions';
 import type { Tone } from '../../theme/tokens';
@@ -23,6 +25,11 @@ export function formatOutcome(status: WeekStatus, score: number | undefined) {
   return score === undefined ? i18n.t(`homeSchool.status.${status}`) : formatScore(score);
 }
 
+export function formatSubmissionDate(submittedAt: string, isLate: boolean) {
+  const date = formatDate(submittedAt);
+  return i18n.t(isLate ? 'homeSchool.submittedLateOn' : 'homeSchool.submittedOn', { date });
+}
+
 export function formatDeadline(dueAt: string, now: Date) {
   if (isAfter(now, dueAt)) return i18n.t('homeSchool.deadline.passed');
   const dayCount = differenceInCalendarDays(dueAt, now);
@@ -31,11 +38,11 @@ export function formatDeadline(dueAt: string, now: Date) {
     : i18n.t('homeSchool.deadline.inDays', { count: dayCount });
 }
 
-export function formatTally(
-  tally: Pick<MissionDetail, 'studentCount' | 'waitingCount' | 'reviewedCount'>
+export function formatSubmittedCount(
+  mission: Pick<MissionDetail, 'studentCount' | 'waitingCount' | 'reviewedCount'>
 ) {
-  return i18n.t('homeSchool.mission.tally', {
-    submittedCount: tally.waitingCount + tally.reviewedCount,
-    count: tally.studentCount,
+  return i18n.t('homeSchool.mission.submittedCount', {
+    submittedCount: countAnswers(mission),
+    count: mission.studentCount,
   });
 }

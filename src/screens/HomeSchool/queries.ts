@@ -7,7 +7,7 @@ import {
   listReviewQueue,
 } from '../../services/submissions';
 
-/** A mission carries tallies of its submissions, and a submission carries its mission and child. */
+/** A mission carries counts of its submissions, and a submission carries its mission and child. */
 const refreshOn = ['mission', 'submission', 'student', 'session'] as const;
 
 export function useHomeSchool(studentId: string) {
