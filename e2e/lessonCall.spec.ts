@@ -68,6 +68,8 @@ test('Join enables itself when the join window opens', async ({ server, openAppA
   const { link } = await prepareLesson(server, 30);
   const parent = await openAppAs('new-parent', { link });
   await expect(findJoinButtons(parent)).toBeDisabled();
+  // A later response of GET /me would correct the app's clock offset.
+  await parent.page.waitForLoadState('networkidle');
 
   await parent.page.clock.setSystemTime(Date.now() + 21 * 60_000);
 

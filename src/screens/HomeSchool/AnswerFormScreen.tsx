@@ -70,7 +70,7 @@ function AnswerForm({ submission, query }: { submission: Submission; query: Quer
   });
 
   function sendAnswer(values: AnswerValues) {
-    if (values.answer === '' && images.attachments.length === 0) {
+    if (values.answer === '' && images.attachments.length === 0 && !images.isPicking) {
       form.setError(
         'answer',
         { message: t('homeSchool.errors.answer_empty') },

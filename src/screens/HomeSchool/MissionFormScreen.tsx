@@ -55,6 +55,7 @@ function MissionForm({ title, plan, week, mission }: MissionFormProps) {
   const { form, clearDraft, getIdempotencyKey } = useDraftForm({
     draftKey,
     schema: missionSchema,
+    isEdit: mission !== undefined,
     defaultValues: {
       weekNo: mission?.weekNo ?? week.weekNo,
       title: mission?.title ?? '',
@@ -120,8 +121,6 @@ function MissionForm({ title, plan, week, mission }: MissionFormProps) {
           label={t('homeSchool.form.title')}
           limits={MISSION_LIMITS.title}
           returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('body')}
         />
         <FormTextField
           multiline

@@ -55,7 +55,8 @@ export function PdfAttachmentField({ draft, storedFiles, maxCount }: PdfAttachme
           icon="attach"
           label={t('homeSchool.form.addFile')}
           disabled={attachments.length >= maxCount}
-          onPress={addPdf}
+          isBusy={draft.isPicking}
+          onPress={() => draft.trackPick(addPdf())}
         />
       </FieldFrame>
     </Surface>

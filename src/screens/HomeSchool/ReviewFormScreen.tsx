@@ -149,8 +149,6 @@ function ReviewForm({ submission, query, isFromQueue }: ReviewFormProps) {
           name="score"
           inputMode="numeric"
           returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('feedback')}
           label={t('homeSchool.review.score')}
           counter={`${LIMITS.score.minimum}–${LIMITS.score.maximum}`}
         />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { showErrorMessage } from '../../../components/feedback';
+import { playSelectionHaptic, showErrorMessage } from '../../../components/feedback';
 import {
   Glyph,
   showConfirmation,
@@ -41,7 +41,7 @@ export function CallButton(props: CallButtonProps) {
       aria-checked={isOn}
       disabled={disabled}
       onPress={() => {
-        getAdapters().system.playHaptic('selection');
+        playSelectionHaptic();
         onPress();
       }}
       style={styles.button}>
