@@ -6,9 +6,8 @@ import type { Locale } from '../../src/locales';
 import { englishTexts } from '../../src/locales/en';
 import { koreanTexts } from '../../src/locales/ko';
 import type { PermissionName } from '../../src/platform/adapters';
+import { createDisplayEmulator, DISPLAYS } from './display';
 import { startNetwork } from './network';
-
-export const PHONE_SIZE = { width: 390, height: 844 };
 
 /** The browser's own reports of the requests that a test makes fail. */
 const IGNORED_CONSOLE_MESSAGES = [/^Failed to load resource/, /^WebSocket connection to/];
@@ -44,12 +43,10 @@ export async function openPhone(
   launch: LaunchOptions
 ) {
   const network = await startNetwork(apiUrl);
-  const context = await browser.newContext({
-    viewport: PHONE_SIZE,
-    locale,
-    timezoneId: 'Asia/Seoul',
-  });
+  const context = await browser.newContext({ locale, timezoneId: 'Asia/Seoul' });
   const page = await context.newPage();
+  const setDisplay = await createDisplayEmulator(page);
+  await setDisplay(DISPLAYS.regular);
   const t = createTranslator(locale);
   const problems: string[] = [];
   page.on('pageerror', (error) => problems.push(String(error.stack)));
@@ -80,6 +77,7 @@ export async function openPhone(
     problems,
     /** Restarts the app with its stored data. */
     launchApp,
+    setDisplay,
     findControl,
     tapButton,
     findText: (text: string | RegExp) =>

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { listAccessibilityProblems } from './accessibility';
-import { PHONE_SIZE, type Phone } from './phone';
+import { DISPLAYS, listLayoutProblems } from './display';
+import type { Phone } from './phone';
 import { expect, test } from './test';
 
-const SMALL_PHONE_SIZE = { width: 320, height: 568 };
 const LARGE_TEXT_SCALE = 1.3;
 /** Long enough for a sheet to slide in and for images to fade in. */
 const SETTLE_TIME_MS = 700;
@@ -41,20 +41,21 @@ export function describeInBothLanguages(declareTests: () => void) {
 }
 
 /**
- * Writes screenshots/<language>/<name>.png and checks the screen's accessibility. A main screen is
+ * Writes screenshots/<language>/<name>.png and checks the layout and accessibility. A main screen is
  * also captured with large text and on a small phone.
  */
 export async function captureScreen(
-  { page, locale }: Phone,
+  { page, locale, setDisplay }: Phone,
   name: string,
   { isMain = false } = {}
 ) {
-  async function writeImage(fileName: string) {
+  async function writeImage(fileName: string, display = DISPLAYS.regular) {
     await page.waitForTimeout(SETTLE_TIME_MS);
     await page.screenshot({
       path: `screenshots/${locale}/${fileName}.png`,
       animations: 'disabled',
     });
+    expect.soft(await listLayoutProblems(page, display), `layout of ${fileName}`).toEqual([]);
   }
   await writeImage(name);
   expect.soft(await listAccessibilityProblems(page), `accessibility of ${name}`).toEqual([]);
@@ -62,9 +63,9 @@ export async function captureScreen(
   const scaledText = await scaleText(page);
   await writeImage(`${name}-large-text`);
   await scaledText.evaluate((restoreText) => restoreText());
-  await page.setViewportSize(SMALL_PHONE_SIZE);
-  await writeImage(`${name}-small`);
-  await page.setViewportSize(PHONE_SIZE);
+  await setDisplay(DISPLAYS.small);
+  await writeImage(`${name}-small`, DISPLAYS.small);
+  await setDisplay(DISPLAYS.regular);
 }
 
 /**
