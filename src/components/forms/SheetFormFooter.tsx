@@ -12,7 +12,7 @@ interface SheetFormFooterProps {
 export function SheetFormFooter(props: SheetFormFooterProps) {
   const { submitLabel, isSaving, onSubmit, onDiscard } = props;
   return (
-    <Row>
+    <Row gap="lg">
       {!isSaving && <DiscardDraftButton onDiscard={onDiscard} />}
       <Column fill>
         <ActionButton label={submitLabel} isBusy={isSaving} onPress={onSubmit} />

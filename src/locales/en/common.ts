@@ -93,9 +93,9 @@ export const common: Translation<typeof korean> = {
     range: 'Enter a whole number from {{minimum}} to {{maximum}}',
   },
   drafts: {
-    discard: 'Clear',
-    discardTitle: 'Clear this draft?',
-    discardHint: 'Everything you entered will be removed.',
+    discard: 'Reset',
+    discardTitle: 'Delete this draft?',
+    discardHint: 'Only what you have not saved will be removed.',
   },
   permissions: {
     openSettings: 'Open Settings',

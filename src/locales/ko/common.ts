@@ -90,9 +90,9 @@ export const common = {
     range: '{{minimum}}부터 {{maximum}}까지의 정수를 입력해 주세요',
   },
   drafts: {
-    discard: '비우기',
+    discard: '초기화',
     discardTitle: '작성 중인 내용을 지울까요?',
-    discardHint: '입력한 내용이 모두 지워져요.',
+    discardHint: '아직 저장하지 않은 내용만 지워져요.',
   },
   permissions: {
     openSettings: '설정 열기',

@@ -46,7 +46,7 @@ export function ActionButton(props: ActionButtonProps) {
         style,
       ]}>
       {isBusy ? (
-        <ActivityIndicator color={palette[color]} />
+        <ActivityIndicator aria-hidden color={palette[color]} />
       ) : (
         icon && <Glyph name={icon} size={isBare ? 16 : 18} color={palette[color]} />
       )}

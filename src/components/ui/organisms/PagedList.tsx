@@ -114,7 +114,14 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
 function NextPageStatus({ query }: { query: PagedQueryState }) {
   const { t } = useTranslation();
   if (!query.hasNextPage) return null;
-  if (query.isFetching) return <ActivityIndicator color={palette.muted} style={styles.spinner} />;
+  if (query.isFetching)
+    return (
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={palette.muted}
+        style={styles.spinner}
+      />
+    );
   const label = query.isFetchNextPageError ? t('common.retry') : t('common.more');
   return <ActionButton variant="text" label={label} onPress={query.fetchNextPage} />;
 }
