@@ -8,6 +8,7 @@ import (
 
 	"anbu/server/internal/model"
 	"anbu/server/internal/portal"
+	"anbu/server/internal/server"
 	. "anbu/server/internal/servertest"
 )
 
@@ -85,4 +86,15 @@ func TestEventThatImmediatelyFollowsTheHandshakeIsHandled(t *testing.T) {
 		assert.Nil(t, socket.AttemptJoin(lesson.ID).Error)
 		socket.Close()
 	}
+}
+
+func TestIdleSocketOutlastsTheWriteTimeout(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t, func(options *server.Options) { options.WriteTimeout = testWriteTimeout })
+	socket := camp.Parent.ConnectSocket()
+	time.Sleep(testWriteTimeout + time.Second)
+
+	update := camp.PostUpdate("Swam today")
+
+	assert.Equal(t, update.ID, WaitForEvent[model.Alert](socket, "alert:new").TargetID)
 }
