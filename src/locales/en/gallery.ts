@@ -59,7 +59,6 @@ export const gallery: Translation<typeof korean> = {
     title: 'Upload photos',
     captionHint: 'For example: Island hopping',
     date: 'Taken on',
-    preparing: 'Preparing photos',
     progress: 'Uploaded {{done}} of {{count}}',
     retryAll: 'Retry all',
     publish: 'Post {{count}} photos',

@@ -50,7 +50,6 @@ export const gallery = {
     title: '사진 올리기',
     captionHint: '예: 호핑투어',
     date: '찍은 날',
-    preparing: '사진 준비 중',
     progress: '올리는 중 {{done}}/{{count}}',
     retryAll: '모두 다시 시도',
     publish: '사진 {{count}}장 게시하기',

@@ -56,6 +56,7 @@ export function WeekFormSheet({ ledger, initialWeekStart, entry, onClose }: Week
   const { student } = ledger;
   const { form, clearDraft } = useDraftForm({
     draftKey: entry ? `allowance-edit:${entry.id}` : `allowance:${student.id}`,
+    isEdit: entry !== undefined,
     schema: weekSchema,
     defaultValues: {
       weekStart: initialWeekStart,

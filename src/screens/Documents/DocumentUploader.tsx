@@ -29,7 +29,12 @@ export function DocumentUploader({ student }: { student: Student }) {
 
   function chooseFile() {
     showMenu(attachment ? t('documents.changeFile') : t('documents.upload'), [
-      ...buildImageSourceOptions({ userId, maxCount: 1, onPicked: replaceFile }),
+      ...buildImageSourceOptions({
+        userId,
+        maxCount: 1,
+        onPicked: replaceFile,
+        onStarted: files.trackPick,
+      }),
       {
         label: t('media.choosePdf'),
         icon: 'document-attach',

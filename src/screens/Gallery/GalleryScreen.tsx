@@ -17,6 +17,7 @@ import { sectionStyles } from '../../theme/sections';
 import { GalleryFilterBar, type GalleryFilter } from './GalleryFilterBar';
 import { PhotoCoverageCard } from './PhotoCoverageCard';
 import { PhotoDayHeading } from './PhotoDayHeading';
+import { PhotoGridSkeleton } from './PhotoGridSkeleton';
 import { PhotoRow } from './PhotoRow';
 import { loadDayPhotos, usePhotos, type PhotoSource } from './queries';
 import { SaveSelectionBar } from './SaveSelectionBar';
@@ -149,6 +150,7 @@ function PhotoGrid({ student, filter, onFilterChange }: PhotoGridProps) {
             />
           )
         }
+        skeleton={<PhotoGridSkeleton />}
         getItemType={(item) => item.kind}
         renderItem={renderItem}
         empty={{ ...sectionStyles.gallery, ...emptyTexts }}

@@ -28,6 +28,7 @@ export function PhotoEditSheet({ photo, onClose }: { photo: Photo; onClose: () =
   // Tags decide who sees the photo, so the draft holds only the changes and never undoes a colleague's.
   const { form, clearDraft } = useDraftForm<PhotoEditValues>({
     draftKey: `photo-edit:${photo.id}`,
+    isEdit: true,
     schema: buildPhotoEditSchema(storedIds),
     defaultValues: { caption: photo.caption ?? '', tagChanges: { addedIds: [], removedIds: [] } },
   });

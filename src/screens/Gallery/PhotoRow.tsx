@@ -15,7 +15,7 @@ import type { Selection } from './useSelection';
 
 const MAX_MARK_COUNT = 2;
 const MARK_SIZE = 23;
-const TILE_GAP = 3;
+export const TILE_GAP = 3;
 
 interface PhotoRowProps {
   row: GridRow<Photo>;

@@ -73,15 +73,14 @@ function UploadForm({ session }: { session: Session }) {
     name: 'tags',
   });
   const images = useAttachmentDraft(draftKey);
-  const { attachments } = images;
+  const { attachments, isPicking } = images;
   const publisher = useBatchPublisher(draftKey, session.id, images);
   const selection = useSelection(attachments);
   const [taggedPhotoIds, setTaggedPhotoIds] = useState<string[]>([]);
-  const [isPicking, setIsPicking] = useState(false);
   const isLocked = publisher.isPublishing || publisher.isUnconfirmed;
   const isEmpty = attachments.length === 0 && !publisher.isUnconfirmed;
   // A photo that joins a published batch sends no alert, so only its failed photos may join it.
-  const canAdd = !isPicking && !publisher.hasRemainder && attachments.length < MAX_BATCH_SIZE;
+  const canAdd = !publisher.hasRemainder && attachments.length < MAX_BATCH_SIZE;
 
   function closeForm() {
     clearDraft();
@@ -101,17 +100,14 @@ function UploadForm({ session }: { session: Session }) {
 
   function chooseSource() {
     const maxCount = MAX_BATCH_SIZE - attachments.length;
-    const options = buildImageSourceOptions({ userId, maxCount, onPicked: images.addAttachment });
     showMenu(
       t('media.addPhoto'),
-      options.map((option) => ({
-        ...option,
-        async onSelect() {
-          setIsPicking(true);
-          await option.onSelect();
-          setIsPicking(false);
-        },
-      }))
+      buildImageSourceOptions({
+        userId,
+        maxCount,
+        onPicked: images.addAttachment,
+        onStarted: images.trackPick,
+      })
     );
   }
 
@@ -124,7 +120,7 @@ function UploadForm({ session }: { session: Session }) {
 
   function getMainActionLabel() {
     const count = attachments.length;
-    if (isPicking) return t('gallery.upload.preparing');
+    if (isPicking) return t('media.preparing');
     if (publisher.isUnconfirmed) return t('gallery.upload.resend');
     if (publisher.hasRemainder) return t('gallery.upload.publishRemainder', { count });
     return isEmpty ? t('gallery.upload.choosePhotos') : t('gallery.upload.publish', { count });

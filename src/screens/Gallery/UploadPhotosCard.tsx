@@ -77,6 +77,7 @@ export function UploadPhotosCard(props: UploadPhotosCardProps) {
         )}
         <AttachmentGrid
           attachments={attachments}
+          isAdding={images.isPicking}
           onAdd={isEditable ? onAdd : undefined}
           onRemove={isEditable ? images.removeAttachment : undefined}
           onRetry={images.startUpload}

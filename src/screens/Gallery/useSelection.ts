@@ -1,6 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { playSelectionHaptic } from '../../components/feedback';
+
 export type Selection<Item extends { id: string }> = ReturnType<typeof useSelection<Item>>;
 
 /**
@@ -22,6 +24,7 @@ export function useSelection<Item extends { id: string }>(items: Item[]) {
 
     /** Selects `group`, or deselects it if all of it is selected. It starts the mode if necessary. */
     toggleItems(group: Item[]) {
+      playSelectionHaptic();
       const nextIds = new Set(selectedIds);
       if (includesAll(group)) group.forEach(({ id }) => nextIds.delete(id));
       else group.forEach(({ id }) => nextIds.add(id));

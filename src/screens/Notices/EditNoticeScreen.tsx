@@ -28,6 +28,7 @@ function EditNoticeForm({ notice }: { notice: Notice }) {
   const { id, sessionId, title, body, pinned, urgent } = notice;
   const { form, clearDraft } = useDraftForm<NoticeValues>({
     draftKey: `notice-edit:${id}`,
+    isEdit: true,
     schema: noticeSchema,
     defaultValues: { audience: sessionId ?? ALL_SESSIONS, title, body, pinned, urgent },
   });

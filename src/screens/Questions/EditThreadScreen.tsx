@@ -29,6 +29,7 @@ function EditThreadForm({ thread }: { thread: Thread }) {
   const draftKey = `thread-edit:${thread.id}`;
   const { form, clearDraft } = useDraftForm<ThreadValues>({
     draftKey,
+    isEdit: true,
     schema: threadSchema,
     defaultValues: {
       studentId: thread.studentId,
