@@ -53,10 +53,7 @@ func (p *Portal) CopyMissions(ctx context.Context, user model.User, request Idem
 }
 
 func (tx *transaction) copyMission(original model.Mission, source, destination model.Session) error {
-	mission, err := tx.insertMission(destination, MissionContent{
-		MissionSchedule: original.ShiftSchedule(source, destination),
-		WeekNo:          original.WeekNo, Title: original.Title, Body: original.Body, AttachmentKeys: original.AttachmentKeys,
-	})
+	mission, err := tx.insertMission(destination, buildShiftedContent(original, source, destination))
 	if err != nil {
 		return err
 	}

@@ -31,6 +31,14 @@ type MissionInput struct {
 	SessionID string `json:"sessionId" maxLength:"64"`
 }
 
+// buildShiftedContent returns the content of mission, with its dates moved from source to destination.
+func buildShiftedContent(mission model.Mission, source, destination model.Session) MissionContent {
+	return MissionContent{
+		MissionSchedule: mission.ShiftSchedule(source, destination),
+		WeekNo:          mission.WeekNo, Title: mission.Title, Body: mission.Body, AttachmentKeys: mission.AttachmentKeys,
+	}
+}
+
 // CreateMission adds a week's mission. If it is already open, it alerts the parents.
 func (p *Portal) CreateMission(ctx context.Context, user model.User, request Idempotent[MissionInput]) (MissionDetail, error) {
 	id, err := runOnce(ctx, p, user, request, func(tx *transaction) (string, error) {
@@ -57,27 +65,31 @@ func (p *Portal) EditMission(ctx context.Context, user model.User, id string, co
 		if err != nil {
 			return err
 		}
-		if mission.OpensAt <= tx.viewer.Now && content.OpensAt > tx.viewer.Now {
-			if err := tx.withdrawMission(&mission); err != nil {
-				return err
-			}
-		}
-		// A deadline that is extended after its reminder gets another.
-		if tx.viewer.Now < content.GetReminderAt() {
-			mission.ReminderDone = false
-		}
-		if err := tx.saveMission(&mission, session, content); err != nil {
-			return err
-		}
-		if err := tx.refreshMissionAlerts(mission); err != nil {
-			return err
-		}
-		return tx.finishMissionWrite(mission, session)
+		return tx.editMission(mission, session, content)
 	})
 	if err != nil {
 		return MissionDetail{}, err
 	}
 	return p.GetMission(ctx, user, id)
+}
+
+func (tx *transaction) editMission(mission model.Mission, session model.Session, content MissionContent) error {
+	if mission.OpensAt <= tx.viewer.Now && content.OpensAt > tx.viewer.Now {
+		if err := tx.withdrawMission(&mission); err != nil {
+			return err
+		}
+	}
+	// A deadline that is extended after its reminder gets another.
+	if tx.viewer.Now < content.GetReminderAt() {
+		mission.ReminderDone = false
+	}
+	if err := tx.saveMission(&mission, session, content); err != nil {
+		return err
+	}
+	if err := tx.refreshMissionAlerts(mission); err != nil {
+		return err
+	}
+	return tx.finishMissionWrite(mission, session)
 }
 
 // RemoveMission deletes a mission with its submissions. Only an admin may remove one that has answers.

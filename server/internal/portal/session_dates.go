@@ -1,14 +1,15 @@
 package portal
 
 import (
+	"errors"
 	"strconv"
 
 	"anbu/server/internal/model"
 )
 
-// applySessionDates carries a change of a session's calendar over to its records. Missions that have
-// not opened move with campEnd. A record that families have already seen keeps its dates, so the
-// change is refused if that record would fall outside the session.
+// applySessionDates carries a change of a session's calendar over to its records. Missions without
+// answers move with campEnd. Answered missions, lessons and allowance weeks keep their dates, so the
+// change is refused if one of them would fall outside the session.
 func (tx *transaction) applySessionDates(previous, edited model.Session) error {
 	if model.NewAllowancePeriod(previous) != model.NewAllowancePeriod(edited) {
 		if err := tx.requireAllowanceWithin(edited); err != nil {
@@ -61,18 +62,16 @@ func (tx *transaction) shiftMissions(previous, edited model.Session) error {
 }
 
 func (tx *transaction) shiftMission(mission model.Mission, previous, edited model.Session) error {
-	if mission.OpensAt <= tx.viewer.Now {
-		if mission.DueAt <= edited.LastHomeSchoolInstant() {
-			return nil
-		}
-		return model.NewError(model.KindConflict, "camp_dates_exclude_mission",
-			"the open mission with weekNo %d would be due after homeSchoolEnd %s", mission.WeekNo, edited.HomeSchoolEnd).
-			WithParams(map[string]string{"weekNo": strconv.Itoa(mission.WeekNo), "homeSchoolEnd": string(edited.HomeSchoolEnd)})
-	}
-	schedule := mission.ShiftSchedule(previous, edited)
-	mission.OpensAt, mission.DueAt = schedule.OpensAt, schedule.DueAt
-	if err := tx.db.Save(&mission).Error; err != nil {
+	switch err := tx.requireUnansweredMission(mission.ID); {
+	case err == nil:
+		return tx.editMission(mission, edited, buildShiftedContent(mission, previous, edited))
+	case !errors.Is(err, errMissionHasAnswers):
 		return err
+	case mission.DueAt > edited.LastHomeSchoolInstant():
+		return model.NewError(model.KindConflict, "camp_dates_exclude_mission",
+			"the answered mission with weekNo %d would be due after homeSchoolEnd %s", mission.WeekNo, edited.HomeSchoolEnd).
+			WithParams(map[string]string{"weekNo": strconv.Itoa(mission.WeekNo), "homeSchoolEnd": string(edited.HomeSchoolEnd)})
+	default:
+		return nil
 	}
-	return tx.finishMissionWrite(mission, edited)
 }

@@ -44,7 +44,7 @@ func (p *Portal) CreateSession(ctx context.Context, user model.User, request Ide
 	return p.GetSession(ctx, user, id)
 }
 
-// EditSession changes a session, and with its campEnd its homeSchoolEnd and its unopened missions.
+// EditSession changes a session, and with its campEnd its homeSchoolEnd and its unanswered missions.
 func (p *Portal) EditSession(ctx context.Context, user model.User, id string, input SessionInput) (SessionView, error) {
 	err := p.runOfficeTransaction(ctx, user, func(tx *transaction) error {
 		target := model.TargetSession.WithID(id)
