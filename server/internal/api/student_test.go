@@ -99,3 +99,13 @@ func TestStudentAvatarRemovalDeletesTheImage(t *testing.T) {
 	assert.Nil(t, Decode[portal.StudentView](camp.Parent.Put(path, JSON{"avatarKey": ""})).AvatarURL)
 	assert.Zero(t, camp.CountRows("media"))
 }
+
+func TestOfficeConsentChangeReachesAnotherAdmin(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	socket := camp.CreateUser("second-admin@example.com", "오세진", model.RoleAdmin).ConnectSocket()
+
+	camp.Admin.Put("/students/"+camp.Student.ID, JSON{"name": "김서연", "photoConsent": true}).RequireSuccess()
+
+	assert.Equal(t, model.TargetStudent.WithID(camp.Student.ID), WaitForEvent[model.Target](socket, "record:changed"))
+}

@@ -73,7 +73,9 @@ func (p *Portal) EditStudent(ctx context.Context, user model.User, id string, in
 			return err
 		}
 		if edited.PhotoConsent != stored.PhotoConsent {
-			return tx.revalidateSessionMembers(stored.SessionID)
+			if err := tx.revalidateSessionMembers(stored.SessionID); err != nil {
+				return err
+			}
 		}
 		return tx.publishChange(model.TargetStudent.WithID(id))
 	})
