@@ -149,3 +149,39 @@ test("viewing a student's page leaves the tabs on all children", async ({ server
 
   await expect(admin.findText('Jiwoo ran.')).toBeVisible();
 });
+
+test('going back ends the selection before it leaves the list', async ({ openAppAs }) => {
+  const admin = await openAppAs('admin');
+  await admin.tapButton('Find a student');
+  await admin.tapButton('Select');
+
+  await admin.goBack();
+  await expect(admin.findControl('button', 'New student')).toBeVisible();
+
+  await admin.goBack();
+  await expect(admin.findControl('heading', 'Office')).toBeVisible();
+});
+
+test('an old draft does not restore a photo consent that was withdrawn since', async ({
+  server,
+  openAppAs,
+}) => {
+  const api = await server.signInAs('admin');
+  const setConsent = (photoConsent: boolean) =>
+    api.sendRequest('put', '/students/harin', { name: '유하린', photoConsent });
+  await setConsent(true);
+  const admin = await openAppAs('admin');
+  await openStudent(admin, 'Harin Yoo');
+  await admin.tapButton('Edit');
+  await admin.fillField('Grade (optional)', '6');
+  await admin.goBack();
+  await setConsent(false);
+  await expect(admin.findText('Not given')).toBeVisible();
+
+  await admin.tapButton('Edit');
+  await admin.tapButton('Save');
+
+  await expect
+    .poll(() => api.sendRequest('get', '/students/harin'))
+    .toMatchObject({ grade: '6', photoConsent: false });
+});

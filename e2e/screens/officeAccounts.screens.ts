@@ -31,6 +31,8 @@ describeInBothLanguages(() => {
     await openGroup('teacher');
     await tapRow(phone, 'Maria');
     await captureScreen(phone, 'office-account-teacher');
+    await phone.findText(t('office.accounts.deactivate.label')).scrollIntoViewIfNeeded();
+    await captureScreen(phone, 'office-account-teacher-end');
     await phone.tapButton(t('office.links.teacher.addStudents'));
     await captureScreen(phone, 'office-student-picker');
     await phone.tapButton(t('common.close'));

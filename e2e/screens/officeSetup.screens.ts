@@ -20,6 +20,9 @@ describeInBothLanguages(() => {
     await captureScreen(phone, 'office-sessions-empty');
     await phone.goBack();
     await tapRow(phone, t('office.audit.title'));
+    await phone.tapButton(t('office.audit.filter'));
+    await phone.findControl('radio', t('office.audit.actions.link_parent')).click();
+    await expect(phone.findText(t('office.audit.emptyTitle'))).toBeVisible();
     await captureScreen(phone, 'office-audit-log-empty');
     await phone.goBack();
     await phone.tapButton(t('office.home.findStudent'));
@@ -38,6 +41,7 @@ describeInBothLanguages(() => {
     await phone.tapButton(t('common.save'));
     await phone.tapButton(/^1\. /);
     await tapRow(phone, `${t('office.students.title')}: 0`);
+    await expect(phone.findText(t('common.saved'))).toHaveCount(0);
     await captureScreen(phone, 'office-students-empty');
     await phone.goBack();
     await phone.goBack();

@@ -37,6 +37,8 @@ describeInBothLanguages(() => {
     const { t } = phone;
     await openStudent(phone, 'Hayul Moon');
     await captureScreen(phone, 'office-student', { isMain: true });
+    await phone.findText(t('office.erasure.student.title')).scrollIntoViewIfNeeded();
+    await captureScreen(phone, 'office-student-end');
     await captureLoadStates(phone, 'office-parent-picker', /^GET \/users\?/, () =>
       phone.tapButton(t('office.links.parent.addMember'))
     );
@@ -45,8 +47,6 @@ describeInBothLanguages(() => {
     await phone.tapButton(t('office.links.parent.removeLabel', { name: '문정아' }));
     await captureScreen(phone, 'office-unlink-confirmation');
     await phone.tapButton(t('common.cancel'));
-    await phone.findText(t('office.erasure.student.title')).scrollIntoViewIfNeeded();
-    await captureScreen(phone, 'office-student-end');
     await tapRow(phone, t('office.erasure.student.title'));
     await captureScreen(phone, 'office-student-erasure');
     await phone.tapButton(t('common.close'));

@@ -19,7 +19,7 @@ export const privacy: Translation<typeof korean> = {
   deletion: {
     title: 'Delete account',
     warning: 'This cannot be undone',
-    warningHint: 'We will email you a code to confirm that it is you.',
+    warningHint: 'We will email you a code to confirm.',
     consequences: {
       account: {
         title: 'Your details are deleted',

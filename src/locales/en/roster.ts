@@ -6,7 +6,7 @@ export const roster: Translation<typeof korean> = {
   headline: 'Enroll everyone from one file',
   formats: 'An .xlsx or .csv file of up to {{megabytes}} MB',
   template: 'Get the template',
-  templateHint: 'Send it to a computer and fill it in',
+  templateHint: 'Fill it in on a computer',
   templateFileName: 'roster-template.xlsx',
   rulesTitle: 'Good to know',
   rules: {

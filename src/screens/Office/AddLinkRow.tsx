@@ -17,7 +17,7 @@ export function AddLinkRow({ label, hint, isBusy, onPress }: AddLinkRowProps) {
       leading={<IconTile icon="add" tone="brand" size={40} />}
       title={label}
       subtitle={hint}
-      trailing={isBusy ? <ActivityIndicator color={palette.muted} /> : null}
+      trailing={isBusy ? <ActivityIndicator aria-hidden color={palette.muted} /> : null}
       disabled={isBusy}
       onPress={onPress}
     />

@@ -30,6 +30,7 @@ export function AuditLogScreen({ route }: ScreenProps<'OfficeAuditLog'>) {
       t('office.audit.filter'),
       AUDIT_ACTIONS.map((value) => ({
         label: t(`office.audit.actions.${value}`),
+        icon: AUDIT_STYLES[value].icon,
         isSelected: value === action,
         onSelect: () => setAction(value),
       }))
@@ -40,7 +41,12 @@ export function AuditLogScreen({ route }: ScreenProps<'OfficeAuditLog'>) {
     <ListLayout
       title={recordId ? t('office.audit.history') : t('office.audit.title')}
       trailing={
-        <IconAction icon="filter" label={t('office.audit.filter')} onPress={chooseAction} />
+        <IconAction
+          icon="filter"
+          variant={action ? 'tinted' : 'card'}
+          label={t('office.audit.filter')}
+          onPress={chooseAction}
+        />
       }
       toolbar={
         action && (

@@ -68,7 +68,6 @@ function ErasureSheet(props: ErasureRowProps & { onClose: () => void }) {
       <LabeledInput
         autoCorrect={false}
         label={t('office.erasure.typeName')}
-        placeholder={name}
         value={typedName}
         onChangeText={setTypedName}
         error={erasure.error ? describeError(erasure.error) : undefined}
@@ -89,8 +88,6 @@ function ErasureSheet(props: ErasureRowProps & { onClose: () => void }) {
       title={t(`office.erasure.${kind}.title`)}
       onClose={() => !erasure.isPending && onClose()}
       footer={footer}>
-      <MessageBanner icon="warning" message={t('office.erasure.warning')} />
-      <Typography color="muted">{t(`office.erasure.${kind}.consequences`)}</Typography>
       <Surface variant="inset">
         <Typography selectable variant="label">
           {name}
@@ -99,6 +96,8 @@ function ErasureSheet(props: ErasureRowProps & { onClose: () => void }) {
           {detail}
         </Typography>
       </Surface>
+      <MessageBanner icon="warning" message={t('office.erasure.warning')} />
+      <Typography color="muted">{t(`office.erasure.${kind}.consequences`)}</Typography>
     </ModalSheet>
   );
 }

@@ -9,7 +9,7 @@ export function FactList({ facts }: { facts: [label: string, value: string | und
           <Typography color="muted" style={{ maxWidth: '50%' }}>
             {label}
           </Typography>
-          <Typography selectable align="right" style={{ flex: 1 }}>
+          <Typography selectable align="right" style={{ flex: 1, minWidth: 0 }}>
             {value || '–'}
           </Typography>
         </Row>

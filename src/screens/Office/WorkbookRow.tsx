@@ -25,7 +25,7 @@ export function WorkbookRow({ title, subtitle, route, fileName }: WorkbookRowPro
       subtitle={subtitle}
       trailing={
         isDownloading ? (
-          <ActivityIndicator color={palette.muted} />
+          <ActivityIndicator aria-hidden color={palette.muted} />
         ) : (
           <Glyph name="share-outline" color={palette.muted} />
         )

@@ -7,7 +7,6 @@ import {
   Column,
   FormLayout,
   MessageBanner,
-  Row,
   Surface,
   Typography,
 } from '../../components/ui';
@@ -17,6 +16,7 @@ import { useApiMutation } from '../../hooks/useApiMutation';
 import { describeError } from '../../locales/errorMessage';
 import { useOutboxItems } from '../../offline/outbox';
 import { requestDeletionCode } from '../../services/accountDeletion';
+import { isRetryable } from '../../services/apiError';
 import { ExplanationRow } from './ExplanationRow';
 
 const CONSEQUENCES = [
@@ -125,19 +125,19 @@ function CodeStep() {
         <CodeInput
           label={t('signIn.codeLabel')}
           code={code}
-          isInvalid={deletion.isError}
+          isInvalid={deletion.isError && !isRetryable(deletion.error)}
           onChange={changeCode}
         />
         {deletion.error && <MessageBanner message={describeError(deletion.error)} />}
-        <Row style={{ alignSelf: 'flex-end' }}>
-          <ActionButton
-            isCompact
-            variant="text"
-            label={t('signIn.resend')}
-            isBusy={resending.isPending}
-            onPress={resending.mutate}
-          />
-        </Row>
+
+        <ActionButton
+          isCompact
+          variant="text"
+          label={t('signIn.resend')}
+          isBusy={resending.isPending}
+          onPress={resending.mutate}
+          style={{ alignSelf: 'flex-end' }}
+        />
       </Surface>
     </FormLayout>
   );

@@ -17,6 +17,7 @@ import {
   showConfirmation,
   Surface,
   ToggleRow,
+  Typography,
 } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/stack';
 import type { Role } from '../../../services/account';
@@ -62,10 +63,13 @@ export function AccountFormScreen(props: AccountFormScreenProps) {
 function AccountForm({ route, account }: AccountFormScreenProps & { account?: AccountDetail }) {
   const { t } = useTranslation();
   const { role: newRole = 'parent', linkedStudentId } = route.params;
+  const roles = listSelectableRoles(route.params, account);
+  const fixedRole = roles.length === 1 ? roles[0] : undefined;
   const invitation = useInvitation();
   const { form, layoutProps } = useRecordForm<AccountValues, AccountDetail>({
     draftKey: `office-account:${account?.id ?? `new:${newRole}:${linkedStudentId ?? ''}`}`,
     schema: accountSchema,
+    isEdit: account !== undefined,
     defaultValues: {
       displayName: account?.displayName ?? '',
       email: account?.email ?? '',
@@ -73,6 +77,7 @@ function AccountForm({ route, account }: AccountFormScreenProps & { account?: Ac
       locale: account?.locale ?? 'ko',
       sendsInvitation: account === undefined,
     },
+    overrides: fixedRole && { role: fixedRole },
     save({ displayName, email, role, locale }, options) {
       const input = { displayName, email, role, locale };
       if (account) return editUser(account.id, input);
@@ -99,7 +104,6 @@ function AccountForm({ route, account }: AccountFormScreenProps & { account?: Ac
   const role = useController({ control, name: 'role' });
   const locale = useController({ control, name: 'locale' }).field;
   const sendsInvitation = useController({ control, name: 'sendsInvitation' }).field;
-  const roles = listSelectableRoles(route.params, account);
 
   function changeRole(value: Role) {
     role.field.onChange(value);
@@ -115,23 +119,29 @@ function AccountForm({ route, account }: AccountFormScreenProps & { account?: Ac
           label={t('office.accounts.role')}
           error={role.fieldState.error?.message}
           hint={
-            account && roles.length === 1
+            account && fixedRole
               ? t('office.errors.role_locked')
               : t(`office.accounts.roleHints.${role.field.value}`)
           }>
-          <Row wrap role="radiogroup">
-            {roles.map((value) => (
-              <Column key={value} style={styles.roleCell}>
-                <ChoiceChip
-                  isOnCard
-                  role="radio"
-                  label={t(`common.roles.${value}`)}
-                  isSelected={value === role.field.value}
-                  onPress={() => changeRole(value)}
-                />
-              </Column>
-            ))}
-          </Row>
+          {fixedRole ? (
+            <Typography variant="subheading" color="navy">
+              {t(`common.roles.${fixedRole}`)}
+            </Typography>
+          ) : (
+            <Row wrap role="radiogroup">
+              {roles.map((value) => (
+                <Column key={value} style={styles.roleCell}>
+                  <ChoiceChip
+                    isOnCard
+                    role="radio"
+                    label={t(`common.roles.${value}`)}
+                    isSelected={value === role.field.value}
+                    onPress={() => changeRole(value)}
+                  />
+                </Column>
+              ))}
+            </Row>
+          )}
         </FieldFrame>
       </Surface>
       <Surface>
@@ -179,5 +189,5 @@ function AccountForm({ route, account }: AccountFormScreenProps & { account?: Ac
 
 const styles = StyleSheet.create({
   // Two roles a line, or one if the text is large.
-  roleCell: { flexGrow: 1, minWidth: '45%' },
+  roleCell: { flexGrow: 1, minWidth: '48%' },
 });

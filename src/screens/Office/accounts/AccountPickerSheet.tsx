@@ -7,6 +7,7 @@ import {
   ModalSheet,
   QueryFallback,
   SearchField,
+  SkeletonRows,
 } from '../../../components/ui';
 import type { AccountFilter, AccountSummary } from '../../../services/users';
 import { useAccountList, useSearchText } from '../queries';
@@ -47,7 +48,7 @@ export function AccountPickerSheet(props: AccountPickerSheetProps) {
       hint={search ? t('common.noResultsHint') : t('office.accounts.noneToChoose')}
     />
   ) : (
-    <QueryFallback query={query} />
+    <QueryFallback query={query} skeleton={<SkeletonRows />} />
   );
 
   return (

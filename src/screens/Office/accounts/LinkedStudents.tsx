@@ -33,6 +33,7 @@ export function LinkedStudents({ account }: { account: AccountDetail }) {
   const [pickedIds, setPickedIds] = useState<string[]>([]);
   const { students } = account;
   const kind = account.role === 'parent' ? 'parent' : 'teacher';
+  if (account.deactivatedAt && students.length === 0) return null;
 
   function confirmAddition(studentIds: string[]) {
     const first = readCachedItems<Student>(['students']).find(({ id }) => id === studentIds[0]);
@@ -51,41 +52,39 @@ export function LinkedStudents({ account }: { account: AccountDetail }) {
         title={t(`office.links.${kind}.students`)}
         detail={t('office.students.count', { count: students.length })}
       />
-      {(!account.deactivatedAt || students.length > 0) && (
-        <RowGroup>
-          {!account.deactivatedAt && (
-            <AddLinkRow
-              label={t(`office.links.${kind}.addStudents`)}
-              isBusy={isPending}
-              onPress={() => setIsPicking(true)}
-            />
-          )}
-          {students.slice(0, shownCount).map((student) => (
-            <SummaryRow
-              key={student.id}
-              leading={<StudentPortrait student={student} />}
-              title={joinDetails(formatStudentName(student), formatOtherStudentName(student))}
-              subtitle={student.sessionName}
-              onPress={() => navigate('OfficeStudent', { studentId: student.id })}
-              action={
-                <IconAction
-                  variant="plain"
-                  icon="remove-circle-outline"
-                  label={t(`office.links.${kind}.removeLabel`, {
-                    name: formatStudentName(student),
-                  })}
-                  onPress={() =>
-                    confirmLinkChange(
-                      { change: 'remove', account, studentIds: [student.id] },
-                      student
-                    )
-                  }
-                />
-              }
-            />
-          ))}
-        </RowGroup>
-      )}
+      <RowGroup>
+        {!account.deactivatedAt && (
+          <AddLinkRow
+            label={t(`office.links.${kind}.addStudents`)}
+            isBusy={isPending}
+            onPress={() => setIsPicking(true)}
+          />
+        )}
+        {students.slice(0, shownCount).map((student) => (
+          <SummaryRow
+            key={student.id}
+            leading={<StudentPortrait student={student} />}
+            title={joinDetails(formatStudentName(student), formatOtherStudentName(student))}
+            subtitle={student.sessionName}
+            onPress={() => navigate('OfficeStudent', { studentId: student.id })}
+            action={
+              <IconAction
+                variant="plain"
+                icon="remove-circle-outline"
+                label={t(`office.links.${kind}.removeLabel`, {
+                  name: formatStudentName(student),
+                })}
+                onPress={() =>
+                  confirmLinkChange(
+                    { change: 'remove', account, studentIds: [student.id] },
+                    student
+                  )
+                }
+              />
+            }
+          />
+        ))}
+      </RowGroup>
       {students.length > shownCount && (
         <ActionButton
           variant="text"
@@ -94,6 +93,7 @@ export function LinkedStudents({ account }: { account: AccountDetail }) {
         />
       )}
       <StudentPickerSheet
+        title={t(`office.links.${kind}.addStudents`)}
         isMultiple={kind === 'teacher'}
         isOpen={isPicking}
         onClose={closePicker}

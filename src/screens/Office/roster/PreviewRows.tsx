@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Column, Row, Tag, Typography } from '../../../components/ui';
 import { joinDetails } from '../../../locales/format';
+import { formatGrade } from '../../../locales/names';
 import type { RosterChange, RosterError, RosterRow } from '../../../services/roster';
 import { spacing } from '../../../theme/tokens';
 
@@ -46,7 +47,7 @@ export function ChangeRow({ row, change }: { row: RosterRow; change: RosterChang
         {joinDetails(
           t('roster.rowNumber', { number: rowNumber }),
           `${t('office.students.externalId')} ${row.externalId}`,
-          row.grade && `${t('office.students.grade')} ${row.grade}`
+          formatGrade(row.grade)
         )}
       </Typography>
       {fields.map((fieldChange) => (

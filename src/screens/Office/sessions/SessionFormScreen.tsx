@@ -44,6 +44,7 @@ function SessionForm({ sessionId, title, defaultValues }: SessionFormProps) {
   const { form, layoutProps } = useRecordForm({
     draftKey: `office-session:${sessionId ?? 'new'}`,
     schema: sessionSchema,
+    isEdit: sessionId !== undefined,
     defaultValues,
     save: (values, options) =>
       sessionId

@@ -15,7 +15,12 @@ const STAGE_TONES = {
 } as const;
 
 export function formatCampDates({ campStart, campEnd }: Session) {
-  return `${formatDate(campStart, 'dateWithYear')} – ${formatDate(campEnd)}`;
+  return i18n.t('office.sessions.campDates', {
+    start: formatDate(campStart),
+    startWithYear: formatDate(campStart, 'dateWithYear'),
+    end: formatDate(campEnd),
+    endWithYear: formatDate(campEnd, 'dateWithYear'),
+  });
 }
 
 export function showSessionMenu(

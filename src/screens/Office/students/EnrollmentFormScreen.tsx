@@ -72,6 +72,7 @@ function EnrollmentForm({ route, navigation, student, sessions }: EnrollmentForm
   const { form, layoutProps } = useRecordForm({
     draftKey: `office-student:${student?.id ?? 'new'}`,
     schema: studentSchema,
+    isEdit: student !== undefined,
     defaultValues: {
       sessionId: sessions[0]?.id ?? '',
       name: student?.name ?? '',

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -32,6 +33,7 @@ export function EnrollmentListScreen({ route, navigation }: ScreenProps<'OfficeS
   const { query, items } = list;
   // Undefined outside selection mode. A selection outlives searches, so that it can be built from several.
   const [selection, setSelection] = useState<Student[]>();
+  usePreventRemove(selection !== undefined, () => setSelection(undefined));
 
   function renderStudent(student: Student) {
     const teacherNames = getMembers(student, 'teacher').map(({ displayName }) => displayName);
