@@ -77,3 +77,22 @@ test("a teacher's page unassigns a student beyond its first rows", async ({
   await expect(admin.findText('Teacher unassigned')).toBeVisible();
   expect(await teacherApi.getStatus('/students/jiwoo')).toBe(404);
 });
+
+test('an old draft keeps an email that was changed since', async ({ server, openAppAs }) => {
+  const api = await server.signInAs('admin');
+  const admin = await openAppAs('admin');
+  await openAccount(admin, '유선영');
+  await admin.tapButton('Edit');
+  await admin.fillField('Name', '유선희');
+  await admin.goBack();
+  const changed = { displayName: '유선영', email: 'yoo@example.com', role: 'parent' };
+  await api.sendRequest('put', '/users/new-parent', changed);
+
+  await admin.launchApp();
+  await openAccount(admin, '유선영');
+  await expect(admin.findText('yoo@example.com')).toBeVisible();
+  await admin.tapButton('Edit');
+
+  await expect(admin.findControl('textbox', 'Name')).toHaveValue('유선희');
+  await expect(admin.findControl('textbox', 'Email')).toHaveValue('yoo@example.com');
+});

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
@@ -69,6 +70,7 @@ function EnrollmentForm({ route, navigation, student, sessions }: EnrollmentForm
   const { t } = useTranslation();
   const givenSessionId = student?.sessionId ?? route.params.sessionId;
   const isConsentLocked = student?.enrollment?.consentSetByParent ?? false;
+  const [originalConsent] = useState(student?.photoConsent);
   const { form, layoutProps } = useRecordForm({
     draftKey: `office-student:${student?.id ?? 'new'}`,
     schema: studentSchema,
@@ -82,10 +84,12 @@ function EnrollmentForm({ route, navigation, student, sessions }: EnrollmentForm
       photoConsent: student?.photoConsent ?? false,
     },
     overrides: givenSessionId ? { sessionId: givenSessionId } : undefined,
-    save: ({ sessionId, photoConsent, ...details }, options) =>
-      student
-        ? editStudent(student.id, isConsentLocked ? details : { ...details, photoConsent })
-        : createStudent({ ...details, photoConsent, sessionId }, options),
+    save({ sessionId, photoConsent, ...details }, options) {
+      if (!student) return createStudent({ ...details, photoConsent, sessionId }, options);
+      // Sending an untouched value could restore a consent that someone else has just withdrawn.
+      const keepsConsent = isConsentLocked || photoConsent === originalConsent;
+      return editStudent(student.id, keepsConsent ? details : { ...details, photoConsent });
+    },
     fieldsByErrorCode: { external_id_taken: 'externalId' },
     replaceForm: student
       ? undefined
