@@ -59,7 +59,7 @@ export const office: Translation<typeof korean> = {
     campStart: 'First day of camp',
     campEnd: 'Last day of camp',
     campEndHint: 'Four months of home school start the next day.',
-    campEndEditHint: 'Home school and its unopened missions move with this day.',
+    campEndEditHint: 'Home school and its unanswered missions move with this day.',
     homeSchoolEnd: 'Home school ends',
     coordinates: 'Coordinates',
     coordinatesExample: 'e.g. 10.2897, 124.0003',

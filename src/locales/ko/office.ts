@@ -56,7 +56,7 @@ export const office = {
     campStart: '캠프 첫날',
     campEnd: '캠프 마지막 날',
     campEndHint: '다음 날부터 4개월 동안 홈스쿨이 이어져요.',
-    campEndEditHint: '바꾸면 홈스쿨 기간과 아직 열리지 않은 미션도 함께 옮겨져요.',
+    campEndEditHint: '바꾸면 홈스쿨 기간과 아직 답안이 없는 미션도 함께 옮겨져요.',
     homeSchoolEnd: '홈스쿨 마지막 날',
     coordinates: '위도, 경도',
     coordinatesExample: '예: 10.2897, 124.0003',
