@@ -1,12 +1,6 @@
 import type { Role } from '../services/account';
-import type { Student } from '../services/students';
 import type { Thread } from '../services/threads';
 import { isWithinEditWindow } from './editWindow';
-
-/** Only an admin can start a thread about a child whose session has ended. */
-export function acceptsThreads({ session }: Student, role: Role) {
-  return role === 'admin' || session.phase !== 'ended';
-}
 
 /** Decides which controls a thread shows to `user`. The server decides what is allowed. */
 export function getThreadPermissions(

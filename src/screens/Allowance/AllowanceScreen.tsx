@@ -20,6 +20,7 @@ import { useMarkSectionRead } from '../../hooks/useReadState';
 import { useSelectedStudent } from '../../hooks/useStudents';
 import { formatDate, joinDetails } from '../../locales/format';
 import { canRecordAllowance, findNearestWeek, findUnrecordedWeek } from '../../rules/allowance';
+import { isSessionReadOnly } from '../../rules/readOnly';
 import type { AllowanceLedger, AllowanceWeek } from '../../services/allowance';
 import type { Student } from '../../services/students';
 import { sectionStyles } from '../../theme/sections';
@@ -75,7 +76,7 @@ function StudentLedger({ student }: { student: Student }) {
       query={query}
       toolbar={toolbar}
       overlays={canRecord && <AddWeekButton key={student.id} ledger={ledger} />}>
-      {session.phase === 'ended' && role !== 'admin' && <ReadOnlyBanner />}
+      {isSessionReadOnly(role, session) && <ReadOnlyBanner />}
       {ledger && <BalanceCard ledger={ledger} />}
       {ledger && ledger.entries.length > 0 ? (
         <WeekList ledger={ledger} />

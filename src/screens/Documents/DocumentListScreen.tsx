@@ -17,6 +17,7 @@ import { useApiMutation } from '../../hooks/useApiMutation';
 import { useMarkSectionRead } from '../../hooks/useReadState';
 import { useSelectedStudent } from '../../hooks/useStudents';
 import type { ScreenProps } from '../../navigation/stack';
+import { isSessionReadOnly } from '../../rules/readOnly';
 import { canOpenSection } from '../../rules/roles';
 import { removeDocument, type StudentDocument } from '../../services/documents';
 import type { Student } from '../../services/students';
@@ -75,7 +76,7 @@ function DocumentList({ student, linkedDocument, onRemoving }: DocumentListProps
   const { role } = useCurrentUser();
   const hasSeveralStudents = useSelectedStudent().students.length > 1;
   const { query, documents } = useDocuments(student.id);
-  const isReadOnly = student.session.phase === 'ended' && role !== 'admin';
+  const isReadOnly = isSessionReadOnly(role, student.session);
   useMarkSectionRead('documents', query.data && { studentId: student.id });
   const removal = useApiMutation({
     send: removeDocument,

@@ -17,7 +17,7 @@ import { formatOtherStudentName, formatStudentName } from '../../locales/names';
 import type { ScreenProps } from '../../navigation/stack';
 import { useIsOffline } from '../../offline/connection';
 import { enqueueRequest } from '../../offline/outbox';
-import { acceptsThreads } from '../../rules/threadPermissions';
+import { isSessionReadOnly } from '../../rules/readOnly';
 import { ThreadContentFields } from './ThreadContentFields';
 import { threadSchema, type ThreadValues } from './threadForm';
 
@@ -93,7 +93,7 @@ function ChildField({ control }: { control: Control<ThreadValues> }) {
         onClose={() => setIsPickerOpen(false)}
         selectedIds={[field.value]}
         onChange={([studentId]) => field.onChange(studentId)}
-        isEligible={(candidate) => acceptsThreads(candidate, role)}
+        isEligible={({ session }) => !isSessionReadOnly(role, session)}
       />
     </Surface>
   );

@@ -18,7 +18,7 @@ import { useCurrentUser } from '../../context/AccountContext';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useSelectedStudent } from '../../hooks/useStudents';
 import { useOutboxItems } from '../../offline/outbox';
-import { acceptsThreads } from '../../rules/threadPermissions';
+import { isSessionReadOnly } from '../../rules/readOnly';
 import type { Thread, ThreadStatus } from '../../services/threads';
 import { sectionStyles } from '../../theme/sections';
 import { spacing } from '../../theme/tokens';
@@ -48,8 +48,8 @@ function ThreadList() {
       item.kind === 'thread' && (!filterStudent || item.input.studentId === filterStudent.id)
   );
   const isParent = role === 'parent';
-  const canCreate = (filterStudent ? [filterStudent] : students).some((student) =>
-    acceptsThreads(student, role)
+  const canCreate = (filterStudent ? [filterStudent] : students).some(
+    ({ session }) => !isSessionReadOnly(role, session)
   );
   const isGrouped = !isParent && items.some((thread) => thread.needsAnswer);
   const getGroupTitle = (thread: Thread) =>
