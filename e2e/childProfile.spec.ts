@@ -150,3 +150,16 @@ test('feature: record export can be cancelled', async ({ openAppAs }) => {
   await expect(parent.findControl('button', /^Download · /)).toBeVisible();
   await expect(parent.findText(/^The download failed/)).toHaveCount(0);
 });
+
+test('feature: record export asks before the parent leaves a running download', async ({
+  openAppAs,
+}) => {
+  const parent = await openAppAs('new-parent', { link: 'anbu://student/harin' });
+  parent.network.pauseRequests(/record-export$/);
+  await parent.tapButton(/^Download · /);
+
+  await parent.goBack();
+  await parent.tapButton('Stop and leave');
+
+  await expect(parent.findControl('button', /About Harin/)).toBeVisible();
+});

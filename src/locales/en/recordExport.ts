@@ -11,6 +11,9 @@ export const recordExport: Translation<typeof korean> = {
   download: 'Download · {{size}}',
   progress: 'Downloading {{percent}}%',
   progressHint: 'Keep this screen open until it finishes.',
+  leaveTitle: 'Stop the download?',
+  leaveHint: 'If you leave now, it has to start again from the beginning.',
+  leave: 'Stop and leave',
   share: 'Save or send',
   shareHint:
     "Save it to your files or a drive. The app's copy is deleted when you leave this screen.",

@@ -8,6 +8,9 @@ export const recordExport = {
   download: '내려받기 · {{size}}',
   progress: '내려받는 중 {{percent}}%',
   progressHint: '끝날 때까지 이 화면을 열어 두세요.',
+  leaveTitle: '내려받기를 그만둘까요?',
+  leaveHint: '지금 나가면 처음부터 다시 받아야 해요.',
+  leave: '그만두고 나가기',
   share: '저장하거나 보내기',
   shareHint: '파일 앱이나 드라이브에 저장해 주세요. 이 화면을 나가면 앱에 받은 파일은 지워져요.',
 };

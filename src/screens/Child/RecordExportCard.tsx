@@ -1,20 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatByteCount } from '../../components/media/formatByteCount';
-import {
-  ActionButton,
-  CardFallback,
-  Column,
-  MeterBar,
-  Row,
-  Surface,
-  Typography,
-} from '../../components/ui';
+import { ActionButton, CardFallback, Column, Row, Surface, Typography } from '../../components/ui';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { formatFamiliarName } from '../../locales/names';
 import { fetchRecordExportSummary, type RecordExportSummary } from '../../services/recordExport';
 import type { Student } from '../../services/students';
 import { CardHeading } from './CardHeading';
+import { RecordDownloadProgress } from './RecordDownloadProgress';
 import { useRecordDownload } from './useRecordDownload';
 
 const COUNT_FIELDS = ['photoCount', 'updateCount', 'missionCount', 'documentCount'] as const;
@@ -68,28 +61,8 @@ function DownloadControls(props: { studentId: string; summary: RecordExportSumma
   const { studentId, summary } = props;
   const { t } = useTranslation();
   const { percent, startDownload, cancelDownload, shareAgain } = useRecordDownload(studentId);
-  if (percent !== undefined) {
-    const progressText = t('recordExport.progress', { percent });
-    return (
-      <Column gap="sm">
-        <Row spread>
-          <Typography variant="label" color="navy">
-            {progressText}
-          </Typography>
-          <ActionButton
-            isCompact
-            variant="secondary"
-            label={t('common.cancel')}
-            onPress={cancelDownload}
-          />
-        </Row>
-        <MeterBar fraction={percent / 100} label={progressText} />
-        <Typography variant="small" color="muted">
-          {t('recordExport.progressHint')}
-        </Typography>
-      </Column>
-    );
-  }
+  if (percent !== undefined)
+    return <RecordDownloadProgress percent={percent} onCancel={cancelDownload} />;
   if (shareAgain) {
     return (
       <Column gap="sm">
