@@ -1,5 +1,6 @@
 import { fetchLedger, findSheetField, openLedger, openWeek } from '../support/allowance';
 import { switchChild } from '../support/flows';
+import { waitForOfflineBanner } from '../support/office';
 import { captureLoadStates, captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { endAllSessions } from '../support/sessionEnd';
 import { expect, test } from '../support/test';
@@ -27,6 +28,7 @@ describeInBothLanguages(() => {
     await captureScreen(phone, 'allowance-history-long');
     await phone.tapButton(phone.t('common.close'));
     phone.network.disconnect();
+    await waitForOfflineBanner(phone);
     await captureScreen(phone, 'allowance-offline-long');
   });
 
@@ -78,8 +80,10 @@ describeInBothLanguages(() => {
     await captureScreen(phone, 'allowance-class-sheet-recorded');
     await findSheetField(phone, 'Chaewon', 'spent').fill('6.5');
     phone.network.disconnect();
+    await waitForOfflineBanner(phone);
+    await captureScreen(phone, 'allowance-class-sheet-offline');
     await phone.tapButton(t('allowance.sheet.submit', { count: 1 }));
-    await captureScreen(phone, 'allowance-class-sheet-offline-invalid');
+    await captureScreen(phone, 'allowance-class-sheet-invalid');
   });
 
   test('allowance for the Korean teacher after the session', async ({ server, openAppAs }) => {

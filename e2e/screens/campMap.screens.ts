@@ -1,4 +1,5 @@
 import type { Schemas } from '../../src/services/client';
+import { waitForOfflineBanner } from '../support/office';
 import { captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
@@ -30,6 +31,7 @@ describeInBothLanguages(() => {
     await adminApi.sendRequest('put', '/sessions/camp', input);
     await expect(phone.findText(phone.t('campMap.noPhone'))).toBeVisible();
     phone.network.disconnect();
+    await waitForOfflineBanner(phone);
     await captureScreen(phone, 'map-offline-no-contact');
   });
 

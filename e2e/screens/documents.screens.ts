@@ -1,6 +1,7 @@
 import { addDocument, createPdf, readSharedFileName } from '../support/documents';
 import { switchChild } from '../support/flows';
 import { createPng } from '../support/images';
+import { waitForOfflineBanner } from '../support/office';
 import { captureLoadStates, captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
@@ -13,6 +14,7 @@ describeInBothLanguages(() => {
     await readSharedFileName(phone, /^인천-세부.*KB/);
     await captureScreen(phone, 'documents', { isMain: true });
     phone.network.disconnect();
+    await waitForOfflineBanner(phone);
     await captureScreen(phone, 'documents-offline');
     await phone.tapButton(/^캠프 참가 계약서 .*KB/);
     await captureScreen(phone, 'documents-download-failed');

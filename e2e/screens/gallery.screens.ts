@@ -1,5 +1,6 @@
 import { attachPhotos } from '../support/flows';
 import { findPhotoTiles, openPhotoUpload, pickTag, postPhotos } from '../support/gallery';
+import { waitForOfflineBanner } from '../support/office';
 import { captureLoadStates, captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { endAllSessions } from '../support/sessionEnd';
 import { expect, test } from '../support/test';
@@ -48,6 +49,7 @@ describeInBothLanguages(() => {
     await captureScreen(phone, 'gallery-viewer-long-text');
     await phone.tapButton(t('common.close'));
     phone.network.disconnect();
+    await waitForOfflineBanner(phone);
     await captureScreen(phone, 'gallery-offline');
     phone.network.restore();
     await phone.launchApp({ link: `anbu://photo_batch/${batchId}` });
@@ -82,7 +84,7 @@ describeInBothLanguages(() => {
     await phone.openSection('gallery');
     await expect(findPhotoTiles(phone, '').first()).toBeVisible();
     await captureScreen(phone, 'gallery-teacher', { isMain: true });
-    await phone.tapButton(/no photo this week|사진이 없는 아이/);
+    await phone.tapButton(/no photo this week|사진 없는 아이/);
     await captureScreen(phone, 'gallery-without-photos');
     await phone.tapButton(t('common.close'));
     await findPhotoTiles(phone, '').first().click();

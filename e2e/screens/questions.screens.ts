@@ -1,4 +1,5 @@
 import { attachPhotos } from '../support/flows';
+import { waitForOfflineBanner } from '../support/office';
 import { captureLoadStates, captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { expect, test } from '../support/test';
 import { createThread, startRequest } from '../support/threads';
@@ -30,10 +31,12 @@ describeInBothLanguages(() => {
     await attachPhotos(phone, 1);
     await captureScreen(phone, 'question-new', { isMain: true });
     phone.network.disconnect();
+    await waitForOfflineBanner(phone);
     await phone.tapButton(t('questions.submit'));
     await expect(phone.findText(t('common.outbox.waiting'))).toBeVisible();
+    await expect(phone.findText(t('questions.queuedOffline'))).toHaveCount(0);
     await captureScreen(phone, 'questions-offline');
-    await phone.tapButton(/이 바닷가/);
+    await phone.tapButton(/주말 통화/);
     await captureScreen(phone, 'question-offline');
   });
 

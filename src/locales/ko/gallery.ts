@@ -24,7 +24,7 @@ export const gallery = {
   removeBatchHint: '이 사진과 한 번에 올린 사진, 그리고 그 알림이 모두 사라지고 되돌릴 수 없어요.',
   coverage: {
     title: '이번 주 사진이 없는 아이',
-    missing: '이번 주 사진이 없는 아이 {{count}}명',
+    missing: '이번 주 사진 없는 아이 {{count}}명',
     complete: '이번 주에 모든 아이의 사진이 있어요',
     hint: '월요일 이후에 찍은 사진에 태그되지 않은 아이들이에요.',
   },
@@ -54,7 +54,7 @@ export const gallery = {
     retryAll: '모두 다시 시도',
     publish: '사진 {{count}}장 게시하기',
     choosePhotos: '사진 고르기',
-    publishRemainder: '남은 {{count}}장 추가',
+    publishRemainder: '남은 {{count}}장 추가하기',
     published: '사진 {{count}}장을 게시했어요',
     remainderHint: '나머지는 게시됐어요. 남은 사진을 추가해도 알림은 다시 가지 않아요.',
     unconfirmed: '게시됐는지 확인하지 못했어요. 다시 보내도 두 번 올라가지 않아요.',

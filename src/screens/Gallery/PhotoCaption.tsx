@@ -15,7 +15,7 @@ export function PhotoCaption({ photo }: { photo: Photo }) {
           {caption}
         </Typography>
       )}
-      <Typography variant="small" color="inverseMuted">
+      <Typography variant="small" color="inverse">
         {joinDetails(formatDate(takenAt, 'dateWithWeekday'), formatAuthorName(uploader))}
       </Typography>
       {taggedStudents.length > 0 && (

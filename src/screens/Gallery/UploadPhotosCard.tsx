@@ -68,10 +68,6 @@ export function UploadPhotosCard(props: UploadPhotosCardProps) {
   return (
     <Surface>
       <FieldFrame label={t('media.photos')} counter={`${attachments.length} / ${MAX_BATCH_SIZE}`}>
-        <Surface variant="inset" style={{ gap: spacing.sm }}>
-          <VisibilityRule icon="lock-closed" text={t('gallery.tags.restrictedRule')} />
-          <VisibilityRule icon="people" text={t('gallery.tags.unrestrictedRule')} />
-        </Surface>
         {attachments.length > 1 && !isLocked && (
           <SelectionActions selection={selection} photos={attachments} />
         )}
@@ -84,6 +80,10 @@ export function UploadPhotosCard(props: UploadPhotosCardProps) {
           renderControls={renderControls}
         />
       </FieldFrame>
+      <Surface variant="inset" style={{ gap: spacing.sm }}>
+        <VisibilityRule icon="lock-closed" text={t('gallery.tags.restrictedRule')} />
+        <VisibilityRule icon="people" text={t('gallery.tags.unrestrictedRule')} />
+      </Surface>
     </Surface>
   );
 }

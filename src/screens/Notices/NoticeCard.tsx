@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, Row, Surface, Tag, Tappable, Typography } from '../../components/ui';
 import { useCurrentUser } from '../../context/AccountContext';
 import { formatAge, formatDay, joinDetails } from '../../locales/format';
 import type { Notice } from '../../services/notices';
+import { palette, radii } from '../../theme/tokens';
 import { NoticeIcon } from './NoticeIcon';
 
 export const NoticeCard = memo(function NoticeCard({ notice }: { notice: Notice }) {
@@ -30,7 +32,9 @@ export const NoticeCard = memo(function NoticeCard({ notice }: { notice: Notice 
               )}
             </Typography>
           </Column>
-          {isUnread && <Tag tone="brand" label={t('notices.unread')} />}
+          {isUnread && (
+            <View role="img" aria-label={t('notices.unread')} style={styles.unreadDot} />
+          )}
         </Row>
         <Typography color="muted" numberOfLines={2}>
           {notice.body.replace(/\s+/g, ' ')}
@@ -44,4 +48,8 @@ export const NoticeCard = memo(function NoticeCard({ notice }: { notice: Notice 
       </Surface>
     </Tappable>
   );
+});
+
+const styles = StyleSheet.create({
+  unreadDot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: palette.brandFill },
 });
