@@ -1,4 +1,4 @@
-import { QueryObserver } from '@tanstack/react-query';
+import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
 
 import { prependCachedItems, queryClient, readCachedItems, refreshTopics } from './queryCache';
 
@@ -42,4 +42,35 @@ test('an earlier reload does not remove an item that arrived live', async () => 
   await new Promise(setImmediate);
 
   expect(readIds()).toEqual(['new', 'old']);
+});
+
+describe('a paged list whose first item changes', () => {
+  let observer;
+  let firstId;
+
+  beforeEach(async () => {
+    firstId = 'old';
+    observer = new InfiniteQueryObserver(queryClient, {
+      queryKey,
+      queryFn: async ({ pageParam }) => ({ items: [{ id: pageParam || firstId }] }),
+      initialPageParam: '',
+      getNextPageParam: (_page, pages) => (pages.length === 1 ? 'second' : undefined),
+      meta: { refreshOn: ['alert'] },
+    });
+    observer.subscribe(() => undefined);
+    await new Promise(setImmediate);
+    firstId = 'new';
+  });
+
+  test('keeps the next page that was loading', async () => {
+    await Promise.all([observer.fetchNextPage(), refreshTopics(['alert'])]);
+
+    expect(readIds()).toEqual(['new', 'second']);
+  });
+
+  test('gets the change although the next page is requested during the reload', async () => {
+    await Promise.all([refreshTopics(['alert']), observer.fetchNextPage()]);
+
+    expect(readIds()).toEqual(['new', 'second']);
+  });
 });

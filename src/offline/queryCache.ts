@@ -2,6 +2,7 @@ import {
   QueryCache,
   QueryClient,
   type InfiniteData,
+  type Query,
   type QueryFilters,
 } from '@tanstack/react-query';
 
@@ -42,22 +43,27 @@ export const queryClient = new QueryClient({
   },
 });
 
+const isNextPageFetch = (query: Query) => query.state.fetchMeta?.fetchMore !== undefined;
+
 /**
- * TanStack joins a first load that is in flight, whose response can predate the change. Those
- * queries are loaded once more.
+ * TanStack's invalidation joins a first load, whose response can predate the change, and cancels the
+ * load of a next page. So both finish first. A next page in turn cancels a reload, which is repeated.
  */
-export async function reloadQueries(filters: QueryFilters = {}) {
-  const firstLoads = queryClient
-    .getQueryCache()
-    .findAll({ ...filters, fetchStatus: 'fetching' })
-    .filter((query) => query.state.data === undefined);
-  await queryClient.invalidateQueries(filters);
-  await queryClient.invalidateQueries({
-    predicate: (query) => firstLoads.includes(query) && query.state.status === 'success',
-  });
+async function reloadQuery(query: Query) {
+  if (query.promise && (query.state.data === undefined || isNextPageFetch(query))) {
+    await query.promise.catch(() => undefined);
+    if (query.state.data === undefined) return;
+  }
+  await queryClient.invalidateQueries({ predicate: (other) => other === query });
+  if (query.isActive() && isNextPageFetch(query)) await reloadQuery(query);
 }
 
-/** Reloads the visible queries that depend on any of `topics`, and marks the others stale. */
+/** Reloads the matching queries that are on screen, and marks the others stale. */
+export async function reloadQueries(filters: QueryFilters = {}) {
+  await Promise.all(queryClient.getQueryCache().findAll(filters).map(reloadQuery));
+}
+
+/** Reloads the queries that depend on any of `topics`. */
 export function refreshTopics(topics: readonly RefreshTopic[]) {
   return reloadQueries({
     predicate: (query) => query.meta?.refreshOn.some((topic) => topics.includes(topic)) ?? false,
