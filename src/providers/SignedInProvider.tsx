@@ -7,7 +7,7 @@ import { AccountContext } from '../context/AccountContext';
 import { closeLogin, getActiveToken } from '../context/login';
 import { refreshAccount } from '../context/profile';
 import { useApiQuery } from '../hooks/useApiQuery';
-import { useUnreadCount } from '../hooks/useReadState';
+import { useUnreadCountQuery } from '../hooks/useReadState';
 import { useStoredDocuments } from '../hooks/useStoredDocuments';
 import { i18n } from '../locales';
 import { useIsOffline } from '../offline/connection';
@@ -41,9 +41,17 @@ function usePushRegistration() {
   }, [deviceToken, isOffline]);
 }
 
+/**
+ * A push sets the badge too, so it is set again after every load, and never from a cached or unknown
+ * count. On Android, a count of 0 also dismisses the app's notifications.
+ */
 function useIconBadge() {
-  const unreadCount = useUnreadCount();
-  useEffect(() => void getAdapters().notifier.setBadgeCount(unreadCount), [unreadCount]);
+  const { data, dataUpdatedAt, isSuccess, isFetchedAfterMount, isFetching } = useUnreadCountQuery();
+  const unreadCount =
+    isSuccess && isFetchedAfterMount && !isFetching ? data.unreadCount : undefined;
+  useEffect(() => {
+    if (unreadCount !== undefined) void getAdapters().notifier.setBadgeCount(unreadCount);
+  }, [unreadCount, dataUpdatedAt]);
 }
 
 /** Runs what must go on for as long as a user is signed in. */
