@@ -1,6 +1,16 @@
+import type { ApiClient } from './support/api';
 import { sendComment } from './support/flows';
 import { expect, test } from './support/test';
 import { postAboutHarin } from './support/updates';
+
+async function addComments(api: ApiClient, targetId: string, count: number) {
+  for (let index = 0; index < count; index += 1)
+    await api.sendRequest('post', '/comments', {
+      targetType: 'update',
+      targetId,
+      body: `Comment ${index}`,
+    });
+}
 
 test('the author edits a comment', async ({ server, openAppAs }) => {
   const { link } = await postAboutHarin(server, 'Slept well.');
@@ -41,13 +51,27 @@ test('an unfinished comment survives a restart', async ({ server, openAppAs }) =
 
 test('comments beyond the first page load on request', async ({ server, openAppAs }) => {
   const { teacherApi, updateId, link } = await postAboutHarin(server, 'Slept well.');
-  for (let index = 0; index <= 50; index += 1) {
-    const comment = { targetType: 'update', targetId: updateId, body: `Comment ${index}` };
-    await teacherApi.sendRequest('post', '/comments', comment);
-  }
+  await addComments(teacherApi, updateId, 51);
   const parent = await openAppAs('new-parent', { link });
 
   await parent.tapButton('Show earlier comments');
 
   await expect(parent.findText('Comment 0')).toBeVisible();
+});
+
+test('an alert about a comment opens a long conversation at that comment', async ({
+  server,
+  openAppAs,
+}) => {
+  const { updateId } = await postAboutHarin(server, 'Slept well.');
+  await addComments(await server.signInAs('new-parent'), updateId, 20);
+  const teacher = await openAppAs('korean-teacher');
+  await teacher.openTab('Alerts');
+
+  await teacher
+    .findControl('button', /^Unread · New comment on Harin/)
+    .first()
+    .click();
+
+  await expect(teacher.findText('Comment 19')).toBeInViewport();
 });

@@ -9,7 +9,7 @@ import { palette, radii, spacing } from '../../theme/tokens';
 import { AuthorPortrait } from '../AuthorLine';
 import { useOutboxStatusText } from '../OutboxCard';
 import { TranslationNote } from '../TranslationNote';
-import { Glyph, Row, Tappable, Typography } from '../ui';
+import { Glyph, Row, SkeletonFrame, Tappable, Typography } from '../ui';
 
 interface CommentBubbleProps {
   comment: Comment;
@@ -71,6 +71,15 @@ export function QueuedCommentBubble({ item }: { item: OutboxItem }) {
   );
 }
 
+export function SkeletonBubbles() {
+  return (
+    <SkeletonFrame>
+      <View style={[styles.skeleton, { alignSelf: 'flex-end' }]} />
+      <View style={styles.skeleton} />
+    </SkeletonFrame>
+  );
+}
+
 const TAIL_RADIUS = 6;
 
 const styles = StyleSheet.create({
@@ -85,5 +94,6 @@ const styles = StyleSheet.create({
   },
   own: { backgroundColor: palette.navy, borderBottomRightRadius: TAIL_RADIUS },
   other: { backgroundColor: palette.card, borderBottomLeftRadius: TAIL_RADIUS },
+  skeleton: { width: '60%', height: 64, borderRadius: radii.card, backgroundColor: palette.line },
   queued: { backgroundColor: palette.pendingBubble },
 });

@@ -1,8 +1,7 @@
-import { useMemo, useRef, type ComponentProps, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { disableMaintenanceNotice, GiftedChat, type IMessage } from 'react-native-gifted-chat';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAccount } from '../../context/AccountContext';
@@ -16,20 +15,16 @@ import { TextEditSheet } from '../forms/TextEditSheet';
 import { OutboxCard } from '../OutboxCard';
 import { ReadOnlyBanner } from '../ReadOnlyBanner';
 import { ActionButton, Column, QueryFallback, showMenu, Typography } from '../ui';
-import { CommentBubble, QueuedCommentBubble } from './CommentBubble';
+import { CommentBubble, QueuedCommentBubble, SkeletonBubbles } from './CommentBubble';
 import { CommentComposer } from './CommentComposer';
 import { useCommentMenu } from './useCommentMenu';
+import { useCommentScrolling } from './useCommentScrolling';
 
 disableMaintenanceNotice();
 
 const PAGE_SIZE = 50;
-/** The time that a new bubble takes to be laid out. */
-const SCROLL_DELAY_MS = 100;
 
 type Message = IMessage & ({ comment: Comment } | { queued: OutboxItem });
-type MessageListRef = NonNullable<
-  ComponentProps<typeof GiftedChat<Message>>['messagesContainerRef']
->;
 
 /** Returns the stored comments and then the user's queued ones, oldest first. */
 function useMessages({ targetType, targetId }: CommentTarget) {
@@ -78,10 +73,10 @@ export function CommentThread({ target, header, placeholder, mode = 'open' }: Co
   const bottomInset = Math.max(useSafeAreaInsets().bottom, spacing.md);
   const { query, messages } = useMessages(target);
   const menu = useCommentMenu(target, mode === 'ended');
-  const list = useRef(null) as unknown as MessageListRef;
-  const animated = !useReducedMotion();
-  const scrollToNewest = () =>
-    setTimeout(() => list.current?.scrollToEnd({ animated }), SCROLL_DELAY_MS);
+  const { listRef, scrollToNewest, reportLayout } = useCommentScrolling<Message>(
+    target.targetId,
+    messages.length > 0 && !query.isFetching
+  );
 
   function renderMessage(message: Message) {
     if ('queued' in message) {
@@ -143,7 +138,7 @@ export function CommentThread({ target, header, placeholder, mode = 'open' }: Co
         colorScheme="light"
         user={{ _id: user.id }}
         messages={messages}
-        messagesContainerRef={list}
+        messagesContainerRef={listRef}
         renderMessage={({ currentMessage }) => renderMessage(currentMessage)}
         renderDay={({ createdAt }) => <CenteredNote text={formatDay(new Date(createdAt))} />}
         renderInputToolbar={renderInputToolbar}
@@ -154,6 +149,9 @@ export function CommentThread({ target, header, placeholder, mode = 'open' }: Co
           keyboardVerticalOffset: spacing.md - bottomInset,
         }}
         listProps={{
+          // The list cannot scroll to a comment that it has not measured.
+          initialNumToRender: PAGE_SIZE,
+          onContentSizeChange: reportLayout,
           contentContainerStyle: styles.content,
           ListHeaderComponent: listHeader,
           ListEmptyComponent: query.data ? (
@@ -161,7 +159,7 @@ export function CommentThread({ target, header, placeholder, mode = 'open' }: Co
               text={t(target.targetType === 'thread' ? 'comments.noReplies' : 'comments.empty')}
             />
           ) : (
-            <QueryFallback query={query} />
+            <QueryFallback query={query} skeleton={<SkeletonBubbles />} />
           ),
         }}
       />

@@ -32,7 +32,12 @@ function EditPostForm({ update }: { update: Update }) {
   const { id, kind, studentId, body, wellbeing, ratings, imageKeys } = update;
   const draftKey = `post-edit:${id}`;
   const defaultValues = { ...EMPTY_POST, kind, studentIds: [studentId], body, wellbeing, ratings };
-  const { form, clearDraft } = useDraftForm({ draftKey, schema: postSchema, defaultValues });
+  const { form, clearDraft } = useDraftForm({
+    draftKey,
+    schema: postSchema,
+    defaultValues,
+    isEdit: true,
+  });
   const images = useAttachmentDraft(draftKey, imageKeys.map(createStoredAttachment));
 
   function closeForm() {
