@@ -22,6 +22,8 @@ interface Confirmation {
   title: string;
   message?: string;
   confirmLabel: string;
+  /** Replaces "Cancel" where the action itself cancels something. */
+  dismissLabel?: string;
   isDestructive?: boolean;
   onConfirm: () => unknown;
 }
@@ -116,7 +118,13 @@ function ConfirmationButtons({
   onAnswer,
 }: { confirmation: Confirmation } & AnswerProps) {
   const { t } = useTranslation();
-  const { message, confirmLabel, isDestructive, onConfirm } = confirmation;
+  const {
+    message,
+    confirmLabel,
+    dismissLabel = t('common.cancel'),
+    isDestructive,
+    onConfirm,
+  } = confirmation;
   return (
     <Column gap="sm">
       {message !== undefined && (
@@ -129,7 +137,7 @@ function ConfirmationButtons({
         label={confirmLabel}
         onPress={() => onAnswer(onConfirm)}
       />
-      <ActionButton variant="secondary" label={t('common.cancel')} onPress={() => onAnswer()} />
+      <ActionButton variant="secondary" label={dismissLabel} onPress={() => onAnswer()} />
     </Column>
   );
 }
