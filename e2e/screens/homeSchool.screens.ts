@@ -131,9 +131,8 @@ describeInBothLanguages(() => {
   test('home school marking', async ({ server, openAppAs }) => {
     const phone = await openAppAs('foreign-teacher');
     const { t } = phone;
-    await captureLoadStates(phone, 'home-school-queue', /^GET \/review-queue/, () =>
-      phone.tapButton(new RegExp(t('today.toMark')))
-    );
+    await phone.openSection('home_school');
+    await phone.tapButton(t('homeSchool.review.openQueue'));
     await captureAt(phone, t('homeSchool.review.start'), 'queue', { isMain: true });
     await captureLoadStates(phone, 'home-school-marking', /^GET \/submissions/, () =>
       phone.tapButton(/My Favorite Place/)
@@ -152,8 +151,9 @@ describeInBothLanguages(() => {
     const submissionId = (await findSubmission(parentApi, 'dain', 5)).id;
     await parentApi.sendRequest('post', '/answers', { submissionId, answer: 'It is the library.' });
     await captureAt(phone, 'It is the library.', 'answer-changed');
-    await phone.goBack();
+  });
 
+  test('home school with nothing to mark', async ({ server, openAppAs }) => {
     const teacherApi = await server.signInAs('foreign-teacher');
     for (const { id } of await teacherApi.listItems<{ id: string }>('/review-queue')) {
       const { revision } = await teacherApi.sendRequest<Schemas['SubmissionDetail']>(
@@ -162,6 +162,11 @@ describeInBothLanguages(() => {
       );
       await teacherApi.sendRequest('post', '/reviews', { submissionId: id, revision, score: 90 });
     }
+    const phone = await openAppAs('foreign-teacher');
+    const { t } = phone;
+    await captureLoadStates(phone, 'home-school-queue', /^GET \/review-queue/, () =>
+      phone.tapButton(new RegExp(t('today.toMark')))
+    );
     await captureAt(phone, t('homeSchool.review.emptyTitle'), 'queue-empty');
   });
 

@@ -149,6 +149,8 @@ describeInBothLanguages(() => {
     await captureWithText(phone, file.name, 'recording-uploading');
     resumeRequests();
     await expect(phone.page.locator('video')).toBeVisible();
+    await expect(phone.findText(t('lessons.recording.uploaded'))).toBeHidden();
+    await captureScreen(phone, 'recording-teacher');
     await phone.tapButton(t('lessons.recording.replace'));
     await captureWithText(phone, t('lessons.recording.replaceTitle'), 'recording-replace');
     await phone.tapButton(t('common.cancel'));

@@ -49,7 +49,9 @@ export function CopyMissionsRow({ plan }: { plan: MissionPlan }) {
         leading={<IconTile icon="copy" tone="violet" size={40} />}
         title={t('homeSchool.plan.copy')}
         subtitle={t('homeSchool.plan.copyHint')}
-        trailing={copying.isPending ? <ActivityIndicator color={palette.muted} /> : undefined}
+        trailing={
+          copying.isPending ? <ActivityIndicator aria-hidden color={palette.muted} /> : undefined
+        }
         disabled={copying.isPending}
         onPress={() => showMenu(t('homeSchool.plan.copy'), options)}
       />

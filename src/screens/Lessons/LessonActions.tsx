@@ -6,6 +6,7 @@ import {
   ActionButton,
   Column,
   IconAction,
+  Separator,
   showConfirmation,
   showMenu,
   Typography,
@@ -19,6 +20,7 @@ import { formatStudentName } from '../../locales/names';
 import type { ScreenProps } from '../../navigation/stack';
 import { isJoinWindowOpen } from '../../rules/joinWindow';
 import { cancelLesson, removeLesson, type Lesson } from '../../services/lessons';
+import { spacing } from '../../theme/tokens';
 import { describeJoinWindow } from './lessonTexts';
 
 interface ActionProps {
@@ -60,16 +62,19 @@ export function RecordingButton({ lesson, isOnNavy }: ActionProps) {
   const navigation = useNavigation();
   if (!lesson.recordingKey && !lesson.canAttachRecording) return null;
   const label = lesson.recordingKey ? t('lessons.recording.watch') : t('lessons.recording.add');
-  const cardVariant = lesson.recordingKey ? 'secondary' : 'text';
+  const buttonProps = {
+    icon: lesson.recordingKey ? 'play' : 'add',
+    label,
+    accessibilityLabel: `${label}: ${describeLesson(lesson)}`,
+    onPress: () => navigation.navigate('LessonRecording', { lessonId: lesson.id }),
+  } as const;
+  if (isOnNavy) return <ActionButton variant="light" {...buttonProps} />;
+  if (lesson.recordingKey) return <ActionButton isCompact variant="secondary" {...buttonProps} />;
   return (
-    <ActionButton
-      icon={lesson.recordingKey ? 'play' : 'add'}
-      isCompact={!isOnNavy}
-      variant={isOnNavy ? 'light' : cardVariant}
-      label={label}
-      accessibilityLabel={`${label}: ${describeLesson(lesson)}`}
-      onPress={() => navigation.navigate('LessonRecording', { lessonId: lesson.id })}
-    />
+    <Column style={{ marginBottom: -spacing.lg }}>
+      <Separator />
+      <ActionButton isCompact variant="text" {...buttonProps} />
+    </Column>
   );
 }
 

@@ -113,7 +113,7 @@ function PeerView({ lesson, connection }: { lesson: Lesson; connection: Connecti
             </Typography>
           </Column>
           {(status === 'connecting' || status === 'reconnecting') && (
-            <ActivityIndicator color={palette.inverse} />
+            <ActivityIndicator aria-hidden color={palette.inverse} />
           )}
         </Column>
       )}
