@@ -3,6 +3,7 @@ package database
 
 import (
 	"context"
+	"database/sql"
 	"embed"
 	"errors"
 	"fmt"
@@ -29,7 +30,21 @@ const (
 	writerOptions = "_journal_mode=WAL&_synchronous=FULL&_foreign_keys=on&_busy_timeout=10000" +
 		"&_txlock=immediate&_secure_delete=on&_stmt_cache_size=256&_cache_size=-65536"
 	readerOptions = "_query_only=on&_busy_timeout=10000&_stmt_cache_size=256&_cache_size=-8192"
+
+	// connectionPragmas have no option in the driver. With temp_store in a file, a statement that
+	// writes many rows first copies each page that it changes to disk. wal_autocheckpoint, in pages,
+	// only bounds the log between two calls of Checkpoint.
+	connectionPragmas = "PRAGMA temp_store = MEMORY; PRAGMA wal_autocheckpoint = 16384"
+
+	driverName = "anbu-sqlite3"
 )
+
+func init() {
+	sql.Register(driverName, &sqlite3.SQLiteDriver{ConnectHook: func(connection *sqlite3.SQLiteConn) error {
+		_, err := connection.Exec(connectionPragmas, nil)
+		return err
+	}})
+}
 
 //go:embed migrations/*.sql
 var migrationFiles embed.FS
@@ -77,6 +92,12 @@ func createPrivateFile(path string) error {
 	return file.Close()
 }
 
+// Checkpoint copies the write-ahead log into the database file, as far as running reads allow. Called
+// regularly, it keeps that work out of a large commit, whose socket events would wait for it.
+func (d *Database) Checkpoint(ctx context.Context) error {
+	return d.Writer.WithContext(ctx).Exec("PRAGMA wal_checkpoint(PASSIVE)").Error
+}
+
 // TruncateLog checkpoints and empties the write-ahead log, which holds old copies of deleted rows.
 func (d *Database) TruncateLog(ctx context.Context) error {
 	var result struct{ Busy bool }
@@ -96,7 +117,7 @@ func (d *Database) Close() error {
 
 func openPool(path, options string, connectionCount int) (*gorm.DB, error) {
 	source := url.URL{Scheme: "file", Path: path, RawQuery: options}
-	db, err := gorm.Open(dialector{sqlite.Dialector{DSN: source.String()}}, &gorm.Config{
+	db, err := gorm.Open(dialector{sqlite.Dialector{DriverName: driverName, DSN: source.String()}}, &gorm.Config{
 		// GORM's logger prints bound values, which include message bodies.
 		Logger:                 logger.Discard,
 		SkipDefaultTransaction: true,

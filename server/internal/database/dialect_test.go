@@ -9,14 +9,6 @@ import (
 	"gorm.io/gorm"
 )
 
-func openDatabase(t *testing.T, directory string) *Database {
-	t.Helper()
-	db, err := Open(t.Context(), directory)
-	require.NoError(t, err)
-	t.Cleanup(func() { assert.NoError(t, db.Close()) })
-	return db
-}
-
 // countCompilations counts the SELECT statements that the one connection of writer compiles from
 // now on. SQLite calls an authorizer only while it compiles.
 func countCompilations(t *testing.T, writer *gorm.DB) *int {

@@ -35,6 +35,7 @@ func NewScheduler(operations *portal.Portal, authService *auth.Service, logger *
 			{"remove expired codes and logins", "@hourly", authService.RemoveExpired},
 			{"remove unattached uploads", "@hourly", operations.RemoveUnattachedMedia},
 			{"remove orphaned files", "@hourly", operations.RemoveOrphanedFiles},
+			{"checkpoint the write-ahead log", "@every 1s", operations.Database.Checkpoint},
 			{"truncate the write-ahead log", "@hourly", operations.Database.TruncateLog},
 			{"send mission alerts", "* * * * *", operations.SendMissionAlerts},
 			{"advance lessons", "* * * * *", operations.AdvanceLessons},
