@@ -109,11 +109,12 @@ func waitForRegistration(client *socket.Socket) {
 
 // Emit implements portal.Sockets.
 func (h *Hub) Emit(userIDs []string, event string, payload any) {
+	rooms := h.findOccupiedRooms(userIDs)
 	// A broadcast to no room would reach every socket.
-	if len(userIDs) == 0 {
+	if len(rooms) == 0 {
 		return
 	}
-	if err := h.selectUsers(userIDs).Emit(event, payload); err != nil {
+	if err := h.server.To(rooms...).Emit(event, payload); err != nil {
 		h.logger.Error("socket emit failed", "event", event, "error", err)
 	}
 }
@@ -121,11 +122,12 @@ func (h *Hub) Emit(userIDs []string, event string, payload any) {
 // Revalidate implements portal.Sockets. It ends the calls that the users may no longer be in, closes
 // their sockets whose token is no longer valid, and tells the others to discard what they have cached.
 func (h *Hub) Revalidate(userIDs []string) {
-	if len(userIDs) == 0 {
+	h.calls.revalidate(func(member *participant) bool { return slices.Contains(userIDs, member.user.ID) })
+	rooms := h.findOccupiedRooms(userIDs)
+	if len(rooms) == 0 {
 		return
 	}
-	h.calls.revalidate(func(member *participant) bool { return slices.Contains(userIDs, member.user.ID) })
-	h.selectUsers(userIDs).FetchSockets()(func(clients []*socket.RemoteSocket, err error) {
+	h.server.To(rooms...).FetchSockets()(func(clients []*socket.RemoteSocket, err error) {
 		if err != nil {
 			h.logger.Error("socket lookup failed", "error", err)
 		}
@@ -141,10 +143,14 @@ func (h *Hub) Revalidate(userIDs []string) {
 // RevalidateCalls implements portal.Sockets.
 func (h *Hub) RevalidateCalls() { h.calls.revalidate(func(*participant) bool { return true }) }
 
-func (h *Hub) selectUsers(userIDs []string) *socket.BroadcastOperator {
-	rooms := make([]socket.Room, len(userIDs))
-	for index, userID := range userIDs {
-		rooms[index] = socket.Room(userID)
+// findOccupiedRooms omits the users without a socket, for whom the library would still encode an event.
+func (h *Hub) findOccupiedRooms(userIDs []string) []socket.Room {
+	occupiedRooms := h.server.Sockets().Adapter().Rooms()
+	var rooms []socket.Room
+	for _, userID := range userIDs {
+		if _, isOccupied := occupiedRooms.Load(socket.Room(userID)); isOccupied {
+			rooms = append(rooms, socket.Room(userID))
+		}
 	}
-	return h.server.To(rooms...)
+	return rooms
 }
