@@ -9,6 +9,10 @@ import (
 
 var errSessionNotEnded = model.NewError(model.KindConflict, "session_not_ended", "a session can be erased only after homeSchoolEnd")
 
+// sessionPartTables hold the bulk of a session, in the order of erasure. Photos precede students,
+// because deleting a student deletes the tags that restrict them.
+var sessionPartTables = []string{"photo_batches", "notices", "students"}
+
 // EraseStudent deletes a student with all records and files, and every photo that is tagged with
 // the student: without its tag, the photo of a child without consent would be open to all families.
 func (p *Portal) EraseStudent(ctx context.Context, user model.User, id string) error {
@@ -31,24 +35,55 @@ func (p *Portal) EraseStudent(ctx context.Context, user model.User, id string) e
 	})
 }
 
-// EraseSession deletes an ended session with its students and all their records and files.
+// EraseSession deletes an ended session with its students and all their records and files. It takes
+// one transaction for each part, so that other writes do not wait for all of it. After an
+// interruption the session remains with fewer parts, and erasing it again completes the deletion.
 func (p *Portal) EraseSession(ctx context.Context, user model.User, id string) error {
-	return p.runErasure(ctx, user, func(tx *transaction) error {
-		session, err := findErasable[model.Session](tx.scope, model.TargetSession.WithID(id))
-		if err != nil {
+	target := model.TargetSession.WithID(id)
+	var readerIDs []string
+	err := p.runTransaction(ctx, user, func(tx *transaction) (err error) {
+		if err := tx.requireErasableSession(id); err != nil {
 			return err
 		}
-		if session.PhaseAt(tx.viewer.Now) != model.PhaseEnded {
-			return errSessionNotEnded
-		}
-		if err := tx.revalidateSessionReaders(id); err != nil {
+		if readerIDs, err = access.FindReaderIDs(tx.db, target, tx.viewer.Now); err != nil {
 			return err
 		}
-		if err := tx.logAudit("erase_session", model.TargetSession.WithID(id), nil); err != nil {
-			return err
-		}
-		return tx.db.Delete(&session).Error
+		return tx.logAudit("erase_session", target, nil)
 	})
+	if err != nil {
+		return err
+	}
+	defer p.truncateLogAfterErasure(ctx)
+	defer p.Sockets.Revalidate(readerIDs)
+	for isErased := false; err == nil && !isErased; {
+		err = p.runTransaction(ctx, user, func(tx *transaction) (err error) {
+			isErased, err = tx.eraseNextSessionPart(id)
+			return err
+		})
+	}
+	return err
+}
+
+// eraseNextSessionPart deletes one row of sessionPartTables or, once none is left, the session.
+func (tx *transaction) eraseNextSessionPart(sessionID string) (isSessionErased bool, err error) {
+	if err := tx.requireErasableSession(sessionID); err != nil {
+		return false, err
+	}
+	for _, table := range sessionPartTables {
+		deletion := tx.db.Exec("DELETE FROM "+table+" WHERE id = (SELECT id FROM "+table+" WHERE session_id = ? LIMIT 1)", sessionID)
+		if deletion.Error != nil || deletion.RowsAffected > 0 {
+			return false, deletion.Error
+		}
+	}
+	return true, tx.db.Delete(&model.Session{ID: sessionID}).Error
+}
+
+func (s scope) requireErasableSession(id string) error {
+	session, err := findErasable[model.Session](s, model.TargetSession.WithID(id))
+	if err == nil && session.PhaseAt(s.viewer.Now) != model.PhaseEnded {
+		return errSessionNotEnded
+	}
+	return err
 }
 
 // runErasure is runTransaction for a deletion of which no copy may stay in the write-ahead log.
@@ -56,10 +91,14 @@ func (p *Portal) runErasure(ctx context.Context, user model.User, erase func(tx 
 	if err := p.runTransaction(ctx, user, erase); err != nil {
 		return err
 	}
+	p.truncateLogAfterErasure(ctx)
+	return nil
+}
+
+func (p *Portal) truncateLogAfterErasure(ctx context.Context) {
 	if err := p.Database.TruncateLog(ctx); err != nil {
 		p.Logger.Error("erased rows stay in the write-ahead log until the hourly checkpoint", "error", err)
 	}
-	return nil
 }
 
 func findErasable[T any](s scope, target model.Target) (T, error) {
