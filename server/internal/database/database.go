@@ -4,7 +4,6 @@ package database
 import (
 	"context"
 	"database/sql"
-	"embed"
 	"errors"
 	"fmt"
 	"io/fs"
@@ -46,9 +45,6 @@ func init() {
 	}})
 }
 
-//go:embed migrations/*.sql
-var migrationFiles embed.FS
-
 // Database holds a single writer connection, which serializes transactions, and a read-only pool.
 type Database struct {
 	Writer *gorm.DB
@@ -68,7 +64,7 @@ func Open(ctx context.Context, dataDirectory string) (*Database, error) {
 	if err != nil {
 		return nil, err
 	}
-	if err := applyMigrations(ctx, writer); err != nil {
+	if err := applyMigrations(ctx, writer, goose.MaxVersion); err != nil {
 		return nil, errors.Join(fmt.Errorf("migrate %s: %w", path, err), closePool(writer))
 	}
 	reader, err := openPool(path, readerOptions, 2*runtime.NumCPU())
@@ -142,23 +138,6 @@ func closePool(db *gorm.DB) error {
 		return err
 	}
 	return pool.Close()
-}
-
-func applyMigrations(ctx context.Context, writer *gorm.DB) error {
-	pool, err := writer.DB()
-	if err != nil {
-		return err
-	}
-	files, err := fs.Sub(migrationFiles, "migrations")
-	if err != nil {
-		return err
-	}
-	provider, err := goose.NewProvider(goose.DialectSQLite3, pool, files)
-	if err != nil {
-		return err
-	}
-	_, err = provider.Up(ctx)
-	return err
 }
 
 // IsDiskFull reports whether err is SQLITE_FULL, or an I/O error of SQLite caused by ENOSPC.

@@ -133,15 +133,14 @@ func (s scope) loadSessionCounts(sessions []SessionView) error {
 	}
 	var rows []SessionCounts
 	err := s.db.Raw(`
-		SELECT students.session_id, count(DISTINCT students.id) AS student_count,
-			count(DISTINCT users.id) FILTER (WHERE role = 'parent') AS parent_count,
-			count(DISTINCT users.id) FILTER (WHERE role != 'parent') AS teacher_count,
-			count(DISTINCT users.id) FILTER (WHERE role = 'parent' AND invited_at IS NULL) AS uninvited_parent_count,
-			count(DISTINCT users.id) FILTER (WHERE role = 'parent' AND last_sign_in_at IS NULL) AS never_signed_in_parent_count
-		FROM students
-		LEFT JOIN active_links link ON link.student_id = students.id
-		LEFT JOIN users ON users.id = link.user_id AND users.deactivated_at IS NULL
-		WHERE students.session_id IN ? GROUP BY students.session_id`, collectSessionIDs(sessions)).Scan(&rows).Error
+		SELECT sessions.id AS session_id, (SELECT count(*) FROM students WHERE session_id = sessions.id) AS student_count,
+			count(*) FILTER (WHERE role = 'parent') AS parent_count,
+			count(*) FILTER (WHERE role != 'parent') AS teacher_count,
+			count(*) FILTER (WHERE role = 'parent' AND invited_at IS NULL) AS uninvited_parent_count,
+			count(*) FILTER (WHERE role = 'parent' AND last_sign_in_at IS NULL) AS never_signed_in_parent_count
+		FROM sessions LEFT JOIN users ON users.deactivated_at IS NULL AND users.id IN (
+			SELECT user_id FROM active_links JOIN students ON students.id = student_id WHERE session_id = sessions.id)
+		WHERE sessions.id IN ? GROUP BY sessions.id`, collectSessionIDs(sessions)).Scan(&rows).Error
 	countsBySessionID := map[string]SessionCounts{}
 	for _, row := range rows {
 		countsBySessionID[row.SessionID] = row

@@ -52,6 +52,17 @@ func findPage[T any](query *gorm.DB, request PageRequest, order ordering[T]) (Pa
 	return page, err
 }
 
+// findPageByIDs is findPage for rows that are costly to build and must be sorted. It sorts the rows of
+// filtered by themselves, and reads from rows only those on the page.
+func findPageByIDs[T any](rows, filtered *gorm.DB, request PageRequest, order ordering[T]) (Page[T], error) {
+	idColumn := order.columns[len(order.columns)-1]
+	ids, err := limitToPage(filtered.Select(idColumn), request, order)
+	if err != nil {
+		return Page[T]{}, err
+	}
+	return findPage(rows.Where(idColumn+" IN (?)", ids), PageRequest{Limit: request.Limit}, order)
+}
+
 // limitToPage sorts query and keeps the page after the request's cursor, with one more row if
 // another page follows.
 func limitToPage[T any](query *gorm.DB, request PageRequest, order ordering[T]) (*gorm.DB, error) {
@@ -94,6 +105,9 @@ var likeEscaper = strings.NewReplacer(`\`, `\\`, "%", `\%`, "_", `\_`)
 
 // whereContains keeps the rows in which any of columns contains text, ignoring ASCII case.
 func whereContains(query *gorm.DB, text string, columns ...string) *gorm.DB {
+	if text == "" {
+		return query
+	}
 	pattern := "%" + likeEscaper.Replace(model.NormalizeText(text)) + "%"
 	conditions := make([]string, len(columns))
 	patterns := make([]any, len(columns))

@@ -35,12 +35,9 @@ var studentsByName = ordering[StudentView]{
 // ListStudents returns the students that user may see, by name.
 func (p *Portal) ListStudents(ctx context.Context, user model.User, filter StudentFilter) (Page[StudentView], error) {
 	s := p.openReader(ctx, user)
-	query := s.queryStudentViews()
+	query := whereContains(s.queryStudentViews(), filter.Search, "students.name", "students.english_name", "students.external_id")
 	if filter.SessionID != "" {
 		query = query.Where("students.session_id = ?", filter.SessionID)
-	}
-	if filter.Search != "" {
-		query = whereContains(query, filter.Search, "students.name", "students.english_name", "students.external_id")
 	}
 	if filter.Missing != "" {
 		sessions, err := s.findCurrentSessions()

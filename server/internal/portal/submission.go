@@ -114,12 +114,16 @@ func (p *Portal) GetReviewQueue(ctx context.Context, user model.User, request Pa
 	if err != nil {
 		return ReviewQueue{}, err
 	}
-	waiting := s.querySubmissionSummaries().
-		Where("submissions.status = 'submitted' AND mission.session_id IN ?", collectSessionIDs(sessions)).Session(&gorm.Session{})
+	sessionIDs := collectSessionIDs(sessions)
 	var queue ReviewQueue
-	if err := waiting.Select("count(*)").Scan(&queue.WaitingCount).Error; err != nil {
+	err = s.queryReadable(model.TargetSubmission).Select("count(*)").
+		Where("submissions.status = 'submitted' AND submissions.mission_id IN (SELECT id FROM missions WHERE session_id IN ?)", sessionIDs).
+		Scan(&queue.WaitingCount).Error
+	if err != nil {
 		return ReviewQueue{}, err
 	}
+	// The unary plus makes SQLite walk submissions_to_review in order, and not sort the answers of every mission.
+	waiting := s.querySubmissionSummaries().Where("submissions.status = 'submitted' AND +mission.session_id IN ?", sessionIDs)
 	queue.Page, err = findPage(waiting, request, submissionsOldestFirst)
 	markLateSubmissions(queue.Items)
 	return queue, err

@@ -41,11 +41,8 @@ func (p *Portal) ListUpdates(ctx context.Context, user model.User, filter Update
 	}
 	// A feed of several students needs a sort. Sorting ids alone reads only the end of each student's
 	// index range; with the joins, SQLite would build the view of every update first.
-	ids := s.queryReadable(model.TargetUpdate).Select("updates.id").Where("updates.kind = ?", filter.Kind)
-	if ids, err = limitToPage(ids, filter.PageRequest, updatesNewestFirst); err != nil {
-		return Page[UpdateView]{}, err
-	}
-	return findPage(query.Where("updates.id IN (?)", ids), PageRequest{Limit: filter.Limit}, updatesNewestFirst)
+	ofKind := s.queryReadable(model.TargetUpdate).Where("updates.kind = ?", filter.Kind)
+	return findPageByIDs(query, ofKind, filter.PageRequest, updatesNewestFirst)
 }
 
 // GetUpdate returns one update.

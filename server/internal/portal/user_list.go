@@ -57,9 +57,16 @@ var accountsByName = ordering[AccountRow]{
 }
 
 const (
+	isActiveParent = "users.role = 'parent' AND users.deactivated_at IS NULL"
+
 	accountStudentTables = `active_links link JOIN students ON students.id = link.student_id
 		JOIN sessions ON sessions.id = students.session_id`
 	accountStudentOrder = "sessions.camp_start DESC, students.name, students.id"
+	accountRowColumns   = `users.*,
+		(SELECT count(*) FROM active_links WHERE user_id = users.id) AS student_count,
+		(SELECT json_group_array(name) FROM (
+			SELECT students.name FROM ` + accountStudentTables + ` WHERE link.user_id = users.id ORDER BY ` + accountStudentOrder + ` LIMIT 3
+		)) AS student_names`
 )
 
 // ListUsers returns accounts by name.
@@ -68,11 +75,15 @@ func (p *Portal) ListUsers(ctx context.Context, user model.User, filter AccountF
 	if err != nil {
 		return Page[AccountRow]{}, err
 	}
-	query := whereContains(s.queryAccounts(), filter.Search, "users.display_name", "users.email").Select(`users.*,
-		(SELECT count(*) FROM active_links WHERE user_id = users.id) AS student_count,
-		(SELECT json_group_array(name) FROM (
-			SELECT students.name FROM ` + accountStudentTables + ` WHERE link.user_id = users.id ORDER BY ` + accountStudentOrder + ` LIMIT 3
-		)) AS student_names`)
+	filtered, err := s.queryFilteredAccounts(filter)
+	if err != nil {
+		return Page[AccountRow]{}, err
+	}
+	return findPageByIDs(s.queryAccounts().Select(accountRowColumns), filtered, filter.PageRequest, accountsByName)
+}
+
+func (s scope) queryFilteredAccounts(filter AccountFilter) (*gorm.DB, error) {
+	query := whereContains(s.queryAccounts(), filter.Search, "users.display_name", "users.email")
 	if filter.Role == "teacher" {
 		query = query.Where("users.role IN ?", teacherLink.roles)
 	} else if filter.Role != "" {
@@ -87,11 +98,11 @@ func (p *Portal) ListUsers(ctx context.Context, user model.User, filter AccountF
 	if filter.NeverSignedIn {
 		sessions, err := s.findCurrentSessions()
 		if err != nil {
-			return Page[AccountRow]{}, err
+			return nil, err
 		}
 		query = filterNeverSignedInParents(query, collectSessionIDs(sessions))
 	}
-	return findPage(query, filter.PageRequest, accountsByName)
+	return query, nil
 }
 
 // GetUser returns one account with its students.
@@ -118,16 +129,19 @@ func (s scope) findAccount(id string) (model.User, error) {
 	return takeOne[model.User](s.queryAccounts().Where("users.id = ?", id))
 }
 
-// filterBySessionMembership keeps the users who are linked to a student of one of the sessions.
-func filterBySessionMembership(users *gorm.DB, sessionIDs ...string) *gorm.DB {
+// filterBySessionMembership keeps the users who are linked to a student of the session.
+func filterBySessionMembership(users *gorm.DB, sessionID string) *gorm.DB {
 	return users.Where(`users.id IN (
-		SELECT user_id FROM active_links JOIN students ON students.id = student_id WHERE session_id IN ?)`, sessionIDs)
+		SELECT user_id FROM active_links JOIN students ON students.id = student_id WHERE session_id = ?)`, sessionID)
 }
 
-func filterActiveParents(users *gorm.DB, sessionIDs ...string) *gorm.DB {
-	return filterBySessionMembership(users, sessionIDs...).Where("users.role = ? AND users.deactivated_at IS NULL", model.RoleParent)
+func filterActiveParents(users *gorm.DB, sessionID string) *gorm.DB {
+	return filterBySessionMembership(users, sessionID).Where(isActiveParent)
 }
 
+// filterNeverSignedInParents starts from the few users who never signed in, and not from all
+// members of the sessions.
 func filterNeverSignedInParents(users *gorm.DB, sessionIDs []string) *gorm.DB {
-	return filterActiveParents(users, sessionIDs...).Where("users.last_sign_in_at IS NULL")
+	return users.Where(isActiveParent+` AND users.last_sign_in_at IS NULL AND EXISTS (
+		SELECT 1 FROM active_links JOIN students ON students.id = student_id WHERE user_id = users.id AND session_id IN ?)`, sessionIDs)
 }
