@@ -96,8 +96,15 @@ func (a *Archive) CountPhotos() int {
 // Entries are not compressed, so the size does not depend on the files' content.
 func (a *Archive) CountBytes() (int64, error) {
 	var counter byteCounter
-	err := a.Write(&counter, func(key string) (io.ReadCloser, error) {
-		return io.NopCloser(io.LimitReader(zeroReader{}, a.record.MediaByKey[key].ByteCount)), nil
+	zeros := make([]byte, copyBufferBytes)
+	// Writing to deflater skips the checksum, which takes most of the time and has a fixed size.
+	err := a.writeEntries(&counter, func(file model.Media, _, deflater io.Writer) error {
+		for remainingCount := file.ByteCount; remainingCount > 0; remainingCount -= copyBufferBytes {
+			if _, err := deflater.Write(zeros[:min(remainingCount, copyBufferBytes)]); err != nil {
+				return err
+			}
+		}
+		return nil
 	})
 	return int64(counter), err
 }
@@ -105,6 +112,13 @@ func (a *Archive) CountBytes() (int64, error) {
 // Write streams the archive, one file at a time. After an error the output has no central
 // directory, so it is not a valid archive.
 func (a *Archive) Write(output io.Writer, openFile FileOpener) error {
+	buffer := make([]byte, copyBufferBytes)
+	return a.writeEntries(output, func(file model.Media, entry, _ io.Writer) error { return copyFile(entry, file, openFile, buffer) })
+}
+
+// writeEntries calls writeContent for each file. What it writes to entry is added to the checksum
+// and passed on to deflater.
+func (a *Archive) writeEntries(output io.Writer, writeContent func(file model.Media, entry, deflater io.Writer) error) error {
 	// Deflate without compression replaces zip.Store, whose entries have no end marker: a streaming
 	// extractor refuses them when their size follows the data.
 	deflater, err := flate.NewWriter(output, flate.NoCompression)
@@ -123,25 +137,24 @@ func (a *Archive) Write(output io.Writer, openFile FileOpener) error {
 	if err := a.writePage(page); err != nil {
 		return err
 	}
-	buffer := make([]byte, copyBufferBytes)
 	for _, file := range a.files {
-		if err := a.writeFile(writer, file, openFile, buffer); err != nil {
+		entry, err := a.createEntry(writer, a.entryNamesByKey[file.Key], file.CreatedAt)
+		if err != nil {
+			return err
+		}
+		if err := writeContent(file, entry, deflater); err != nil {
 			return err
 		}
 	}
 	return writer.Close()
 }
 
-func (a *Archive) writeFile(writer *zip.Writer, file model.Media, openFile FileOpener, buffer []byte) error {
+func copyFile(entry io.Writer, file model.Media, openFile FileOpener, buffer []byte) error {
 	content, err := openFile(file.Key)
 	if err != nil {
 		return err
 	}
 	defer content.Close()
-	entry, err := a.createEntry(writer, a.entryNamesByKey[file.Key], file.CreatedAt)
-	if err != nil {
-		return err
-	}
 	byteCount, err := io.CopyBuffer(entry, io.LimitReader(content, file.ByteCount), buffer)
 	if err == nil && byteCount != file.ByteCount {
 		return fmt.Errorf("a media file has %d bytes; expected %d", byteCount, file.ByteCount)
@@ -158,11 +171,4 @@ type byteCounter int64
 func (c *byteCounter) Write(data []byte) (int, error) {
 	*c += byteCounter(len(data))
 	return len(data), nil
-}
-
-type zeroReader struct{}
-
-func (zeroReader) Read(buffer []byte) (int, error) {
-	clear(buffer)
-	return len(buffer), nil
 }
