@@ -62,7 +62,7 @@ func (s *seeder) seedCampNotices() {
 	s.openAsParents(tour, s.classmates[2:6]...)
 }
 
-// seedUpdateReceipts leaves the updates of the last hours unopened by the main demo parents.
+// seedUpdateReceipts skips the main demo parents' updates of the last hours.
 func (s *seeder) seedUpdateReceipts() {
 	var updates []model.Update
 	check(s.portal.Database.Reader.

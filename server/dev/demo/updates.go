@@ -75,6 +75,9 @@ func (s *seeder) seedLifeUpdates() {
 		Wellbeing: model.Wellbeing{Mood: new("good"), Meals: new("good"), Sleep: new("good")},
 	}, s.seoyeon)
 	s.addComment(s.parent, snorkeling, "물을 무서워했는데 대견하네요. 감사합니다!")
+	// RecordOpening would also mark the update's alert read, which the demo leaves unread.
+	openedAt := model.NewInstant(s.clock.Now())
+	s.insertRecord(&model.Receipt{TargetID: snorkeling.ID, UserID: s.parent.ID, OpenedAt: openedAt, LastOpenedAt: openedAt})
 	s.addComment(s.koreanTeacher, snorkeling, "구명조끼 입고 제 손 잡고 시작했어요.")
 }
 
