@@ -1,4 +1,5 @@
 import { crashHome } from './support/crash';
+import { restartWithoutCache } from './support/flows';
 import { expect, test } from './support/test';
 
 test('Home opens the latest notice, the latest update and the photos of the day', async ({
@@ -15,6 +16,17 @@ test('Home opens the latest notice, the latest update and the photos of the day'
   await parent.tapButton('See all');
 
   await expect(parent.findControl('heading', 'Gallery')).toBeVisible();
+});
+
+test('the sections still open when Home fails to load', async ({ openAppAs }) => {
+  const parent = await openAppAs('parent');
+  parent.network.injectFault(/^GET \/students\/\w+\/home/, 'error');
+  await restartWithoutCache(parent);
+  await expect(parent.findText(parent.t('common.loadFailed'))).toBeVisible();
+
+  await parent.openSection('documents');
+
+  await expect(parent.findControl('heading', 'Documents')).toBeVisible();
 });
 
 test('Retry on the crash screen brings Home back', async ({ openAppAs }) => {

@@ -62,7 +62,7 @@ test('feature: teacher today: one tap opens the oldest answer, a health note or 
   const teacher = await openAppAs('foreign-teacher');
 
   await teacher.tapButton(/^To mark: [1-9]/);
-  await expect(teacher.findControl('button', 'Mark answer')).toBeVisible();
+  await expect(teacher.findControl('button', 'Send and mark next')).toBeVisible();
   await teacher.goBack();
   await teacher.tapButton(/^Hajun Lee · .*Health note$/);
   await expect(teacher.findText(/peanuts, walnuts/)).toBeVisible();

@@ -1,3 +1,6 @@
+import { addYears } from 'date-fns';
+
+import { DEMO_TIME } from '../support/demoServer';
 import { attachPhotos, sendComment, startPost } from '../support/flows';
 import { captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { expect, test } from '../support/test';
@@ -46,8 +49,18 @@ describeInBothLanguages(() => {
     phone.network.disconnect();
     await phone.tapButton(t('updates.submit', { count: 2 }));
     await expect(phone.findText(t('common.outbox.waiting'))).toBeVisible();
+    await expect(phone.findText(t('updates.queued'))).toHaveCount(0);
     await expect(phone.findText(t('updates.queuedOffline'))).toHaveCount(0);
     await captureScreen(phone, 'updates-unsent-post');
+  });
+
+  test('posting after every session has ended', async ({ server, openAppAs }) => {
+    await server.setClock(addYears(DEMO_TIME, 1));
+    const phone = await openAppAs('korean-teacher');
+    await phone.openTab('Updates');
+    await phone.tapButton(phone.t('updates.newPost'));
+    await expect(phone.findText(phone.t('updates.noRecipientsHint'))).toBeVisible();
+    await captureScreen(phone, 'new-post-no-children');
   });
 
   test('outbox', async ({ server, openAppAs }) => {
@@ -73,6 +86,7 @@ describeInBothLanguages(() => {
     phone.network.restore();
     await expect(phone.findText(t('common.outbox.failed'))).toBeVisible();
     await expect(phone.findText(t('questions.categories.request'))).toHaveCount(0);
+    await expect(phone.findText(t('common.offline'))).toHaveCount(0);
     await captureScreen(phone, 'outbox-refused', { isMain: true });
     await phone.goBack();
     await captureScreen(phone, 'profile-unsent');

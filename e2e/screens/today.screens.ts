@@ -22,6 +22,10 @@ describeInBothLanguages(() => {
     const groupPostLabel = phone.locale === 'ko' ? /^남은 \d+명에게/ : /^Post to the \d+ waiting/;
     await expect(phone.findText(t('today.toAnswer'))).toBeVisible();
     await captureScreen(phone, 'today-korean-teacher', { isMain: true });
+    await phone
+      .findControl('heading', t('today.allowanceGroup'))
+      .evaluate((heading) => heading.scrollIntoView());
+    await captureScreen(phone, 'today-allowance');
     await phone.tapButton(groupPostLabel);
     await phone.fillField(t('updates.body'), '오늘은 다 같이 모래성을 쌓았어요.');
     await captureScreen(phone, 'new-post-group');

@@ -48,6 +48,7 @@ describeInBothLanguages(() => {
     await captureScreen(phone, 'updates-korean-teacher', { isMain: true });
     await phone.tapButton(t('updates.commentCount', { count: 2 }));
     await expect(phone.findText(/구명조끼/)).toBeVisible();
+    await expect(phone.page.getByRole('button').locator('img')).toHaveCount(3);
     await captureScreen(phone, 'update-detail-teacher');
     await phone.tapButton(t('common.more'));
     await captureScreen(phone, 'update-menu');

@@ -53,6 +53,7 @@ describe('a paged list whose first item changes', () => {
     observer = new InfiniteQueryObserver(queryClient, {
       queryKey,
       queryFn: async ({ pageParam }) => ({ items: [{ id: pageParam || firstId }] }),
+      staleTime: 0,
       initialPageParam: '',
       getNextPageParam: (_page, pages) => (pages.length === 1 ? 'second' : undefined),
       meta: { refreshOn: ['alert'] },

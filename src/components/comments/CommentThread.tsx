@@ -152,7 +152,10 @@ export function CommentThread({ target, header, placeholder, mode = 'open' }: Co
           // The list cannot scroll to a comment that it has not measured.
           initialNumToRender: PAGE_SIZE,
           onContentSizeChange: reportLayout,
-          contentContainerStyle: styles.content,
+          contentContainerStyle: [
+            styles.content,
+            mode === 'readOnly' && { paddingBottom: bottomInset },
+          ],
           ListHeaderComponent: listHeader,
           ListEmptyComponent: query.data ? (
             <CenteredNote

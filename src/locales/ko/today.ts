@@ -23,7 +23,7 @@ export const today = {
   waitingGroup: '소식을 기다리는 아이',
   updatedGroup: '오늘 소식을 전한 아이',
   lastUpdate: '최근 소식 {{time}}',
-  daysAgo: '{{count}}일 전',
-  noUpdate: '아직 소식이 없어요',
+  daysAgo: '{{count}}일\u00a0전',
+  noUpdate: '아직 소식 없음',
   healthNote: '건강 메모',
 };

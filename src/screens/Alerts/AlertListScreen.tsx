@@ -22,6 +22,7 @@ import { sectionStyles } from '../../theme/sections';
 import { palette, radii } from '../../theme/tokens';
 
 const PAGE_SIZE = 40;
+const NO_BREAK_SPACE = '\u00a0';
 
 export function AlertListScreen() {
   const { t } = useTranslation();
@@ -74,18 +75,19 @@ function AlertRow({ alert }: { alert: Alert }) {
   const { t } = useTranslation();
   // A lesson reminder is urgent only so that its push skips quiet hours.
   const isUrgent = alert.urgent && alert.type !== 'lesson';
-  const subtitle = joinDetails(alert.detail, formatAge(alert.createdAt, formatTime));
+  const age = formatAge(alert.createdAt, formatTime);
   return (
     <SummaryRow
       aria-label={joinDetails(
         !alert.read && t('alerts.unread'),
         isUrgent && t('common.urgent'),
         alert.title,
-        subtitle
+        alert.detail,
+        age
       )}
       leading={<IconTile {...sectionStyles[alert.section]} />}
       title={alert.title}
-      subtitle={subtitle}
+      subtitle={joinDetails(alert.detail, age.replaceAll(' ', NO_BREAK_SPACE))}
       trailing={
         <Row>
           {isUrgent && <Tag tone="red" label={t('common.urgent')} />}

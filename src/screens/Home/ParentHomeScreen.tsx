@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { HomeLayout } from '../../components/HomeLayout';
 import { ImageGrid } from '../../components/media/ImageGrid';
 import { SectionTiles } from '../../components/SectionTiles';
 import { ChildSwitcher } from '../../components/students/ChildSwitcher';
@@ -12,7 +13,6 @@ import {
   IconTile,
   Row,
   RowGroup,
-  ScrollLayout,
   SummaryRow,
   Typography,
 } from '../../components/ui';
@@ -42,13 +42,12 @@ function ChildHome({ student }: { student: Student }) {
   });
   const { phase, timeZone } = student.session;
   return (
-    <ScrollLayout
-      isTab
+    <HomeLayout
       title={<ChildSwitcher />}
       trailing={phase === 'camp' && <CampClock timeZone={timeZone} />}
       query={query}>
       {query.data && <HomeCards home={query.data} />}
-    </ScrollLayout>
+    </HomeLayout>
   );
 }
 
@@ -56,7 +55,7 @@ function CampClock({ timeZone }: { timeZone: string }) {
   const { t } = useTranslation();
   const time = formatTime(useServerNow(10_000), timeZone);
   return (
-    <Row gap="xs" style={{ flexShrink: 1 }}>
+    <Row gap="xs">
       <Glyph name="time-outline" size={15} color={palette.muted} />
       <Typography variant="small" color="muted">
         {t('home.campTime', { time })}
@@ -76,7 +75,9 @@ function HomeCards({ home }: { home: Home }) {
       {latestNotice && (
         <RowGroup>
           <SummaryRow
-            leading={<IconTile {...sectionStyles.notices} />}
+            leading={
+              <IconTile {...sectionStyles.notices} {...(latestNotice.urgent && { tone: 'red' })} />
+            }
             title={latestNotice.title}
             subtitle={joinDetails(
               latestNotice.urgent && t('common.urgent'),

@@ -65,7 +65,7 @@ export function CodeEntryScreen({ sentCode, onCodeSent, onChangeEmail }: CodeEnt
   return (
     <SignInLayout title={t('signIn.codeTitle')} footer={submitButton}>
       <Column gap="xs" style={{ marginTop: -spacing.lg }}>
-        <Row gap="xs">
+        <Row>
           <Typography variant="small" color="muted" style={{ flexShrink: 1 }}>
             {sentCode.email}
           </Typography>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, IconTile, Row, Surface, Tappable, Typography } from '../../components/ui';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { openSection } from '../../navigation/destinations';
 import { groupByUnrecordedWeek } from '../../rules/missingAllowance';
 import type { Section } from '../../services/alerts';
@@ -43,7 +44,9 @@ export function BacklogCounters({ today }: { today: Today }) {
           name={t('today.toMark')}
           count={submissionsToMark.count}
           onPress={() =>
-            submissionId ? navigate('SubmissionDetail', { submissionId }) : navigate('ReviewQueue')
+            submissionId
+              ? navigate('ReviewForm', { submissionId, isFromQueue: true })
+              : navigate('ReviewQueue')
           }
         />
       ) : (
@@ -67,13 +70,16 @@ interface BacklogCounterProps {
 
 function BacklogCounter({ section, name, count, onPress }: BacklogCounterProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <Tappable
       aria-label={t('today.counterLabel', { name, count })}
       onPress={onPress}
       style={styles.counter}>
       <Surface style={styles.card}>
-        <IconTile {...sectionStyles[section]} size={40} />
+        <Column style={styles.icon}>
+          <IconTile {...sectionStyles[section]} size={isNarrow ? 32 : 40} />
+        </Column>
         <Column fill>
           <Typography variant="heading" color={count > 0 ? 'navy' : 'muted'}>
             {count}
@@ -89,10 +95,11 @@ function BacklogCounter({ section, name, count, onPress }: BacklogCounterProps) 
 
 const styles = StyleSheet.create({
   counter: { flex: 1 },
+  icon: { marginTop: spacing.xs },
   card: {
     flexGrow: 1,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.sm,
     paddingRight: spacing.xs,
   },

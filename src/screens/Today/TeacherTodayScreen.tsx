@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { AuthorPortrait } from '../../components/AuthorLine';
+import { HomeLayout } from '../../components/HomeLayout';
 import { SectionTiles } from '../../components/SectionTiles';
-import { GroupHeading, RowGroup, ScrollLayout, Tappable } from '../../components/ui';
+import { GroupHeading, RowGroup, Tappable } from '../../components/ui';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useServerNow } from '../../hooks/useServerNow';
@@ -45,9 +46,9 @@ export function TeacherTodayScreen() {
     </Tappable>
   );
   return (
-    <ScrollLayout isTab title={t('today.title')} trailing={profileButton} query={query}>
+    <HomeLayout title={t('today.title')} trailing={profileButton} query={query}>
       {query.data && <TodayCards today={query.data} />}
-    </ScrollLayout>
+    </HomeLayout>
   );
 }
 

@@ -38,8 +38,8 @@ export function NewPostScreen({ route }: ScreenProps<'NewPost'>) {
     <ScrollLayout title={t('updates.newPost')} query={query}>
       <EmptyPlaceholder
         icon="people"
-        title={t('common.students.noneTitle')}
-        hint={t('updates.noRecipients')}
+        title={t('updates.noRecipientsTitle')}
+        hint={t('updates.noRecipientsHint')}
       />
     </ScrollLayout>
   );

@@ -4,14 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { AttachmentField } from '../../components/media/AttachmentField';
 import type { AttachmentDraft } from '../../components/media/useAttachmentDraft';
-import {
-  FieldFrame,
-  Row,
-  SegmentedControl,
-  StarRating,
-  Surface,
-  Typography,
-} from '../../components/ui';
+import { ChoiceChip, FieldFrame, Row, StarRating, Surface, Typography } from '../../components/ui';
 import { POST_LIMITS, type PostValues } from './postForm';
 import { SKILLS, WELLBEING_ASPECTS, WELLBEING_LEVELS } from './structuredFields';
 
@@ -46,21 +39,27 @@ function WellbeingFields({ control }: FieldProps) {
   const { value, onChange } = useController({ control, name: 'wellbeing' }).field;
   return (
     <Surface>
-      {WELLBEING_ASPECTS.map(({ aspect }) => (
-        <FieldFrame key={aspect} label={t(`updates.wellbeing.${aspect}.name`)}>
-          <SegmentedControl
-            isOnCard
-            options={WELLBEING_LEVELS.map((level) => ({
-              value: level,
-              label: t(`updates.wellbeing.${aspect}.${level}`),
-            }))}
-            value={value[aspect]}
-            onChange={(level) =>
-              onChange({ ...value, [aspect]: level === value[aspect] ? undefined : level })
-            }
-          />
-        </FieldFrame>
-      ))}
+      {WELLBEING_ASPECTS.map(({ aspect }) => {
+        const name = t(`updates.wellbeing.${aspect}.name`);
+        return (
+          <FieldFrame key={aspect} label={name}>
+            <Row wrap role="radiogroup" aria-label={name}>
+              {WELLBEING_LEVELS.map((level) => (
+                <ChoiceChip
+                  key={level}
+                  isOnCard
+                  role="radio"
+                  label={t(`updates.wellbeing.${aspect}.${level}`)}
+                  isSelected={level === value[aspect]}
+                  onPress={() =>
+                    onChange({ ...value, [aspect]: level === value[aspect] ? undefined : level })
+                  }
+                />
+              ))}
+            </Row>
+          </FieldFrame>
+        );
+      })}
     </Surface>
   );
 }

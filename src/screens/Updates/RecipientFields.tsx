@@ -32,6 +32,7 @@ export function RecipientFields({ control, students }: RecipientFieldsProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const recipients = students.filter(({ id }) => field.value.includes(id));
   const hiddenCount = recipients.length - MAX_CHIP_COUNT;
+  const addLabel = recipients.length > 0 ? t('updates.addChildren') : t('updates.chooseChildren');
   const openPicker = () => setIsPickerOpen(true);
 
   return (
@@ -53,11 +54,7 @@ export function RecipientFields({ control, students }: RecipientFieldsProps) {
             role="button"
             isSelected={false}
             accessibilityLabel={t('updates.chooseChildren')}
-            label={
-              hiddenCount > 0
-                ? t('updates.moreChildren', { count: hiddenCount })
-                : `+ ${t('updates.chooseChildren')}`
-            }
+            label={`+ ${hiddenCount > 0 ? hiddenCount : addLabel}`}
             onPress={openPicker}
           />
         </Row>
@@ -65,6 +62,7 @@ export function RecipientFields({ control, students }: RecipientFieldsProps) {
       <ExtraSentenceFields control={control} students={recipients} />
       <StudentPickerSheet
         isMultiple
+        title={t('updates.chooseChildren')}
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
         selectedIds={field.value}
