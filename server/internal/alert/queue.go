@@ -44,6 +44,9 @@ type PushQueue struct {
 	clock    model.Clock
 	logger   *slog.Logger
 	wakeups  chan struct{}
+	// unstoredResults outlive a failure to store them, such as a full disk, so that their pushes
+	// are not sent again at every poll. Only Run's goroutine uses them.
+	unstoredResults []sendResult
 }
 
 // NewPushQueue returns a queue that sends nothing until Run is called.
@@ -84,6 +87,7 @@ func RescheduleUserPushes(tx *gorm.DB, user access.Viewer) error {
 
 // sendResult is the outcome of one attempt. Without retry and quietUserID, the push leaves the queue.
 type sendResult struct {
+	alertID string
 	// retry is the row to store after a failure.
 	retry *pendingPush
 	// quietUserID is the recipient, if the push must wait for the end of the recipient's quiet hours.
@@ -94,6 +98,9 @@ type sendResult struct {
 func (q *PushQueue) getNow() model.Instant { return model.NewInstant(q.clock.Now()) }
 
 func (q *PushQueue) sendBatch(ctx context.Context) error {
+	if err := q.storeResults(); err != nil {
+		return err
+	}
 	var pushes []pendingPush
 	err := q.database.Reader.Where("due_at <= ?", q.getNow()).Order("due_at").Limit(pushBatchSize).Find(&pushes).Error
 	if err != nil || len(pushes) == 0 {
@@ -105,10 +112,13 @@ func (q *PushQueue) sendBatch(ctx context.Context) error {
 	for index, push := range pushes {
 		group.Go(func() error {
 			results[index] = q.attemptSend(ctx, push)
+			results[index].alertID = push.AlertID
 			return nil
 		})
 	}
-	if err := errors.Join(group.Wait(), q.storeResults(pushes, results)); err != nil {
+	_ = group.Wait() // attemptSend reports a failure in its result.
+	q.unstoredResults = results
+	if err := q.storeResults(); err != nil {
 		return err
 	}
 	if len(pushes) == pushBatchSize {
@@ -189,19 +199,22 @@ func buildPush(db *gorm.DB, recipient access.Viewer, alert model.Alert) (Push, e
 	return push, err
 }
 
-func (q *PushQueue) storeResults(pushes []pendingPush, results []sendResult) error {
-	return q.database.Writer.Transaction(func(tx *gorm.DB) error {
+func (q *PushQueue) storeResults() error {
+	if len(q.unstoredResults) == 0 {
+		return nil
+	}
+	err := q.database.Writer.Transaction(func(tx *gorm.DB) error {
 		var finishedAlertIDs, rejectedTokens []string
-		for index, result := range results {
+		for _, result := range q.unstoredResults {
 			rejectedTokens = append(rejectedTokens, result.rejectedTokens...)
 			var err error
 			switch {
 			case result.retry != nil:
 				err = tx.Updates(result.retry).Error
 			case result.quietUserID != "":
-				err = q.delayForQuietHours(tx, pushes[index], result.quietUserID)
+				err = q.delayForQuietHours(tx, result.alertID, result.quietUserID)
 			default:
-				finishedAlertIDs = append(finishedAlertIDs, pushes[index].AlertID)
+				finishedAlertIDs = append(finishedAlertIDs, result.alertID)
 			}
 			if err != nil {
 				return err
@@ -212,14 +225,18 @@ func (q *PushQueue) storeResults(pushes []pendingPush, results []sendResult) err
 		}
 		return tx.Delete(&pendingPush{}, "alert_id IN ?", finishedAlertIDs).Error
 	})
+	if err == nil {
+		q.unstoredResults = nil
+	}
+	return err
 }
 
 // delayForQuietHours reads the hours again under the write lock, so that it cannot overwrite the
 // effect of a concurrent RescheduleUserPushes.
-func (q *PushQueue) delayForQuietHours(tx *gorm.DB, push pendingPush, userID string) error {
+func (q *PushQueue) delayForQuietHours(tx *gorm.DB, alertID, userID string) error {
 	var recipient model.User
 	if err := tx.Find(&recipient, "id = ?", userID).Error; err != nil {
 		return err
 	}
-	return tx.Model(&push).Update("due_at", recipient.FindNextPushTime(q.getNow())).Error
+	return tx.Model(&pendingPush{}).Where("alert_id = ?", alertID).Update("due_at", recipient.FindNextPushTime(q.getNow())).Error
 }
