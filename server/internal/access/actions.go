@@ -31,7 +31,10 @@ var (
 	ViewAllowance   = Action{parent, koreanTeacher, admin}
 	RecordAllowance = Action{koreanTeacher}
 	UploadDocument  = Action{parent, koreanTeacher, admin}
-	UploadPhoto     = Action{koreanTeacher, admin}
+
+	UploadPhoto       = Action{koreanTeacher, admin}
+	TagPhoto          = Action{koreanTeacher, admin}
+	ViewPhotoCoverage = Action{koreanTeacher, foreignTeacher, admin}
 
 	ManageMission    = Action{foreignTeacher, admin}
 	SubmitAnswer     = Action{parent, admin}
@@ -40,7 +43,10 @@ var (
 	JoinLesson       = Action{parent, foreignTeacher}
 
 	EditChildProfile = Action{parent}
+	SetStudentAvatar = Action{parent, admin}
 	ExportRecord     = Action{parent}
+	// AcknowledgeUrgentItem confirms an urgent update or notice, in an ended session too.
+	AcknowledgeUrgentItem = Action{parent}
 )
 
 // Can reports whether the viewer's role may perform action.

@@ -6,13 +6,6 @@ import (
 	"gorm.io/gorm"
 )
 
-// The gallery's actions besides UploadPhoto.
-var (
-	TagPhoto          = Action{koreanTeacher, admin}
-	ViewPhotoCoverage = Action{koreanTeacher, foreignTeacher, admin}
-	SetStudentAvatar  = Action{parent, admin}
-)
-
 // PhotoGrant states that a parent may read a photo. An empty ParentID stands for every parent of
 // the photo's session.
 type PhotoGrant struct {

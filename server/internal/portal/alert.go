@@ -64,6 +64,19 @@ func (p *Portal) CountUnreadAlerts(ctx context.Context, user model.User) (Unread
 	return UnreadSummary{UnreadCount: unreadCount}, err
 }
 
+func countUnreadBySection(alerts *gorm.DB) (map[model.Section]int, error) {
+	var rows []struct {
+		Section    model.Section
+		AlertCount int
+	}
+	err := alerts.Where("alerts.read = 0").Select("section, count(*) AS alert_count").Group("section").Find(&rows).Error
+	counts := map[model.Section]int{}
+	for _, row := range rows {
+		counts[row.Section] = row.AlertCount
+	}
+	return counts, err
+}
+
 // MarkAlertsRead marks the selected alerts read.
 func (p *Portal) MarkAlertsRead(ctx context.Context, user model.User, input MarkReadInput) error {
 	return p.runTransaction(ctx, user, func(tx *transaction) error {

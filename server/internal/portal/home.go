@@ -3,8 +3,6 @@ package portal
 import (
 	"context"
 
-	"gorm.io/gorm"
-
 	"anbu/server/internal/model"
 )
 
@@ -27,12 +25,11 @@ func (p *Portal) GetHome(ctx context.Context, user model.User, studentID string)
 		return Home{}, err
 	}
 	home := Home{Student: student, TodayPhotos: []model.Photo{}}
-	if home.UnreadCounts, err = countBySection(filterAlertsByStudent(s.queryAlerts(), student.Student).Where("alerts.read = 0")); err != nil {
+	if home.UnreadCounts, err = countUnreadBySection(filterAlertsByStudent(s.queryAlerts(), student.Student)); err != nil {
 		return Home{}, err
 	}
-	home.LatestNotice, err = findFirst[model.Notice](s.queryReadable(model.TargetNotice).
-		Where("(notices.session_id IS NULL OR notices.session_id = ?)", student.SessionID).
-		Order("notices.created_at DESC"))
+	home.LatestNotice, err = findFirst[model.Notice](filterNoticesBySession(s.queryReadable(model.TargetNotice), student.SessionID).
+		Order("notices.created_at DESC, notices.id DESC"))
 	if err != nil {
 		return Home{}, err
 	}
@@ -48,17 +45,4 @@ func (p *Portal) GetHome(ctx context.Context, user model.User, studentID string)
 		Where("photos.id IN (SELECT photo_id FROM photo_tags WHERE student_id = ?)", student.ID).
 		Order("photos.id DESC").Limit(homePhotoCount).Find(&home.TodayPhotos).Error
 	return home, err
-}
-
-func countBySection(alerts *gorm.DB) (map[model.Section]int, error) {
-	var rows []struct {
-		Section    model.Section
-		AlertCount int
-	}
-	err := alerts.Select("section, count(*) AS alert_count").Group("section").Find(&rows).Error
-	counts := map[model.Section]int{}
-	for _, row := range rows {
-		counts[row.Section] = row.AlertCount
-	}
-	return counts, err
 }

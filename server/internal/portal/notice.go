@@ -47,12 +47,7 @@ type NoticePinInput struct {
 var noticesPinnedFirst = ordering[NoticeView]{
 	columns:    []string{"notices.pinned", "notices.created_at", "notices.id"},
 	descending: true,
-	getSortKey: func(notice NoticeView) []any {
-		if notice.Pinned {
-			return []any{1, notice.CreatedAt, notice.ID}
-		}
-		return []any{0, notice.CreatedAt, notice.ID}
-	},
+	getSortKey: func(notice NoticeView) []any { return []any{notice.Pinned, notice.CreatedAt, notice.ID} },
 }
 
 // ListNotices returns the pinned notices and then the others, each newest first.

@@ -14,26 +14,6 @@ import (
 // officeOverdueAge is how long a parent may wait for an answer before the office is shown the thread.
 const officeOverdueAge = 12 * time.Hour
 
-// selectActiveMembers selects the active accounts that are linked to the row of students.
-const selectActiveMembers = `SELECT 1 FROM active_links link JOIN users member ON member.id = link.user_id
-	WHERE link.student_id = students.id AND member.deactivated_at IS NULL`
-
-// missingMemberConditions holds an SQL condition over students for each value of StudentFilter.Missing.
-var missingMemberConditions = map[string]string{
-	"parent":  "NOT EXISTS (" + selectActiveMembers + " AND member.role = 'parent')",
-	"teacher": "NOT EXISTS (" + selectActiveMembers + " AND member.role != 'parent')",
-}
-
-// SessionCounts summarizes the enrollment of a session. It counts active accounts only.
-type SessionCounts struct {
-	SessionID                string `json:"-"`
-	StudentCount             int    `json:"studentCount"`
-	ParentCount              int    `json:"parentCount"`
-	TeacherCount             int    `json:"teacherCount"`
-	UninvitedParentCount     int    `json:"uninvitedParentCount"`
-	NeverSignedInParentCount int    `json:"neverSignedInParentCount"`
-}
-
 // OfficeOverview is everything that the office's Home screen shows. It covers the sessions that have not ended.
 type OfficeOverview struct {
 	Sessions                   []SessionView `json:"sessions"`
@@ -90,7 +70,7 @@ func (p *Portal) GetOfficeOverview(ctx context.Context, user model.User) (Office
 	}
 	sessionIDs := collectSessionIDs(overview.Sessions)
 	countStudents := func(missing string, count *int64) error {
-		return s.db.Table("students").Where("session_id IN ?", sessionIDs).Where(missingMemberConditions[missing]).Count(count).Error
+		return filterByMissingMember(s.queryReadable(model.TargetStudent), missing, sessionIDs).Count(count).Error
 	}
 	err = errors.Join(
 		s.loadSessionCounts(overview.Sessions),
@@ -124,36 +104,4 @@ func (p *Portal) ListOfficeOverdueThreads(ctx context.Context, user model.User, 
 func (s scope) queryOfficeOverdueThreads() (*gorm.DB, error) {
 	sessions, err := s.findOngoingSessionsByID()
 	return s.queryThreads(sessions).Where(threadNeedsAnswer).Where("threads.opened_at < ?", s.viewer.Now.Add(-officeOverdueAge)), err
-}
-
-// loadSessionCounts sets the Counts of each session, if the viewer is an admin.
-func (s scope) loadSessionCounts(sessions []SessionView) error {
-	if !s.viewer.Can(access.Administer) {
-		return nil
-	}
-	var rows []SessionCounts
-	err := s.db.Raw(`
-		SELECT sessions.id AS session_id, (SELECT count(*) FROM students WHERE session_id = sessions.id) AS student_count,
-			count(*) FILTER (WHERE role = 'parent') AS parent_count,
-			count(*) FILTER (WHERE role != 'parent') AS teacher_count,
-			count(*) FILTER (WHERE role = 'parent' AND invited_at IS NULL) AS uninvited_parent_count,
-			count(*) FILTER (WHERE role = 'parent' AND last_sign_in_at IS NULL) AS never_signed_in_parent_count
-		FROM sessions LEFT JOIN users ON users.deactivated_at IS NULL AND users.id IN (
-			SELECT user_id FROM active_links JOIN students ON students.id = student_id WHERE session_id = sessions.id)
-		WHERE sessions.id IN ? GROUP BY sessions.id`, collectSessionIDs(sessions)).Scan(&rows).Error
-	countsBySessionID := map[string]SessionCounts{}
-	for _, row := range rows {
-		countsBySessionID[row.SessionID] = row
-	}
-	for index, session := range sessions {
-		sessions[index].Counts = new(countsBySessionID[session.ID])
-	}
-	return err
-}
-
-// assignIfPresent stores an optional input field in destination.
-func assignIfPresent[T any](destination, value *T) {
-	if value != nil {
-		*destination = *value
-	}
 }

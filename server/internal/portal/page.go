@@ -32,7 +32,7 @@ type Page[T any] struct {
 type ordering[T any] struct {
 	columns    []string
 	descending bool
-	// getSortKey returns an item's value for each column, as a string or an integer.
+	// getSortKey returns an item's value for each column, as a string, an integer or a bool.
 	getSortKey func(item T) []any
 }
 
@@ -86,7 +86,14 @@ func (r PageRequest) getPageSize() int { return cmp.Or(r.Limit, defaultPageSize)
 func formatCursor(sortKey []any) (string, error) {
 	values := make([]string, len(sortKey))
 	for index, value := range sortKey {
-		values[index] = fmt.Sprint(value)
+		switch value {
+		case true:
+			values[index] = "1"
+		case false:
+			values[index] = "0"
+		default:
+			values[index] = fmt.Sprint(value)
+		}
 	}
 	encoded, err := json.Marshal(values)
 	return base64.RawURLEncoding.EncodeToString(encoded), err
@@ -99,20 +106,4 @@ func parseCursor(cursor string, columnCount int) ([]string, error) {
 		return nil, errInvalidCursor
 	}
 	return sortKey, nil
-}
-
-var likeEscaper = strings.NewReplacer(`\`, `\\`, "%", `\%`, "_", `\_`)
-
-// whereContains keeps the rows in which any of columns contains text, ignoring ASCII case.
-func whereContains(query *gorm.DB, text string, columns ...string) *gorm.DB {
-	if text == "" {
-		return query
-	}
-	pattern := "%" + likeEscaper.Replace(model.NormalizeText(text)) + "%"
-	conditions := make([]string, len(columns))
-	patterns := make([]any, len(columns))
-	for index, column := range columns {
-		conditions[index], patterns[index] = column+` LIKE ? ESCAPE '\'`, pattern
-	}
-	return query.Where("("+strings.Join(conditions, " OR ")+")", patterns...)
 }

@@ -116,3 +116,10 @@ func findFirst[T any](query *gorm.DB) (*T, error) {
 	}
 	return &records[0], nil
 }
+
+// assignIfPresent stores an optional input field in destination.
+func assignIfPresent[T any](destination, value *T) {
+	if value != nil {
+		*destination = *value
+	}
+}

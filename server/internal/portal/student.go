@@ -11,6 +11,16 @@ import (
 	"anbu/server/internal/model"
 )
 
+// selectActiveMembers selects the active accounts that are linked to the row of students.
+const selectActiveMembers = `SELECT 1 FROM active_links link JOIN users member ON member.id = link.user_id
+	WHERE link.student_id = students.id AND member.deactivated_at IS NULL`
+
+// missingMemberConditions holds an SQL condition over students for each value of StudentFilter.Missing.
+var missingMemberConditions = map[string]string{
+	"parent":  "NOT EXISTS (" + selectActiveMembers + " AND member.role = 'parent')",
+	"teacher": "NOT EXISTS (" + selectActiveMembers + " AND member.role != 'parent')",
+}
+
 // StudentView is a Student with its session and teachers.
 type StudentView struct {
 	model.Student
@@ -44,13 +54,18 @@ func (p *Portal) ListStudents(ctx context.Context, user model.User, filter Stude
 		if err != nil {
 			return Page[StudentView]{}, err
 		}
-		query = query.Where("students.session_id IN ?", collectSessionIDs(sessions)).Where(missingMemberConditions[filter.Missing])
+		query = filterByMissingMember(query, filter.Missing, collectSessionIDs(sessions))
 	}
 	page, err := findPage(query, filter.PageRequest, studentsByName)
 	if err != nil {
 		return page, err
 	}
 	return page, errors.Join(s.loadSessions(page.Items), s.loadEnrollments(page.Items))
+}
+
+// filterByMissingMember keeps the students of the sessions who have no active member of the kind missing.
+func filterByMissingMember(students *gorm.DB, missing string, sessionIDs []string) *gorm.DB {
+	return students.Where("students.session_id IN ?", sessionIDs).Where(missingMemberConditions[missing])
 }
 
 // GetStudent returns one student.

@@ -72,7 +72,7 @@ func (p *Portal) GetToday(ctx context.Context, user model.User) (Today, error) {
 			return Today{}, err
 		}
 	}
-	if today.UnreadCounts, err = countBySection(s.queryAlerts().Where("alerts.read = 0")); err != nil {
+	if today.UnreadCounts, err = countUnreadBySection(s.queryAlerts()); err != nil {
 		return Today{}, err
 	}
 	today.NextLesson, err = s.findTodayLesson()
