@@ -37,11 +37,6 @@ Required environment variables (backup and restore need only ANBU_DATA_DIR):
 
 docs/deployment.md lists the optional ones.`
 
-// minHeapBytes is allocated and never touched while the server runs. The live heap is otherwise so
-// small that the collector runs every hundred requests, and a higher GOGC would also multiply the
-// memory of sockets and uploads.
-const minHeapBytes = 32 << 20
-
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := runCommand(ctx, os.Args[1:])
@@ -116,7 +111,7 @@ func serveRequests(ctx context.Context, instance *server.Server, options server.
 	if len(options.Config.TrustedProxies) == 0 {
 		options.Logger.Warn("ANBU_TRUSTED_PROXIES is not set; behind a proxy, all clients share one sign-in limit")
 	}
-	defer runtime.KeepAlive(make([]byte, minHeapBytes))
+	defer runtime.KeepAlive(make([]byte, server.MinHeapBytes))
 	return instance.Serve(ctx, listener)
 }
 
