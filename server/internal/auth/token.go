@@ -56,7 +56,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Identity, err
 		FROM logins JOIN users ON users.id = logins.user_id
 		WHERE logins.id = ? AND users.auth_id = ? AND users.deactivated_at IS NULL AND logins.last_used_at >= ?`,
 		claims.ID, claims.Subject, now.Add(-loginIdleTimeout),
-	).Scan(&identity).Error
+	).Find(&identity).Error
 	if err != nil {
 		return Identity{}, err
 	}
