@@ -129,7 +129,7 @@ export const common: Translation<typeof korean> = {
     waiting: 'Will send when connected',
     failed: 'Not sent',
     discardTitle: 'Delete without sending?',
-    emptyTitle: 'Everything was sent',
+    emptyTitle: 'Nothing left to send',
     emptyHint: 'Anything that cannot be sent is kept here.',
   },
   errors: {

@@ -125,7 +125,7 @@ export const common = {
     waiting: '연결되면 보낼게요',
     failed: '보내지 못했어요',
     discardTitle: '보내지 않고 삭제할까요?',
-    emptyTitle: '모두 보냈어요',
+    emptyTitle: '보낼 글이 없어요',
     emptyHint: '보내지 못한 글이 생기면 여기에 보관해요.',
   },
   errors: {
