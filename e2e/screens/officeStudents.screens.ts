@@ -71,7 +71,7 @@ describeInBothLanguages(() => {
     await captureScreen(phone, 'office-students-long-text');
     await phone.tapButton(new RegExp(englishName));
     await captureScreen(phone, 'office-student-long-text');
-    await tapRow(phone, parentName);
+    await phone.tapButton(new RegExp(email));
     await captureScreen(phone, 'office-account-long-text');
     await phone.goBack();
     const [student] = await api.listItems<{ id: string }>('/students?search=Namgung');

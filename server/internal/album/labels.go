@@ -50,6 +50,6 @@ var labels = map[string]model.LocalizedText{
 	"camp_contract":   {Korean: "캠프 계약서", English: "Camp contract"},
 	"school_contract": {Korean: "스쿨 계약서", English: "School contract"},
 	"e_ticket":        {Korean: "전자항공권", English: "E-ticket"},
-	"enrollment_cert": {Korean: "재학증명서", English: "Certificate of enrollment"},
+	"enrollment_cert": {Korean: "재학증명서", English: "Enrollment certificate"},
 	"other":           {Korean: "기타 서류", English: "Other"},
 }

@@ -181,7 +181,7 @@ export const office = {
   links: {
     student: '학생: {{name}}',
     addHint: '지난 소식과 사진까지 바로 볼 수 있게 돼요.',
-    removeHint: '소식, 사진, 알림을 바로 볼 수 없게 돼요.',
+    removeHint: '지금부터 소식, 사진, 알림을 볼 수 없게 돼요.',
     parent: {
       students: '자녀',
       addStudents: '자녀 연결',

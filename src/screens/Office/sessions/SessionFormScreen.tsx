@@ -92,6 +92,13 @@ function SessionForm({ sessionId, title, defaultValues }: SessionFormProps) {
           onChange={campEnd.field.onChange}
           error={campEnd.fieldState.error?.message}
         />
+        <FormTextField
+          control={control}
+          name="weeklyAllowance"
+          label={t('office.sessions.weeklyAllowance')}
+          hint={t('office.sessions.weeklyAllowanceHint')}
+          keyboardType="number-pad"
+        />
       </Surface>
       <Surface>
         <FormTextField
@@ -115,15 +122,6 @@ function SessionForm({ sessionId, title, defaultValues }: SessionFormProps) {
           name="emergencyPhone"
           label={t('office.optional', { label: t('office.sessions.emergencyPhone') })}
           keyboardType="phone-pad"
-        />
-      </Surface>
-      <Surface>
-        <FormTextField
-          control={control}
-          name="weeklyAllowance"
-          label={t('office.sessions.weeklyAllowance')}
-          hint={t('office.sessions.weeklyAllowanceHint')}
-          keyboardType="number-pad"
         />
         <FormTextField
           control={control}
