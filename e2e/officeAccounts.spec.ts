@@ -96,3 +96,38 @@ test('an old draft keeps an email that was changed since', async ({ server, open
   await expect(admin.findControl('textbox', 'Name')).toHaveValue('유선희');
   await expect(admin.findControl('textbox', 'Email')).toHaveValue('yoo@example.com');
 });
+
+test('a foreign teacher is created from the assignment picker, with English as the language', async ({
+  server,
+  openAppAs,
+}) => {
+  const admin = await openAppAs('admin');
+  await tapRow(admin, 'Students without a teacher');
+  await admin.tapButton('Select');
+  await admin.tapButton('Select all');
+  await admin.tapButton('Assign a teacher');
+
+  await admin.tapButton('New account');
+  await admin.findControl('radio', 'Foreign teacher').click();
+  await admin.fillField('Name', 'Grace');
+  await admin.fillField('Email', 'grace@example.com');
+  await admin.tapButton('Save');
+
+  await expect(admin.findText('1 selected')).toBeVisible();
+  expect(await (await server.signInAs('admin')).listItems('/users?search=Grace')).toMatchObject([
+    { role: 'foreign_teacher', locale: 'en' },
+  ]);
+});
+
+test("a new account's draft can be discarded", async ({ openAppAs }) => {
+  const admin = await openAppAs('admin');
+  await tapRow(admin, 'People');
+  await admin.tapButton('New account');
+  await admin.fillField('Name', 'Grace');
+
+  await admin.tapButton(admin.t('common.drafts.discard'));
+  await admin.tapButton('Delete');
+  await admin.tapButton('New account');
+
+  await expect(admin.findControl('textbox', 'Name')).toHaveValue('');
+});

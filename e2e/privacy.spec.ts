@@ -116,3 +116,14 @@ test('the last admin is told why the account cannot be deleted', async ({ openAp
 
   await expect(phone.findText(phone.t('errors.last_admin'))).toBeVisible();
 });
+
+test('a resent code deletes the account', async ({ server, openAppAs }) => {
+  const phone = await openAppAs('new-parent');
+  await requestDeletion(phone);
+
+  await phone.tapButton('Resend code');
+  await expect(phone.findText(phone.t('signIn.resent'))).toBeVisible();
+  await submitCode(phone, await readEmailedCode(server, phone));
+
+  await expect(phone.findText('Your account was deleted')).toBeVisible();
+});
