@@ -78,7 +78,7 @@ test('the class sheet saves the filled-in children together or not at all', asyn
 
   await findSheetField(teacher, 'Harin', 'spent').fill('950');
   await teacher.tapButton('Save for 2 children');
-  await expect(teacher.findControl('button', /Harin Yoo ₱50 /)).toBeVisible();
+  await expect(teacher.findControl('button', /Harin Yoo 유하린 ₱50 /)).toBeVisible();
   expect(await readBalances()).toEqual([400, 50]);
 });
 
@@ -107,7 +107,7 @@ test('the class sheet keeps an amount that is typed while it saves', async ({ op
 
   resumeRequests();
 
-  await expect(teacher.findControl('button', /Jiwoo Choi ₱400 /)).toBeVisible();
+  await expect(teacher.findControl('button', /Jiwoo Choi 최지우 ₱400 /)).toBeVisible();
   await expect(findSheetField(teacher, 'Harin', 'spent')).toHaveValue('250');
 });
 

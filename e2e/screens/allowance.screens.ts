@@ -76,14 +76,15 @@ describeInBothLanguages(() => {
     );
     await findSheetField(phone, 'Chaewon', 'spent').fill('650');
     await captureScreen(phone, 'allowance-class-sheet', { isMain: true });
-    await phone.findText(t('allowance.sheet.recorded')).scrollIntoViewIfNeeded();
-    await captureScreen(phone, 'allowance-class-sheet-recorded');
     await findSheetField(phone, 'Chaewon', 'spent').fill('6.5');
     phone.network.disconnect();
     await waitForOfflineBanner(phone);
     await captureScreen(phone, 'allowance-class-sheet-offline');
     await phone.tapButton(t('allowance.sheet.submit', { count: 1 }));
     await captureScreen(phone, 'allowance-class-sheet-invalid');
+    await expect(phone.findText(t('allowance.sheet.invalid'))).toHaveCount(0);
+    await phone.findText(t('allowance.sheet.recorded')).scrollIntoViewIfNeeded();
+    await captureScreen(phone, 'allowance-class-sheet-recorded');
   });
 
   test('allowance for the Korean teacher after the session', async ({ server, openAppAs }) => {

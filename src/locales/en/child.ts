@@ -21,7 +21,7 @@ export const child: Translation<typeof korean> = {
     emptyForReader: 'The parents have not written a health note.',
     write: 'Write a health note',
     edit: 'Edit health note',
-    editHint: "Saving alerts your child's teachers.",
+    editHint: "Your child's teachers get an alert when you save.",
     conflict: 'The note changed while you were writing. Check that your text misses nothing below.',
     keepStored: 'Discard mine',
     replace: 'Replace with my text',

@@ -15,7 +15,7 @@ export const gallery: Translation<typeof korean> = {
   emptyEndedHint: 'No photos were posted during this session.',
   emptyUploaderHint: "Post photos of today's activities, and the families get an alert.",
   emptyChildTitle: 'No photos of {{name}} yet',
-  emptyChildHint: 'Photos in which a teacher tags this child gather here.',
+  emptyChildHint: 'Photos appear here when a teacher tags this child in them.',
   showAll: 'Show all photos',
   caption: 'Caption',
   menuTitle: 'Manage photo',

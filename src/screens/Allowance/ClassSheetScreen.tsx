@@ -17,7 +17,7 @@ import {
   Typography,
 } from '../../components/ui';
 import { selectStudent } from '../../context/account';
-import { formatStudentName } from '../../locales/names';
+import { formatOtherStudentName, formatStudentName } from '../../locales/names';
 import type { ScreenProps } from '../../navigation/stack';
 import { DAYS_PER_WEEK, isWeekInPeriod, shiftDate } from '../../rules/allowance';
 import type { AllowanceSheet } from '../../services/allowance';
@@ -143,7 +143,7 @@ function RecordedRows({ sheet }: { sheet: AllowanceSheet }) {
                 key={student.id}
                 leading={<StudentPortrait student={student} />}
                 title={formatStudentName(student)}
-                subtitle={entry.note}
+                subtitle={formatOtherStudentName(student)}
                 trailing={<WeekFigures entry={entry} />}
                 onPress={() => openLedger(student.id)}
               />

@@ -41,9 +41,9 @@ function RecordCounts({ summary }: { summary: RecordExportSummary }) {
   const { t } = useTranslation();
   return (
     <Surface variant="inset">
-      <Row gap="xxs" align="flex-start">
+      <Row wrap align="flex-start">
         {COUNT_FIELDS.map((field) => (
-          <Column key={field} accessible fill align="center">
+          <Column key={field} accessible align="center" style={{ flexGrow: 1 }}>
             <Typography variant="heading" color="navy">
               {summary[field]}
             </Typography>
