@@ -130,6 +130,6 @@ test('a child who was unlinked while the app was closed leaves the cache', async
   await parent.launchApp();
   parent.network.restore();
 
-  await expect(parent.findControl('button', 'Switch child: Minjun Kim')).toBeVisible();
+  await expect(parent.findText('Week 5')).toBeVisible();
   await expect.poll(readStorage).not.toContain('보드게임');
 });
