@@ -18,7 +18,7 @@ export const playSelectionHaptic = () => getAdapters().system.playHaptic('select
 export const showSuccess = (message: string) => showToast('success', message);
 export const showErrorMessage = (message: string) => showToast('error', message);
 
-export function explainDeniedPermission(permission: PermissionName) {
+function explainDeniedPermission(permission: PermissionName) {
   showConfirmation({
     title: i18n.t(`common.permissions.${permission}.title`),
     message: i18n.t(`common.permissions.${permission}.hint`),

@@ -62,7 +62,7 @@ interface AttachmentTileProps extends Pick<AttachmentGridProps, 'onRemove' | 'on
   number: number;
 }
 
-export function AttachmentTile({ attachment, number, onRemove, onRetry }: AttachmentTileProps) {
+function AttachmentTile({ attachment, number, onRemove, onRetry }: AttachmentTileProps) {
   const { t } = useTranslation();
   const upload = useUploadState(attachment.id);
   const { local, key } = attachment;

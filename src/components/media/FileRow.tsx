@@ -58,7 +58,7 @@ export function FileRow(props: FileRowProps) {
   );
 }
 
-export function OfflineMark() {
+function OfflineMark() {
   const { t } = useTranslation();
   return (
     <Row gap="xs">
