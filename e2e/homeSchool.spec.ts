@@ -207,6 +207,21 @@ test('the queue moves to the next answer after each review, and 0 is a score', a
   await expect(parent.findText('0 pts')).toBeVisible();
 });
 
+test("the marking form shows the mission's instructions on request", async ({
+  server,
+  openAppAs,
+}) => {
+  const submission = await findSubmission(await server.signInAs('parent'), 'minjun', 4);
+  const teacher = await openAppAs('foreign-teacher', { link: buildSubmissionLink(submission) });
+  const instructions = teacher.findText(/^Write a short letter/);
+  await teacher.tapButton('Mark answer');
+  await expect(instructions).toHaveCount(0);
+
+  await teacher.tapButton('Show the instructions');
+
+  await expect(instructions).toBeVisible();
+});
+
 test('a review of a changed answer shows the new answer and keeps the feedback', async ({
   server,
   openAppAs,

@@ -137,6 +137,7 @@ describeInBothLanguages(() => {
     await captureLoadStates(phone, 'home-school-marking', /^GET \/submissions/, () =>
       phone.tapButton(/My Favorite Place/)
     );
+    await captureAt(phone, /the beach in Cebu/, 'marking', { isMain: true });
     await phone.fillField(t('homeSchool.review.score'), '120');
     await phone.tapButton(t('homeSchool.review.saveAndNext'));
     await captureAt(
@@ -146,7 +147,6 @@ describeInBothLanguages(() => {
     );
     await phone.fillField(t('homeSchool.review.score'), '88');
     await phone.fillField(t('homeSchool.review.feedback'), 'What a lovely drawing!');
-    await captureAt(phone, /the beach in Cebu/, 'marking', { isMain: true });
     const parentApi = await server.signInAs('dain-parent');
     const submissionId = (await findSubmission(parentApi, 'dain', 5)).id;
     await parentApi.sendRequest('post', '/answers', { submissionId, answer: 'It is the library.' });

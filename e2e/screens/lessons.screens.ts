@@ -61,7 +61,7 @@ describeInBothLanguages(() => {
     await captureScreen(phone, 'lesson-menu');
     await phone.tapButton(t('lessons.cancel.action'));
     await captureWithText(phone, t('lessons.cancel.title'), 'lesson-cancel');
-    await phone.tapButton(t('common.cancel'));
+    await phone.tapButton(t('lessons.cancel.keep'));
     await openMenu();
     await phone.tapButton(t('lessons.move.title'));
     await captureWithText(phone, t('lessons.move.submit'), 'lesson-move', { isMain: true });

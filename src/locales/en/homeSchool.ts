@@ -56,6 +56,8 @@ export const homeSchool: Translation<typeof korean> = {
     opens: 'Opens',
     due: 'Due',
     closes: 'Late answers until',
+    expand: 'Show the instructions',
+    collapse: 'Hide the instructions',
     submissions: 'Submissions',
     submittedCount: '{{submittedCount}} of {{count}} submitted',
     noStudents: 'No children yet',

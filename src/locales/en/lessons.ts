@@ -55,6 +55,7 @@ export const lessons: Translation<typeof korean> = {
     title: 'Cancel this lesson?',
     hint: 'The family gets an alert. Lessons in other weeks stay as they are.',
     confirm: 'Cancel and tell the family',
+    keep: 'Keep the lesson',
     done: 'Lesson cancelled',
   },
   recording: {
@@ -65,7 +66,7 @@ export const lessons: Translation<typeof korean> = {
     replace: 'Replace video',
     replaceTitle: 'Replace this recording?',
     replaceHint: 'It is deleted once the new video has been uploaded.',
-    addTitle: 'Share this lesson with the family',
+    addTitle: 'Add the recording',
     preparing: 'Preparing the video',
     addHint: 'An MP4 video of up to {{gigabytes}} GB.\nThe family gets an alert.',
     percent: '{{percent}}%',

@@ -51,6 +51,8 @@ export const homeSchool = {
     opens: '공개',
     due: '마감',
     closes: '늦은 제출 마감',
+    expand: '미션 내용 펼치기',
+    collapse: '미션 내용 접기',
     submissions: '제출 현황',
     submittedCount: '{{count}}명 중 {{submittedCount}}명 제출',
     noStudents: '담당하는 아이가 없어요',

@@ -52,6 +52,7 @@ export const lessons = {
     title: '이 수업을 취소할까요?',
     hint: '학부모님께 알림이 가요. 다른 주의 수업은 그대로예요.',
     confirm: '수업 취소하고 알리기',
+    keep: '그대로 두기',
     done: '수업을 취소했어요',
   },
   recording: {

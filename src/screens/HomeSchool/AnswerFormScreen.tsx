@@ -25,7 +25,7 @@ import { createStoredAttachment } from '../../offline/attachments';
 import { fieldLimits } from '../../services/generated/limits';
 import { submitAnswer, type Submission } from '../../services/submissions';
 import { buildAnswerDraftKey, type AnswerValues } from './answerDraft';
-import { MissionCard } from './MissionCard';
+import { CollapsibleMissionCard } from './MissionCard';
 import { useSubmission } from './queries';
 
 const LIMITS = fieldLimits.AnswerInput;
@@ -114,7 +114,7 @@ function AnswerForm({ submission, query }: { submission: Submission; query: Quer
       {canSubmit && isFirstAnswer && isAfter(now, mission.dueAt) && (
         <MessageBanner tone="amber" icon="time" message={t('homeSchool.answer.lateWarning')} />
       )}
-      <MissionCard isReference mission={mission} />
+      <CollapsibleMissionCard isInitiallyExpanded mission={mission} />
       <Surface>
         <FormTextField
           multiline

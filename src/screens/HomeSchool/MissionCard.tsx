@@ -1,8 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FileRow } from '../../components/media/FileRow';
 import { ImageGrid } from '../../components/media/ImageGrid';
-import { Column, IconTile, Separator, Surface, Typography } from '../../components/ui';
+import { Column, IconAction, IconTile, Separator, Surface, Typography } from '../../components/ui';
 import { joinDetails } from '../../locales/format';
 import { formatAuthorName } from '../../locales/names';
 import { buildMediaPath } from '../../services/media';
@@ -13,27 +14,67 @@ import { splitAttachments } from './attachments';
 import { CardHeading } from './CardHeading';
 import { formatWeek } from './labels';
 
-interface MissionCardProps {
-  mission: Mission;
-  /** The compact form for a screen with an input, which has no other place for the title. */
-  isReference?: boolean;
-}
+const formatByline = ({ weekNo, author }: Mission) =>
+  joinDetails(formatWeek(weekNo), formatAuthorName(author));
 
-/** The teacher's instructions with their images and PDFs. */
-export function MissionCard({ mission, isReference }: MissionCardProps) {
+const missionIcon = <IconTile {...sectionStyles.home_school} size={40} />;
+
+/** The teacher's instructions, under a navy card that holds the title. */
+export function MissionCard({ mission }: { mission: Mission }) {
   const { t } = useTranslation();
-  const { imageKeys, pdfs } = splitAttachments(mission.attachments);
   return (
     <Surface>
       <CardHeading
-        leading={<IconTile {...sectionStyles.home_school} size={40} />}
-        title={isReference ? mission.title : t('homeSchool.form.body')}
-        detail={joinDetails(formatWeek(mission.weekNo), formatAuthorName(mission.author))}
+        leading={missionIcon}
+        title={t('homeSchool.form.body')}
+        detail={formatByline(mission)}
       />
-      <Typography selectable variant={isReference ? 'body' : 'post'}>
+      <MissionInstructions mission={mission} />
+    </Surface>
+  );
+}
+
+interface CollapsibleMissionCardProps {
+  mission: Mission;
+  isInitiallyExpanded?: boolean;
+}
+
+/** The title and the instructions, above the fields of a form. */
+export function CollapsibleMissionCard({
+  mission,
+  isInitiallyExpanded = false,
+}: CollapsibleMissionCardProps) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const toggleButton = (
+    <IconAction
+      variant="plain"
+      icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+      label={isExpanded ? t('homeSchool.mission.collapse') : t('homeSchool.mission.expand')}
+      onPress={() => setIsExpanded(!isExpanded)}
+    />
+  );
+  return (
+    <Surface>
+      <CardHeading
+        leading={missionIcon}
+        title={mission.title}
+        detail={formatByline(mission)}
+        trailing={toggleButton}
+      />
+      {isExpanded && <MissionInstructions isCompact mission={mission} />}
+    </Surface>
+  );
+}
+
+function MissionInstructions({ mission, isCompact }: { mission: Mission; isCompact?: boolean }) {
+  const { imageKeys, pdfs } = splitAttachments(mission.attachments);
+  return (
+    <>
+      <Typography selectable variant={isCompact ? 'body' : 'post'}>
         {mission.body}
       </Typography>
-      <ImageGrid variant={isReference ? 'strip' : 'feature'} imageKeys={imageKeys} />
+      <ImageGrid variant={isCompact ? 'strip' : 'feature'} imageKeys={imageKeys} />
       {pdfs.map(({ key, fileName, mime, byteCount }) => (
         <Column key={key} style={{ marginBottom: -spacing.md }}>
           <Separator />
@@ -43,6 +84,6 @@ export function MissionCard({ mission, isReference }: MissionCardProps) {
           />
         </Column>
       ))}
-    </Surface>
+    </>
   );
 }

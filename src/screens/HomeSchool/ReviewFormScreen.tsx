@@ -24,7 +24,7 @@ import { recordOpening } from '../../services/alerts';
 import { fieldLimits } from '../../services/generated/limits';
 import { reviewAnswer, type Submission } from '../../services/submissions';
 import { AnswerCard } from './AnswerCard';
-import { MissionCard } from './MissionCard';
+import { CollapsibleMissionCard } from './MissionCard';
 import { useReviewQueue, useSubmission } from './queries';
 import { ReviewCard } from './ReviewCard';
 
@@ -140,7 +140,7 @@ function ReviewForm({ submission, query, isFromQueue }: ReviewFormProps) {
       trailing={isFromQueue ? remainingTag : <DiscardDraftButton onDiscard={discardReview} />}
       query={query}
       footer={renderFooter()}>
-      <MissionCard isReference mission={submission.mission} />
+      <CollapsibleMissionCard mission={submission.mission} />
       <AnswerCard submission={submission} />
       <ReviewCard submission={submission} />
       <Surface>

@@ -12,9 +12,11 @@ export function ReviewQueueCard({ waitingCount, actionLabel, onPress }: ReviewQu
   const { t } = useTranslation();
   return (
     <Surface variant="navy">
-      <Row spread wrap>
-        <Column>
-          <Typography color="inverseMuted">{t('homeSchool.review.queue')}</Typography>
+      <Row>
+        <Column fill>
+          <Typography variant="small" color="inverseMuted">
+            {t('homeSchool.review.queue')}
+          </Typography>
           <Row align="baseline" gap="xs">
             <Typography variant="figure" color="inverse">
               {waitingCount}

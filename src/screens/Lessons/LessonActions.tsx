@@ -112,6 +112,7 @@ export function LessonMenuButton(props: ActionProps & { onMove: (lesson: Lesson)
           title: t('lessons.cancel.title'),
           message: t('lessons.cancel.hint'),
           confirmLabel: t('lessons.cancel.confirm'),
+          dismissLabel: t('lessons.cancel.keep'),
           isDestructive: true,
           onConfirm: () => cancellation.mutate(lesson.id),
         }),

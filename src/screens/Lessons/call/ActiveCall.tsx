@@ -129,7 +129,7 @@ function PeerView({ lesson, connection }: { lesson: Lesson; connection: Connecti
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.viewer },
   header: { paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.lg },
-  name: { flexShrink: 1 },
+  name: { flex: 1 },
   timer: { fontVariant: ['tabular-nums'] },
   videoArea: {
     flex: 1,

@@ -17,6 +17,7 @@ import type { DeviceStatus } from './localMedia';
 import { SelfView } from './SelfView';
 
 const PREVIEW_HEIGHT_FRACTION = 0.38;
+const NO_CAMERA_HEIGHT_FRACTION = 0.2;
 
 export interface CallViewProps {
   lesson: Lesson;
@@ -31,6 +32,8 @@ export function CallPreview({ lesson, session, state }: CallViewProps) {
   const { height } = useWindowDimensions();
   const devices = state.localMedia?.devices;
   const isOpen = isJoinWindowOpen(lesson, now);
+  const heightFraction =
+    devices && devices.camera !== 'ready' ? NO_CAMERA_HEIGHT_FRACTION : PREVIEW_HEIGHT_FRACTION;
 
   function joinCall() {
     const socket = getSocket();
@@ -57,7 +60,7 @@ export function CallPreview({ lesson, session, state }: CallViewProps) {
       <DeviceBanner device="camera" status={devices?.camera} />
       <DeviceBanner device="microphone" status={devices?.microphone} />
       <View style={styles.card}>
-        <SelfView state={state} style={{ height: height * PREVIEW_HEIGHT_FRACTION }} />
+        <SelfView state={state} style={{ height: height * heightFraction }} />
         <Row style={styles.controls}>
           <DeviceButtons session={session} state={state} />
         </Row>
