@@ -67,9 +67,11 @@ test('acceptance check 12: Join opens a relayed call 5 minutes before, and is di
 test('Join enables itself when the join window opens', async ({ server, openAppAs }) => {
   const { link } = await prepareLesson(server, 30);
   const parent = await openAppAs('new-parent', { link });
+  await expect(parent.findText('Join opens: Today, 10:20 AM')).toBeVisible();
+  // A response of GET /me would correct the clock offset, so the app restarts with the stored one.
+  parent.network.pauseRequests(/^GET \/me$/);
+  await parent.launchApp({ link });
   await expect(findJoinButtons(parent)).toBeDisabled();
-  // A later response of GET /me would correct the app's clock offset.
-  await parent.page.waitForLoadState('networkidle');
 
   await parent.page.clock.setSystemTime(Date.now() + 21 * 60_000);
 
