@@ -1,7 +1,6 @@
 import { addDocument, createPdf, readSharedFileName } from '../support/documents';
 import { switchChild } from '../support/flows';
 import { createPng } from '../support/images';
-import { waitForOfflineBanner } from '../support/office';
 import { captureLoadStates, captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
@@ -14,7 +13,8 @@ describeInBothLanguages(() => {
     await readSharedFileName(phone, /^인천-세부.*KB/);
     await captureScreen(phone, 'documents', { isMain: true });
     phone.network.disconnect();
-    await waitForOfflineBanner(phone);
+    // In Korean, the mark of a stored file begins with the same word as the banner.
+    await expect(phone.findText(new RegExp(`^${phone.t('common.offline')} · `))).toBeVisible();
     await captureScreen(phone, 'documents-offline');
     await phone.tapButton(/^캠프 참가 계약서 .*KB/);
     await captureScreen(phone, 'documents-download-failed');
