@@ -199,3 +199,29 @@ test('a cancellation ends the call and says why', async ({ server, openAppAs }) 
   await parent.tapButton('Done');
   await expect(parent.findText('Cancelled')).toBeVisible();
 });
+
+test('a notification tapped by mistake does not end the call', async ({ server, openAppAs }) => {
+  const { link } = await prepareLesson(server);
+  const [alert] = await (await server.signInAs('new-parent')).listAlerts();
+  const parent = await openAppAs('new-parent', { link });
+  const { t } = parent;
+  await joinCall(parent);
+
+  await parent.page.evaluate((id) => window.device.tapNotification?.(id), alert?.id ?? '');
+  await expect(parent.findText(t('lessons.call.leaveTitle'))).toBeVisible();
+  await parent.tapButton(t('common.cancel'));
+
+  await expect(parent.findText(t('lessons.call.statuses.waiting.hint'))).toBeVisible();
+});
+
+test('the speaker button switches the audio route', async ({ server, openAppAs }) => {
+  const { link } = await prepareLesson(server);
+  const parent = await openAppAs('new-parent', { link });
+  await joinCall(parent);
+  const speaker = parent.findControl('switch', parent.t('lessons.call.speaker'));
+  await expect(speaker).toBeChecked();
+
+  await speaker.click();
+
+  await expect(speaker).not.toBeChecked();
+});

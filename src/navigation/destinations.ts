@@ -1,4 +1,6 @@
+import { showConfirmation } from '../components/ui';
 import { selectStudent, useAccountStore } from '../context/account';
+import { i18n } from '../locales';
 import { readCachedItems } from '../offline/queryCache';
 import type { Alert, Section } from '../services/alerts';
 import type { Student } from '../services/students';
@@ -66,7 +68,7 @@ function findStudentId(
 }
 
 /** Selects the child that the record is about, then opens the record. */
-export function openTarget(target: AlertTarget) {
+function navigateToTarget(target: AlertTarget) {
   const account = useAccountStore.getState().account;
   const studentId = findStudentId(target, account?.selectedStudentId);
   // A teacher who views all children keeps that view, unless the screen needs one child.
@@ -76,6 +78,18 @@ export function openTarget(target: AlertTarget) {
     CHILD_SCOPED_TYPES.includes(target.targetType);
   if (studentId && needsSelection) selectStudent(studentId);
   TARGET_OPENERS[target.targetType](target.targetId);
+}
+
+/** Opens a record. During a lesson it asks first, because any other screen ends the call. */
+export function openTarget(target: AlertTarget) {
+  if (rootNavigation.getCurrentRoute()?.name !== 'LessonCall') return navigateToTarget(target);
+  showConfirmation({
+    title: i18n.t('lessons.call.leaveTitle'),
+    message: i18n.t('lessons.call.leaveHint'),
+    confirmLabel: i18n.t('lessons.call.leaveConfirm'),
+    isDestructive: true,
+    onConfirm: () => navigateToTarget(target),
+  });
 }
 
 /** Opens `anbu://<targetType>/<id>`, and ignores any other link. */
