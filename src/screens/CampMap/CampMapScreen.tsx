@@ -1,11 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ChildSwitcher } from '../../components/students/ChildSwitcher';
 import { StudentGate } from '../../components/students/StudentGate';
-import { ActionButton, IconAction, ListLayout, MessageBanner, Row } from '../../components/ui';
+import {
+  ActionButton,
+  IconAction,
+  ListLayout,
+  MessageBanner,
+  Row,
+  useBottomClearance,
+} from '../../components/ui';
 import { useSelectedStudent } from '../../hooks/useStudents';
 import { getAdapters } from '../../platform/adapters';
 import { measureDistanceKm } from '../../rules/distance';
@@ -32,7 +38,7 @@ export function CampMapScreen() {
 
 function CampOverview({ session }: { session: Session }) {
   const { t } = useTranslation();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.xl);
+  const paddingBottom = useBottomClearance();
   const { map, system } = getAdapters();
   const camp = { latitude: session.campLat, longitude: session.campLng };
   const [framedPoints, setFramedPoints] = useState([camp]);

@@ -1,18 +1,14 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSavePhotos } from '../../components/media/useSavePhotos';
-import { ActionButton, Column, MeterBar, Typography } from '../../components/ui';
+import { ActionButton, BottomBar, Column, MeterBar, Typography } from '../../components/ui';
 import type { Photo } from '../../services/photos';
-import { palette, sizes, spacing } from '../../theme/tokens';
 import type { Selection } from './useSelection';
 
 /** Saves the selected photos. Those that fail stay selected, and ending the selection stops it. */
 export function SaveSelectionBar({ selection }: { selection: Selection<Photo> }) {
   const { t } = useTranslation();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.xl);
   const { savePhotos, cancelSaving, progress, progressText } = useSavePhotos();
   const stopSaving = useEffectEvent(cancelSaving);
   useEffect(() => () => stopSaving(), []);
@@ -27,7 +23,7 @@ export function SaveSelectionBar({ selection }: { selection: Selection<Photo> })
   const label =
     photos.length > 0 ? t('gallery.saveCount', { count: photos.length }) : t('gallery.selectHint');
   return (
-    <Column gap="md" style={[styles.bar, { paddingBottom }]}>
+    <BottomBar>
       {progress && (
         <Column gap="xs">
           <Typography variant="smallLabel" color="navy">
@@ -43,14 +39,6 @@ export function SaveSelectionBar({ selection }: { selection: Selection<Photo> })
         disabled={photos.length === 0}
         onPress={saveSelection}
       />
-    </Column>
+    </BottomBar>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {
-    paddingTop: spacing.md,
-    paddingHorizontal: sizes.screenMargin,
-    backgroundColor: palette.page,
-  },
-});

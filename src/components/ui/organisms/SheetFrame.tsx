@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, radii, sizes, spacing } from '../../../theme/tokens';
 import { IconAction, Row, Typography } from '../atoms';
+import { useBottomClearance } from './BottomBar';
 import { useModalPresence } from './useModalPresence';
 
 const SLIDE_DISTANCE = 80;
@@ -35,7 +36,7 @@ export function SheetFrame({
   children,
 }: SheetFrameProps) {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   const presence = useModalPresence(isOpen, onClosed);
   const offset = useSharedValue(SLIDE_DISTANCE);
   useEffect(() => {
@@ -50,7 +51,7 @@ export function SheetFrame({
       offset.set(withTiming(0, { duration: SLIDE_DURATION_MS }));
       if (translationY > DISMISS_DRAG_DISTANCE) onClose();
     });
-  const paddingBottom = Math.max(bottom, spacing.xl);
+  const paddingBottom = useBottomClearance();
 
   return (
     <Modal
@@ -120,5 +121,5 @@ const styles = StyleSheet.create({
     backgroundColor: palette.track,
   },
   titleRow: { marginRight: -spacing.md },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
 });

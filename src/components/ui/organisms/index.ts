@@ -1,3 +1,4 @@
+export * from './BottomBar';
 export * from './CardFallback';
 export * from './EmptyPlaceholder';
 export * from './FloatingButton';

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { palette, sizes, spacing } from '../../../theme/tokens';
+import { sizes, spacing } from '../../../theme/tokens';
+import { BottomBar, useBottomClearance } from '../organisms';
 import { ListLayout, type ListLayoutProps } from './ListLayout';
 
 interface FormLayoutProps extends ListLayoutProps {
@@ -12,7 +12,7 @@ interface FormLayoutProps extends ListLayoutProps {
 }
 
 export function FormLayout({ footer, children, ...layoutProps }: FormLayoutProps) {
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.xl);
+  const bottomClearance = useBottomClearance();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <ListLayout {...layoutProps}>
@@ -22,12 +22,10 @@ export function FormLayout({ footer, children, ...layoutProps }: FormLayoutProps
         contentContainerStyle={styles.content}>
         {children}
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: paddingBottom - spacing.md }}>
-        <View
-          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          style={[styles.footer, { paddingBottom }]}>
+      <KeyboardStickyView offset={{ opened: bottomClearance - spacing.md }}>
+        <BottomBar onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
           {footer}
-        </View>
+        </BottomBar>
       </KeyboardStickyView>
     </ListLayout>
   );
@@ -35,10 +33,4 @@ export function FormLayout({ footer, children, ...layoutProps }: FormLayoutProps
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xl },
-  footer: {
-    gap: spacing.sm,
-    paddingTop: spacing.md,
-    paddingHorizontal: sizes.screenMargin,
-    backgroundColor: palette.page,
-  },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   ActionButton,
+  BottomBar,
   EmptyPlaceholder,
   FormLayout,
   IconAction,
@@ -12,7 +13,6 @@ import {
 import { describeError } from '../../../locales/errorMessage';
 import type { ScreenProps } from '../../../navigation/stack';
 import { isRetryable } from '../../../services/apiError';
-import { BottomBar } from '../BottomBar';
 import { useSessionDetail } from '../queries';
 import { InvitationCard } from '../sessions/InvitationCard';
 import { RosterInstructions } from './RosterInstructions';

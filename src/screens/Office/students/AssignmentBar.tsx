@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, Row, Typography } from '../../../components/ui';
+import { ActionButton, BottomBar, Row, Typography } from '../../../components/ui';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import type { LinkChange } from '../../../services/enrollment';
 import type { Student } from '../../../services/students';
 import type { AccountSummary } from '../../../services/users';
 import { AccountPickerSheet } from '../accounts/AccountPickerSheet';
-import { BottomBar } from '../BottomBar';
 import type { useEnrollmentList } from '../queries';
 import { useLinkChange } from '../useLinkChange';
 
