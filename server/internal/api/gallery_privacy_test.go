@@ -80,6 +80,32 @@ func TestGalleryTagEditKeepsTheTagsThatTheTeacherCannotSee(t *testing.T) {
 	assert.Equal(t, camp.OtherStudent.ID, tags[0].ID)
 }
 
+func TestGalleryTagEditKeepsATagAddedSinceItWasLoaded(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	path := "/photos/" + createGalleryPhoto(camp, camp.Admin, camp.OtherStudent).ID
+	camp.KoreanTeacher.Patch(path, JSON{"studentIds": []string{camp.Student.ID}}).RequireSuccess()
+
+	edited := Decode[portal.PhotoView](camp.Admin.Patch(path, JSON{"studentIds": []string{}, "loadedStudentIds": []string{camp.OtherStudent.ID}}))
+
+	require.Len(t, edited.TaggedStudents, 1)
+	assert.Equal(t, camp.Student.ID, edited.TaggedStudents[0].ID)
+}
+
+func TestGalleryTagEditDoesNotRestoreATagRemovedSinceItWasLoaded(t *testing.T) {
+	t.Parallel()
+	camp := StartCamp(t)
+	path := "/photos/" + createGalleryPhoto(camp, camp.Admin, camp.Student).ID
+	camp.KoreanTeacher.Patch(path, JSON{"studentIds": []string{}}).RequireSuccess()
+
+	edited := Decode[portal.PhotoView](camp.Admin.Patch(path, JSON{
+		"studentIds": []string{camp.Student.ID, camp.OtherStudent.ID}, "loadedStudentIds": []string{camp.Student.ID},
+	}))
+
+	require.Len(t, edited.TaggedStudents, 1)
+	assert.Equal(t, camp.OtherStudent.ID, edited.TaggedStudents[0].ID)
+}
+
 func TestGalleryTagThatHidesABatchRemovesItsAlertAndAnnouncesIt(t *testing.T) {
 	t.Parallel()
 	camp := StartCamp(t)

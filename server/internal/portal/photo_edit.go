@@ -1,6 +1,7 @@
 package portal
 
 import (
+	"cmp"
 	"context"
 	"slices"
 
@@ -12,6 +13,8 @@ import (
 type PhotoEditInput struct {
 	Caption    *string   `json:"caption,omitempty" maxLength:"200" doc:"Empty to remove the caption."`
 	StudentIDs *[]string `json:"studentIds,omitempty" maxItems:"40" uniqueItems:"true" doc:"Replaces the tags of the children that the user may see."`
+	// Tags decide who sees the photo, so an edit must not undo a tag that its author has not seen.
+	LoadedStudentIDs *[]string `json:"loadedStudentIds,omitempty" maxItems:"200" uniqueItems:"true" doc:"The tags that the client edited. Only their difference from studentIds is applied. The default is the stored tags."`
 }
 
 // EditPhoto changes a photo's caption and tags. The caption follows the edit window. Tags decide
@@ -53,11 +56,27 @@ func (tx *transaction) applyPhotoEdit(photo model.Photo, input PhotoEditInput) e
 	if input.StudentIDs == nil {
 		return nil
 	}
-	readableStudentIDs := tx.queryReadable(model.TargetStudent).Select("students.id")
-	if err := tx.db.Delete(&model.PhotoTag{}, "photo_id = ? AND student_id IN (?)", photo.ID, readableStudentIDs).Error; err != nil {
+	return tx.editPhotoTags(photo, input)
+}
+
+func (tx *transaction) editPhotoTags(photo model.Photo, input PhotoEditInput) error {
+	var storedIDs []string
+	err := tx.queryReadable(model.TargetStudent).
+		Where("students.id IN (SELECT student_id FROM photo_tags WHERE photo_id = ?)", photo.ID).Pluck("students.id", &storedIDs).Error
+	if err != nil {
 		return err
 	}
-	return tx.insertPhotoTags(photo, *input.StudentIDs)
+	loadedIDs := *cmp.Or(input.LoadedStudentIDs, &storedIDs)
+	removedIDs := slices.DeleteFunc(slices.Clone(storedIDs), func(id string) bool {
+		return !slices.Contains(loadedIDs, id) || slices.Contains(*input.StudentIDs, id)
+	})
+	addedIDs := slices.DeleteFunc(slices.Clone(*input.StudentIDs), func(id string) bool {
+		return slices.Contains(loadedIDs, id) || slices.Contains(storedIDs, id)
+	})
+	if err := tx.db.Delete(&model.PhotoTag{}, "photo_id = ? AND student_id IN ?", photo.ID, removedIDs).Error; err != nil {
+		return err
+	}
+	return tx.insertPhotoTags(photo, addedIDs)
 }
 
 // publishPhotoEdit runs edit, and tells everyone who may read the photo before or after it to reload.

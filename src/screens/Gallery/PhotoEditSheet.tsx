@@ -45,7 +45,7 @@ export function PhotoEditSheet({ photo, onClose }: { photo: Photo; onClose: () =
   const saving = useApiMutation({
     send: ({ caption }: PhotoEditValues) =>
       editPhoto(photo.id, {
-        ...(hasTagChanges && { studentIds }),
+        ...(hasTagChanges && { studentIds, loadedStudentIds: storedIds }),
         ...(canEditCaption && { caption }),
       }),
     refreshes: ['photo'],
