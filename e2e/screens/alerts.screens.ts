@@ -17,7 +17,7 @@ describeInBothLanguages(() => {
     await expect(phone.findText(t('common.urgent'))).toBeVisible();
     await captureScreen(phone, 'alerts-long-text');
     phone.network.disconnect();
-    await expect(phone.findText(new RegExp(`^${t('common.offline')}`)).last()).toBeVisible();
+    await phone.waitForOfflineBanner();
     await captureScreen(phone, 'alerts-offline');
   });
 

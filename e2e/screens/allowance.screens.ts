@@ -1,6 +1,5 @@
 import { fetchLedger, findSheetField, openLedger, openWeek } from '../support/allowance';
 import { switchChild } from '../support/flows';
-import { waitForOfflineBanner } from '../support/office';
 import { captureLoadStates, captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { endAllSessions } from '../support/sessionEnd';
 import { expect, test } from '../support/test';
@@ -28,7 +27,7 @@ describeInBothLanguages(() => {
     await captureScreen(phone, 'allowance-history-long');
     await phone.tapButton(phone.t('common.close'));
     phone.network.disconnect();
-    await waitForOfflineBanner(phone);
+    await phone.waitForOfflineBanner();
     await captureScreen(phone, 'allowance-offline-long');
   });
 
@@ -78,7 +77,7 @@ describeInBothLanguages(() => {
     await captureScreen(phone, 'allowance-class-sheet', { isMain: true });
     await findSheetField(phone, 'Chaewon', 'spent').fill('6.5');
     phone.network.disconnect();
-    await waitForOfflineBanner(phone);
+    await phone.waitForOfflineBanner();
     await captureScreen(phone, 'allowance-class-sheet-offline');
     await phone.tapButton(t('allowance.sheet.submit', { count: 1 }));
     await captureScreen(phone, 'allowance-class-sheet-invalid');

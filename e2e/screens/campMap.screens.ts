@@ -1,5 +1,4 @@
 import type { Schemas } from '../../src/services/client';
-import { waitForOfflineBanner } from '../support/office';
 import { captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
@@ -31,7 +30,7 @@ describeInBothLanguages(() => {
     await adminApi.sendRequest('put', '/sessions/camp', input);
     await expect(phone.findText(phone.t('campMap.noPhone'))).toBeVisible();
     phone.network.disconnect();
-    await waitForOfflineBanner(phone);
+    await phone.waitForOfflineBanner();
     await captureScreen(phone, 'map-offline-no-contact');
   });
 

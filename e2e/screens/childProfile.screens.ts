@@ -1,4 +1,3 @@
-import { waitForOfflineBanner } from '../support/office';
 import { captureLoadStates, captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
@@ -50,7 +49,7 @@ describeInBothLanguages(() => {
     const teacher = await openAppAs('foreign-teacher', { link: 'anbu://student/harin' });
     await expect(teacher.findText(allergies)).toBeVisible();
     teacher.network.disconnect();
-    await waitForOfflineBanner(teacher);
+    await teacher.waitForOfflineBanner();
     await captureScreen(teacher, 'child-profile-teacher-offline');
 
     const alumniParent = await openAppAs('alumni-parent', { link: 'anbu://student/doyun' });

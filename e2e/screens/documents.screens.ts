@@ -14,7 +14,7 @@ describeInBothLanguages(() => {
     await captureScreen(phone, 'documents', { isMain: true });
     phone.network.disconnect();
     // In Korean, the mark of a stored file begins with the same word as the banner.
-    await expect(phone.findText(new RegExp(`^${phone.t('common.offline')} · `))).toBeVisible();
+    await phone.waitForOfflineBanner();
     await captureScreen(phone, 'documents-offline');
     await phone.tapButton(/^캠프 참가 계약서 .*KB/);
     await captureScreen(phone, 'documents-download-failed');

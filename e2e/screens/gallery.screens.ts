@@ -1,6 +1,5 @@
 import { attachPhotos } from '../support/flows';
 import { findPhotoTiles, openPhotoUpload, pickTag, postPhotos } from '../support/gallery';
-import { waitForOfflineBanner } from '../support/office';
 import { captureLoadStates, captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { endAllSessions } from '../support/sessionEnd';
 import { expect, test } from '../support/test';
@@ -49,7 +48,7 @@ describeInBothLanguages(() => {
     await captureScreen(phone, 'gallery-viewer-long-text');
     await phone.tapButton(t('common.close'));
     phone.network.disconnect();
-    await waitForOfflineBanner(phone);
+    await phone.waitForOfflineBanner();
     await captureScreen(phone, 'gallery-offline');
     phone.network.restore();
     await phone.launchApp({ link: `anbu://photo_batch/${batchId}` });

@@ -20,7 +20,7 @@ describeInBothLanguages(() => {
     await phone.findControl('radio', /Seoyeon/).click();
     await expect(phone.page.getByRole('button').locator('img')).toHaveCount(3);
     phone.network.disconnect();
-    await expect(phone.findText(new RegExp(`^${t('common.offline')}`))).toBeVisible();
+    await phone.waitForOfflineBanner();
     await captureScreen(phone, 'home-offline');
     phone.network.restore();
     await crashHome(phone);

@@ -19,9 +19,8 @@ async function captureAt(
 }
 
 async function captureOffline(phone: Phone, name: string) {
-  const banner = phone.findText(new RegExp(`^${phone.t('common.offline')}`));
   phone.network.disconnect();
-  await expect(banner).toBeVisible();
+  await phone.waitForOfflineBanner();
   await captureScreen(phone, `home-school-${name}-offline`);
 }
 

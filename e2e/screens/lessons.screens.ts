@@ -39,7 +39,8 @@ describeInBothLanguages(() => {
     await captureLoadStates(phone, 'lessons', /period=past/, () => openPastLessons(phone));
     await expect(phone.findText(t('lessons.statuses.cancelled'))).toBeVisible();
     phone.network.disconnect();
-    await captureWithText(phone, new RegExp(`^${t('common.offline')}`), 'lessons-past-offline');
+    await phone.waitForOfflineBanner();
+    await captureScreen(phone, 'lessons-past-offline');
     phone.network.restore();
     await phone.launchApp({ link: buildLessonLink('missing') });
     await captureWithText(phone, t('common.notAvailable'), 'lessons-not-available');

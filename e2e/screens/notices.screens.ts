@@ -1,5 +1,4 @@
 import { postNotice } from '../support/notices';
-import { waitForOfflineBanner } from '../support/office';
 import { captureLoadStates, captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
@@ -23,7 +22,7 @@ describeInBothLanguages(() => {
     });
     await expect(phone.findText(/^아주 긴 제목/)).toBeVisible();
     phone.network.disconnect();
-    await waitForOfflineBanner(phone);
+    await phone.waitForOfflineBanner();
     await captureScreen(phone, 'notices-offline');
     await phone.tapButton(/아주 긴 제목/);
     await captureScreen(phone, 'notice-long-text');

@@ -1,4 +1,4 @@
-import { tapRow, waitForOfflineBanner } from '../support/office';
+import { tapRow } from '../support/office';
 import { captureLoadStates, captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
@@ -46,7 +46,7 @@ describeInBothLanguages(() => {
     await captureScreen(phone, 'office-account-form-invalid');
     await phone.goBack();
     phone.network.disconnect();
-    await waitForOfflineBanner(phone);
+    await phone.waitForOfflineBanner();
     await captureScreen(phone, 'office-accounts-offline');
   });
 });

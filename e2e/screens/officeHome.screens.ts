@@ -1,4 +1,4 @@
-import { tapRow, waitForOfflineBanner } from '../support/office';
+import { tapRow } from '../support/office';
 import { captureLoadStates, captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
@@ -17,7 +17,7 @@ describeInBothLanguages(() => {
     await captureScreen(phone, 'office-home-end');
     phone.network.disconnect();
     await phone.findText(t('office.attention.overdue')).scrollIntoViewIfNeeded();
-    await waitForOfflineBanner(phone);
+    await phone.waitForOfflineBanner();
     await captureScreen(phone, 'office-home-offline');
   });
 
@@ -34,7 +34,7 @@ describeInBothLanguages(() => {
     await expect(phone.findControl('button', t('common.seeAll'))).toBeVisible();
     await captureScreen(phone, 'office-audit-log-filtered');
     phone.network.disconnect();
-    await waitForOfflineBanner(phone);
+    await phone.waitForOfflineBanner();
     await captureScreen(phone, 'office-audit-log-offline');
   });
 });

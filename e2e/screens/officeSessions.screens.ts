@@ -1,10 +1,4 @@
-import {
-  importRoster,
-  openCampSession,
-  sendInvitations,
-  tapRow,
-  waitForOfflineBanner,
-} from '../support/office';
+import { importRoster, openCampSession, sendInvitations, tapRow } from '../support/office';
 import { captureLoadStates, captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
@@ -41,7 +35,7 @@ describeInBothLanguages(() => {
     await captureScreen(phone, 'office-session-long-text');
     await phone.goBack();
     phone.network.disconnect();
-    await waitForOfflineBanner(phone);
+    await phone.waitForOfflineBanner();
     await captureScreen(phone, 'office-sessions-offline');
   });
 

@@ -1,4 +1,4 @@
-import { importRoster, openStudent, tapRow, waitForOfflineBanner } from '../support/office';
+import { importRoster, openStudent, tapRow } from '../support/office';
 import { captureLoadStates, captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
@@ -28,7 +28,7 @@ describeInBothLanguages(() => {
     await captureScreen(phone, 'office-students-no-results');
     await phone.tapButton(t('common.clearSearch'));
     phone.network.disconnect();
-    await waitForOfflineBanner(phone);
+    await phone.waitForOfflineBanner();
     await captureScreen(phone, 'office-students-offline');
   });
 

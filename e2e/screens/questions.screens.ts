@@ -1,5 +1,4 @@
 import { attachPhotos } from '../support/flows';
-import { waitForOfflineBanner } from '../support/office';
 import { captureLoadStates, captureScreen, describeInBothLanguages } from '../support/screenshots';
 import { expect, test } from '../support/test';
 import { createThread, startRequest } from '../support/threads';
@@ -31,7 +30,7 @@ describeInBothLanguages(() => {
     await attachPhotos(phone, 1);
     await captureScreen(phone, 'question-new', { isMain: true });
     phone.network.disconnect();
-    await waitForOfflineBanner(phone);
+    await phone.waitForOfflineBanner();
     await phone.tapButton(t('questions.submit'));
     await expect(phone.findText(t('common.outbox.waiting'))).toBeVisible();
     await expect(phone.findText(t('questions.queuedOffline'))).toHaveCount(0);

@@ -53,7 +53,7 @@ describeInBothLanguages(() => {
     await waitForCachedQuery(phone, 'today');
     phone.network.disconnect();
     await phone.launchApp();
-    await expect(phone.findText(new RegExp(`^${phone.t('common.offline')}`))).toBeVisible();
+    await phone.waitForOfflineBanner();
     await captureScreen(phone, 'today-offline');
   });
 });

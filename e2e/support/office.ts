@@ -50,10 +50,3 @@ export async function sendInvitations(phone: Phone) {
   await phone.tapButton(phone.t('office.invitations.send'));
   await phone.tapButton(phone.t('office.invitations.confirm'));
 }
-
-export function waitForOfflineBanner(phone: Phone) {
-  return phone
-    .findText(new RegExp(`^${phone.t('common.offline')}`))
-    .last()
-    .waitFor();
-}

@@ -65,6 +65,8 @@ export async function openPhone(
   // A string name must match in full; pass a RegExp for a part. An open sheet comes last in the page.
   const findControl = (role: Parameters<typeof page.getByRole>[0], name: string | RegExp) =>
     page.getByRole(role, { name, exact: true });
+  const findText = (text: string | RegExp) =>
+    page.getByText(text, { exact: true }).filter({ visible: true });
   const tapButton = (name: string | RegExp) => findControl('button', name).last().click();
 
   return {
@@ -80,13 +82,16 @@ export async function openPhone(
     setDisplay,
     findControl,
     tapButton,
-    findText: (text: string | RegExp) =>
-      page.getByText(text, { exact: true }).filter({ visible: true }),
+    findText,
     fillField: (label: string, text: string) => findControl('textbox', label).last().fill(text),
     openTab: (tab: keyof typeof koreanTexts.common.tabs) =>
       findControl('tab', new RegExp(`^${t(`common.tabs.${tab}`)}(,|$)`)).click(),
     openSection: (section: keyof typeof koreanTexts.common.sections) =>
       tapButton(new RegExp(`^${t(`common.sections.${section}`)}(,|$)`)),
+    waitForOfflineBanner: () =>
+      findText(new RegExp(`^${t('common.offline')}( · |$)`))
+        .last()
+        .waitFor(),
     goBack: () => tapButton(t('common.back')),
 
     /** Taps a button that opens the system's picker, and picks `files` in it. */
