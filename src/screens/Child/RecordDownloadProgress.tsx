@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton, Column, MeterBar, Row, Typography } from '../../components/ui';
-import { useOngoingTask } from '../Lessons/useOngoingTask';
+import { useOngoingTask } from '../../hooks/useOngoingTask';
 
 interface RecordDownloadProgressProps {
   percent: number;

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +9,7 @@ import { AttachmentField } from '../../components/media/AttachmentField';
 import { useAttachmentDraft } from '../../components/media/useAttachmentDraft';
 import { ActionButton, FormLayout, ScrollLayout, Surface } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { createStoredAttachment } from '../../offline/attachments';
 import { convertToLocalSchedule, convertToMissionSchedule } from '../../rules/homeSchool';
@@ -49,7 +49,7 @@ interface MissionFormProps {
 
 function MissionForm({ title, plan, week, mission }: MissionFormProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { id: sessionId, timeZone } = plan.session;
   const draftKey = `mission:${mission?.id ?? `${sessionId}:${week.weekNo}`}`;
   const { form, clearDraft, getIdempotencyKey } = useDraftForm({
@@ -97,7 +97,7 @@ function MissionForm({ title, plan, week, mission }: MissionFormProps) {
     clearDraft();
     images.discardAll();
     pdfs.discardAll();
-    navigation.goBack();
+    closeScreen();
   }
 
   return (
@@ -109,7 +109,7 @@ function MissionForm({ title, plan, week, mission }: MissionFormProps) {
           label={mission ? t('common.save') : t('homeSchool.form.create')}
           isBusy={saving.isPending}
           onPress={form.handleSubmit(
-            (values) => saving.mutate(values, { onSuccess: () => navigation.goBack() }),
+            (values) => saving.mutate(values, { onSuccess: closeScreen }),
             reportScheduleError
           )}
         />

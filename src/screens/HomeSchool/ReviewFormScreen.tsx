@@ -18,6 +18,7 @@ import {
   type QueryState,
 } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { sendReadMark } from '../../hooks/useReadState';
 import type { ScreenProps } from '../../navigation/stack';
 import { recordOpening } from '../../services/alerts';
@@ -63,6 +64,7 @@ interface ReviewFormProps {
 function ReviewForm({ submission, query, isFromQueue }: ReviewFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'ReviewForm'>['navigation']>();
+  const closeScreen = useCloseScreen();
   const { id: submissionId, revision, reviewedAt = '', commentCount, canReview } = submission;
   const { waitingCount = 0 } = useReviewQueue({ enabled: isFromQueue });
   const { form, clearDraft, getIdempotencyKey } = useDraftForm<ReviewValues>({
@@ -96,7 +98,7 @@ function ReviewForm({ submission, query, isFromQueue }: ReviewFormProps) {
       onSuccess: ({ nextSubmissionId }) => {
         if (isFromQueue && nextSubmissionId)
           navigation.setParams({ submissionId: nextSubmissionId });
-        else navigation.goBack();
+        else closeScreen();
       },
       onError: () => void query.refetch(),
     });
@@ -104,7 +106,7 @@ function ReviewForm({ submission, query, isFromQueue }: ReviewFormProps) {
 
   function discardReview() {
     clearDraft();
-    navigation.goBack();
+    closeScreen();
   }
 
   function renderFooter() {

@@ -14,7 +14,7 @@ import type { Lesson } from '../../../services/lessons';
 import { palette, radii, sizes, spacing } from '../../../theme/tokens';
 import { CounterpartPortrait } from '../LessonSummary';
 import { formatCounterpartName } from '../lessonTexts';
-import { useOngoingTask } from '../useOngoingTask';
+import { useOngoingTask } from '../../../hooks/useOngoingTask';
 import type { ConnectionState } from './callConnection';
 import { CallButton, DeviceButtons } from './CallControls';
 import type { CallViewProps } from './CallPreview';

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 
-import { showConfirmation } from '../../components/ui';
+import { showConfirmation } from '../components/ui';
 
 /**
  * For a component that is mounted during a call or an upload: keeps the screen awake, and asks
