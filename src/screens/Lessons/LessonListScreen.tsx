@@ -89,8 +89,8 @@ function LessonList({ linked, requestedPeriod, onPeriodChange }: LessonListProps
   const lessons = featured ? [featured, ...items.filter((lesson) => !isFeatured(lesson))] : items;
 
   function renderLesson(lesson: Lesson) {
-    const Card = isFeatured(lesson) ? FeaturedLessonCard : LessonCard;
-    return <Card lesson={lesson} onMove={setMovedLesson} />;
+    const CardComponent = isFeatured(lesson) ? FeaturedLessonCard : LessonCard;
+    return <CardComponent lesson={lesson} onMove={setMovedLesson} />;
   }
 
   const toolbar = (
