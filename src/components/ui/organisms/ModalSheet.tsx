@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
-import { spacing } from '../../../theme/tokens';
 import { PromptHost } from './prompts';
 import { SheetFrame } from './SheetFrame';
+import { SheetScrollView } from './SheetScrollView';
 import { ToastHost } from './ToastHost';
 
 interface ModalSheetProps {
@@ -28,15 +27,7 @@ export function ModalSheet({ footer, hasOwnScrolling, children, ...frameProps }:
   );
   return (
     <SheetFrame {...frameProps} overlays={overlays}>
-      {hasOwnScrolling ? (
-        children
-      ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ gap: spacing.lg, paddingBottom: spacing.sm }}>
-          {children}
-        </ScrollView>
-      )}
+      {hasOwnScrolling ? children : <SheetScrollView>{children}</SheetScrollView>}
       {footer}
     </SheetFrame>
   );

@@ -72,7 +72,7 @@ export function SheetFrame({
             aria-hidden
             tabIndex={-1}
             onPress={onClose}
-            style={{ flex: 1, minHeight: top + spacing.xxl }}
+            style={{ flex: 1, minHeight: top + spacing.md }}
           />
           <Animated.View
             onAccessibilityEscape={onClose}
