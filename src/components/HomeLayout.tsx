@@ -5,16 +5,23 @@ import { QueryFallback, ScrollLayout, type QueryState, type TitleBarProps } from
 
 interface HomeLayoutProps extends Pick<TitleBarProps, 'title' | 'trailing'> {
   query: QueryState;
+  /** The links to the other screens. */
+  menu?: ReactNode;
   children: ReactNode;
 }
 
-/** The frame of a Home tab. Its tiles are the only way to most sections, so a failed load keeps them. */
-export function HomeLayout({ query, children, ...titleProps }: HomeLayoutProps) {
+/** The frame of a Home tab. Its menu is the only way to most sections, so a failed load keeps it. */
+export function HomeLayout({
+  query,
+  menu = <SectionTiles />,
+  children,
+  ...titleProps
+}: HomeLayoutProps) {
   if (query.data === undefined && query.error) {
     return (
       <ScrollLayout isTab {...titleProps}>
         <QueryFallback query={query} />
-        <SectionTiles />
+        {menu}
       </ScrollLayout>
     );
   }

@@ -1,17 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { HomeLayout } from '../../components/HomeLayout';
 import { SectionTiles } from '../../components/SectionTiles';
 import { ChildSwitcher } from '../../components/students/ChildSwitcher';
-import {
-  GroupHeading,
-  IconAction,
-  IconTile,
-  Row,
-  RowGroup,
-  ScrollLayout,
-  SummaryRow,
-} from '../../components/ui';
+import { GroupHeading, IconAction, IconTile, Row, RowGroup, SummaryRow } from '../../components/ui';
 import type { OfficeOverview } from '../../services/office';
 import { AttentionTiles } from './AttentionTiles';
 import { useOfficeOverview } from './queries';
@@ -24,8 +17,8 @@ export function OfficeHomeScreen() {
   const { navigate } = useNavigation();
   const query = useOfficeOverview();
   return (
-    <ScrollLayout
-      isTab
+    <HomeLayout
+      menu={<OfficeMenu />}
       title={t('office.home.title')}
       trailing={
         <IconAction
@@ -36,7 +29,7 @@ export function OfficeHomeScreen() {
       }
       query={query}>
       {query.data && <OverviewCards overview={query.data} />}
-    </ScrollLayout>
+    </HomeLayout>
   );
 }
 
@@ -71,6 +64,16 @@ function OverviewCards({ overview }: { overview: OfficeOverview }) {
           </RowGroup>
         </>
       )}
+      <OfficeMenu />
+    </>
+  );
+}
+
+function OfficeMenu() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <>
       <GroupHeading title={t('office.home.manage')} />
       <RowGroup>
         <SummaryRow
