@@ -75,7 +75,7 @@ export const homeSchool = {
     lateWarning: '마감이 지나 늦은 제출로 표시돼요.',
     waiting: '선생님이 채점하기 전까지는 제출 기간 안에 고칠 수 있어요.',
     commentHint: '선생님께 메시지 남기기',
-    staffCommentHint: '학부모님께 메시지 남기기',
+    staffCommentHint: '보호자께 메시지 남기기',
   },
   review: {
     heading: '선생님 피드백',
@@ -127,7 +127,7 @@ export const homeSchool = {
     opensTime: '공개 시각',
     dueDate: '마감 날짜',
     dueTime: '마감 시각',
-    opensHint: '캠프 현지 시각이에요. 이때 학부모님께 알림이 가요.',
+    opensHint: '캠프 현지 시각이에요. 이때 보호자께 알림이 가요.',
     dueHint: '캠프 현지 시각이에요. 이후에 낸 답안은 늦은 제출로 표시돼요.',
     files: 'PDF 파일',
     addFile: 'PDF 추가',

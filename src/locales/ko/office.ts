@@ -165,14 +165,14 @@ export const office = {
     lessonsCancelled: '예정된 화상 수업은 취소되고, 되돌릴 수 없어요.',
     deactivate: {
       label: '계정 사용 중지',
-      title: '{{name}}님의 계정 사용을 중지할까요?',
+      title: '{{name}} 님의 계정 사용을 중지할까요?',
       hint: '모든 기기에서 바로 로그아웃되고 다시 로그인할 수 없어요. 쓴 글과 학생 연결은 그대로 남아요.',
       confirm: '사용 중지',
       done: '계정 사용을 중지했어요',
     },
     reactivate: {
       label: '계정 다시 사용',
-      title: '{{name}}님의 계정을 다시 사용할까요?',
+      title: '{{name}} 님의 계정을 다시 사용할까요?',
       hint: '다시 로그인해서 연결된 학생의 기록을 볼 수 있어요.',
       confirm: '다시 사용',
       done: '계정을 다시 사용할 수 있어요',

@@ -28,7 +28,7 @@ export const updates = {
   body: '내용',
   bodyHint: '오늘 아이의 하루를 들려주세요',
   extraSentences: '아이별 한마디 더하기',
-  extraSentenceHint: '이 아이의 보호자에게만 보여요',
+  extraSentenceHint: '이 아이의 보호자만 볼 수 있어요',
   tooLongTogether: '내용과 합쳐 {{count}}자까지 쓸 수 있어요',
   markUrgent: '긴급 소식',
   markUrgentHint: '방해 금지 시간에도 알리고, 확인을 요청해요',
