@@ -69,6 +69,16 @@ describeInBothLanguages(() => {
     });
   }
 
+  test('gallery without photos', async ({ server, openAppAs }) => {
+    const adminApi = await server.signInAs('admin');
+    for (const { id } of await adminApi.listItems<{ id: string }>('/photos?sessionId=ended'))
+      await adminApi.sendRequest('delete', `/photos/${id}`);
+    const phone = await openAppAs('alumni-parent');
+    await phone.openSection('gallery');
+    await expect(phone.findText(phone.t('gallery.emptyTitle'))).toBeVisible();
+    await captureScreen(phone, 'gallery-no-photos');
+  });
+
   test('gallery for a teacher after the session', async ({ server, openAppAs }) => {
     await endAllSessions(server);
     const phone = await openAppAs('korean-teacher');

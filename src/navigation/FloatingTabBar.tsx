@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { CountBubble, Glyph, Tappable, Typography } from '../components/ui';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useUnreadCount } from '../hooks/useReadState';
 import { floatingShadow, palette, radii, sizes, spacing, tones } from '../theme/tokens';
 import type { TabParams } from './stack';
@@ -35,11 +36,12 @@ function EdgeFade({ height }: { height: number }) {
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const unreadCount = useUnreadCount();
+  const sideMargin = useIsNarrow() ? spacing.xs : spacing.lg;
   const bottom = Math.max(insets.bottom, spacing.lg);
   return (
     <>
       <EdgeFade height={bottom + sizes.tabBar} />
-      <View style={[styles.shadow, { bottom }]}>
+      <View style={[styles.shadow, { bottom, left: sideMargin, right: sideMargin }]}>
         <BlurView intensity={40} tint="light" style={styles.blur}>
           <View role="tablist" style={styles.bar}>
             {state.routes.map((route, index) => {
@@ -92,8 +94,6 @@ const styles = StyleSheet.create({
   fade: { position: 'absolute', bottom: 0, pointerEvents: 'none' },
   shadow: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
     borderRadius: radii.pill,
     ...floatingShadow,
   },

@@ -83,7 +83,7 @@ function ThreadList() {
   const toolbar = (
     <>
       {!canCreate && <ReadOnlyBanner />}
-      <SegmentedControl options={statusOptions} value={status} onChange={setStatus} />
+      <SegmentedControl isFullWidth options={statusOptions} value={status} onChange={setStatus} />
     </>
   );
   const createButton = canCreate && (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { spacing } from '../../../theme/tokens';
 import { Column, Row, TextControl, Typography, type TextControlProps } from '../atoms';
 
 interface FieldFrameProps {
@@ -37,7 +38,8 @@ export function FieldFrame({
           role={error ? 'alert' : undefined}
           aria-live="polite"
           variant="small"
-          color={error ? 'red' : 'muted'}>
+          color={error ? 'red' : 'muted'}
+          style={{ marginTop: -spacing.xs, marginBottom: spacing.xs }}>
           {note}
         </Typography>
       )}

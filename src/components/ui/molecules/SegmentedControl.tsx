@@ -47,6 +47,8 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
   /** On a card it is a form control; on the page it switches the list below it. */
   isOnCard?: boolean;
+  /** For a row of its own that can be wider than the screen: it scrolls through the margins. */
+  isFullWidth?: boolean;
 }
 
 export function SegmentedControl<Value>({
@@ -54,6 +56,7 @@ export function SegmentedControl<Value>({
   value,
   onChange,
   isOnCard,
+  isFullWidth,
 }: SegmentedControlProps<Value>) {
   return (
     <ScrollView
@@ -61,8 +64,11 @@ export function SegmentedControl<Value>({
       role={isOnCard ? 'radiogroup' : 'tablist'}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}>
+      style={[styles.scroller, isFullWidth && { marginHorizontal: -sizes.screenMargin }]}
+      contentContainerStyle={[
+        styles.chips,
+        isFullWidth && { paddingHorizontal: sizes.screenMargin },
+      ]}>
       {options.map((option) => (
         <ChoiceChip
           key={option.label}

@@ -42,6 +42,7 @@ export function AccountListScreen({ route, navigation }: ScreenProps<'OfficeAcco
           sessionId={sessionId}
           onSessionChange={(id) => navigation.setParams({ sessionId: id })}>
           <SegmentedControl
+            isFullWidth
             options={groupOptions}
             value={group}
             onChange={(value) => navigation.setParams({ group: value })}

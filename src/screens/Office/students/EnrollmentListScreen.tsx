@@ -117,6 +117,7 @@ export function EnrollmentListScreen({ route, navigation }: ScreenProps<'OfficeS
           sessionId={sessionId}
           onSessionChange={(id) => navigation.setParams({ sessionId: id })}>
           <SegmentedControl
+            isFullWidth
             options={tabOptions}
             value={missing}
             onChange={(value) => navigation.setParams({ missing: value })}
