@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, Row, Tag, Typography } from '../../../components/ui';
 import { useCurrentUser } from '../../../context/AccountContext';
+import { useOngoingTask } from '../../../hooks/useOngoingTask';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { formatCountdown } from '../../../locales/format';
 import { getAdapters } from '../../../platform/adapters';
@@ -14,7 +15,6 @@ import type { Lesson } from '../../../services/lessons';
 import { palette, radii, sizes, spacing } from '../../../theme/tokens';
 import { CounterpartPortrait } from '../LessonSummary';
 import { formatCounterpartName } from '../lessonTexts';
-import { useOngoingTask } from '../../../hooks/useOngoingTask';
 import type { ConnectionState } from './callConnection';
 import { CallButton, DeviceButtons } from './CallControls';
 import type { CallViewProps } from './CallPreview';

@@ -10,10 +10,10 @@ import {
   Surface,
   Typography,
 } from '../../../components/ui';
+import { useOngoingTask } from '../../../hooks/useOngoingTask';
 import { describeError } from '../../../locales/errorMessage';
 import { isRetryable } from '../../../services/apiError';
 import type { Lesson } from '../../../services/lessons';
-import { useOngoingTask } from '../../../hooks/useOngoingTask';
 import { useRecordingUpload, type RecordingUpload } from './useRecordingUpload';
 
 /** The button that adds or replaces a recording, and the progress of its upload. */
