@@ -66,6 +66,8 @@ export async function captureScreen(
   await setDisplay(DISPLAYS.small);
   await writeImage(`${name}-small`, DISPLAYS.small);
   await setDisplay(DISPLAYS.regular);
+  // The app learns of new insets after a delay, and a tap during the shift would miss its control.
+  await page.waitForTimeout(SETTLE_TIME_MS);
 }
 
 /**
