@@ -9,6 +9,7 @@ describeInBothLanguages(() => {
     const phone = await openAppAs('parent');
     const { t } = phone;
     await expect(phone.findText(t('common.phases.camp'))).toBeVisible();
+    await expect(phone.page.locator('img').nth(2)).toHaveJSProperty('complete', true);
     await captureScreen(phone, 'home-camp', { isMain: true });
     await captureLoadStates(phone, 'home', /^GET \/students\/minjun\/home/, () =>
       switchChild(phone, /Minjun/)
