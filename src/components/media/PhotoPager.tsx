@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { palette, radii, sizes, spacing } from '../../theme/tokens';
-import { ActionButton, IconAction, Row, Typography } from '../ui';
+import { ActionButton, IconAction, Row, Typography, useBottomClearance } from '../ui';
 import { PagerPhoto } from './PagerPhoto';
 import { useSavePhotos } from './useSavePhotos';
 
@@ -36,7 +36,8 @@ export function PhotoPager({
 }: PhotoPagerProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const bottom = useBottomClearance();
   const gallery = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
   const { savePhotos, progress } = useSavePhotos();
@@ -61,7 +62,7 @@ export function PhotoPager({
         maxScale={MAX_ZOOM}
         onIndexChange={setIndex}
       />
-      <Row spread style={[styles.bar, { top: insets.top + spacing.md }]}>
+      <Row spread style={[styles.bar, { top: top + spacing.md }]}>
         <IconAction
           variant="overlay"
           icon="close"
@@ -79,7 +80,7 @@ export function PhotoPager({
         </View>
         <View style={styles.action}>{renderAction?.(index)}</View>
       </Row>
-      <View style={[styles.bar, styles.footer, { bottom: Math.max(insets.bottom, spacing.xl) }]}>
+      <View style={[styles.bar, styles.footer, { bottom }]}>
         {renderCaption?.(index)}
         <Row spread>
           <IconAction

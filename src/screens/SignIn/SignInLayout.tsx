@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionButton, Glyph, Row, Typography } from '../../components/ui';
+import { ActionButton, Glyph, Row, Typography, useBottomClearance } from '../../components/ui';
 import { changeLocale, getLocale } from '../../locales';
 import { palette, radii, sizes, spacing } from '../../theme/tokens';
 import { ShoreIllustration } from './ShoreIllustration';
@@ -18,7 +18,8 @@ interface SignInLayoutProps {
 /** The picture gives up its height first, so the form stays in view above the keyboard. */
 export function SignInLayout({ title, footer, children }: SignInLayoutProps) {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const paddingBottom = useBottomClearance();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.picture, { minHeight: top + radii.sheet }]}>
@@ -50,7 +51,7 @@ export function SignInLayout({ title, footer, children }: SignInLayoutProps) {
         </Typography>
         {children}
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: Math.max(bottom, spacing.xl) }]}>{footer}</View>
+      <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
     </KeyboardAvoidingView>
   );
 }
