@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { removeDraft, saveDraft, useDraftValue } from '../../offline/drafts';
 import { enqueueRequest } from '../../offline/outbox';
@@ -31,7 +32,7 @@ export function CommentComposer({ target, placeholder, scrollToNewest }: Comment
   const isTooLong = characterCount > maxLength;
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
       if (input.current?.isFocused()) scrollToNewest();
     });
     return () => subscription.remove();
