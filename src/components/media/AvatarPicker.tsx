@@ -51,7 +51,7 @@ export function AvatarPicker({ hasImage, save, refreshes, children }: AvatarPick
       {children}
       <View style={styles.badge}>
         {isPending ? (
-          <ActivityIndicator color={palette.inverse} />
+          <ActivityIndicator aria-hidden color={palette.inverse} />
         ) : (
           <Glyph name="camera" size={13} color={palette.inverse} />
         )}
